@@ -1,0 +1,27 @@
+from boothlight.captures.models import Capture
+from boothlight.captures.schemas import CapturePublic, CaptureUpdate
+from boothlight.core.sync_entity import WriteContext
+from boothlight.events.event_row_entity import EventRowEntity
+from boothlight.events.models import BoothSession, Event
+
+
+class CaptureEntity(EventRowEntity[Capture]):
+    name = "capture"
+    model = Capture
+    public_schema = CapturePublic
+    write_schema = CaptureUpdate
+    operator_fields = set(CaptureUpdate.model_fields) - {"approved"}
+    immutable_fields = {"event_id", "session_id", "mode", "guest_token"}
+    references = {"session_id": BoothSession}
+
+    def finish_upsert(self, context: WriteContext, row: Capture, is_new: bool) -> Capture:
+        if is_new:
+            event = context.session.get_one(Event, row.event_id)
+            row.approved = row.approved and event.auto_approve
+            if event.deleted_at:
+                event.deleted_at = None
+                event.status = "ended"
+        return row
+
+
+ENTITIES = [CaptureEntity()]

@@ -1,0 +1,38 @@
+from fastapi import FastAPI
+from fastapi.staticfiles import StaticFiles
+
+from boothlight.core.body_limit import BodyLimitMiddleware
+from boothlight.core.connectivity import require_postgresql, require_redis
+from boothlight.core.database import get_engine
+from boothlight.core.discovery import import_domain_modules
+from boothlight.core.error_handlers import add_error_handlers
+from boothlight.core.errors import ErrorResponse
+from boothlight.core.settings import Settings, get_settings
+from boothlight.public_pages.responses import STATIC_DIRECTORY
+from boothlight.sync.openapi import add_entity_schemas
+
+
+def create_app(settings: Settings) -> FastAPI:
+    app = FastAPI(
+        title="Boothlight",
+        version="1.0.0",
+        docs_url=None,
+        redoc_url=None,
+        responses={"4XX": {"model": ErrorResponse}},
+        generate_unique_id_function=lambda route: route.name,
+    )
+    app.state.settings = settings
+    app.add_middleware(BodyLimitMiddleware)
+    add_error_handlers(app)
+    import_domain_modules("models")
+    for module in import_domain_modules("router"):
+        app.include_router(module.router)
+    app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
+    add_entity_schemas(app.openapi())
+    return app
+
+
+def create_production_app() -> FastAPI:
+    require_postgresql(get_engine())
+    require_redis()
+    return create_app(get_settings())

@@ -1,0 +1,27 @@
+// Fetches the page again while it contains an element with a data-pending attribute.
+const POLL_INTERVAL_MS = 3000;
+
+const scheduleRefresh = () => {
+  if (document.querySelector('[data-pending]')) {
+    setTimeout(refreshPage, POLL_INTERVAL_MS);
+  }
+};
+
+const refreshPage = async () => {
+  try {
+    const response = await fetch(location.href);
+    const page = new DOMParser().parseFromString(await response.text(), 'text/html');
+    const content = page.querySelector('main');
+    if (content.querySelector('h1').textContent !== document.querySelector('h1').textContent) {
+      // Another heading is another state, with its own branding in the document head.
+      location.reload();
+    } else if (content.innerHTML !== document.querySelector('main').innerHTML) {
+      document.querySelector('main').replaceWith(content);
+    }
+  } catch {
+    // The guest's connection failed; the next poll tries again.
+  }
+  scheduleRefresh();
+};
+
+scheduleRefresh();

@@ -1,0 +1,44 @@
+from sqlalchemy import literal, select, union_all
+from sqlalchemy.orm import Session
+
+from boothlight.accounts.models import Account
+from boothlight.core.caller import Caller
+from boothlight.sync.changes import build_change
+from boothlight.sync.registry import ENTITIES_BY_NAME
+from boothlight.sync.schemas import PullResponse
+
+PAGE_SIZE = 500
+
+
+def list_next_stamps(session: Session, caller: Caller, since: int) -> list[tuple[int, str]]:
+    """Return `server_updated_at` and the entity name of up to PAGE_SIZE + 1 changed rows."""
+    queries = [
+        select(entity.model.server_updated_at.label("stamp"), literal(name))
+        .where(entity.build_read_filter(caller), entity.model.server_updated_at > since)
+        .order_by(entity.model.server_updated_at)
+        .limit(PAGE_SIZE + 1)
+        for name, entity in ENTITIES_BY_NAME.items()
+    ]
+    query = union_all(*queries).order_by("stamp").limit(PAGE_SIZE + 1)
+    return [(stamp, name) for stamp, name in session.execute(query)]
+
+
+def pull_changes(session: Session, caller: Caller, since: int) -> PullResponse:
+    # One snapshot for every query, so the cursor describes exactly the rows that were read.
+    session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    change_clock = session.get_one(Account, caller.account_id).change_clock
+    if since >= change_clock:
+        return PullResponse(changes=[], cursor=str(change_clock), has_more=False)
+
+    stamps = list_next_stamps(session, caller, since)
+    has_more = len(stamps) > PAGE_SIZE
+    cursor = stamps[PAGE_SIZE - 1][0] if has_more else change_clock
+    changes = []
+    for name in dict.fromkeys(name for _, name in stamps):
+        entity = ENTITIES_BY_NAME[name]
+        query = select(entity.model).where(
+            entity.build_read_filter(caller),
+            entity.model.server_updated_at.between(since + 1, cursor),
+        )
+        changes += [build_change(entity, row, caller) for row in session.scalars(query)]
+    return PullResponse(changes=changes, cursor=str(cursor), has_more=has_more)

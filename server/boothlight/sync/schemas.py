@@ -1,0 +1,54 @@
+from typing import Annotated, Any, Literal
+from uuid import UUID
+
+from pydantic import Field, StringConstraints
+
+from boothlight.core.errors import ErrorDetail
+from boothlight.core.schemas import CamelModel, Instant
+
+Cursor = Annotated[str, StringConstraints(pattern=r"^[0-9]{1,18}$")]
+OperationKind = Literal["upsert", "delete"]
+
+
+class SyncOp(CamelModel):
+    id: UUID
+    entity: str = Field(max_length=40)
+    entity_id: UUID
+    op: OperationKind
+    payload: dict[str, Any] = Field(default_factory=dict)
+    created_at: Instant
+    base_updated_at: Cursor | None = None
+
+
+class PushRequest(CamelModel):
+    device_id: UUID
+    # A malformed operation is parsed as a dict, and is rejected without affecting the others.
+    ops: list[Annotated[SyncOp | dict[str, Any], Field(union_mode="left_to_right")]] = Field(
+        max_length=500
+    )
+
+
+class Change(CamelModel):
+    entity: str
+    entity_id: UUID
+    op: OperationKind
+    payload: dict[str, Any] = Field(
+        description="The entity's Public schema; for a delete, only serverUpdatedAt."
+    )
+
+
+class OperationResult(CamelModel):
+    id: str
+    status: Literal["applied", "rejected", "retry"]
+    error: ErrorDetail | None = None
+    change: Change | None = None
+
+
+class PushResponse(CamelModel):
+    results: list[OperationResult]
+
+
+class PullResponse(CamelModel):
+    changes: list[Change]
+    cursor: str
+    has_more: bool

@@ -1,0 +1,3 @@
+from boothlight.worker import app
+
+__all__ = ["app"]
