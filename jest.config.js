@@ -1,0 +1,36 @@
+const COMMON_OPTIONS = {
+  roots: ['<rootDir>/__tests__'],
+  transformIgnorePatterns: [
+    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
+    '/node_modules/react-native-reanimated/plugin/',
+    '/node_modules/@react-native/babel-preset/',
+  ],
+};
+
+const createScreenProject = (platform) => ({
+  ...COMMON_OPTIONS,
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ['<rootDir>/__tests__/components/**/*.test.js'],
+  setupFilesAfterEnv: ['<rootDir>/test/setupScreens.js'],
+});
+
+module.exports = {
+  testTimeout: 60000,
+  workerIdleMemoryLimit: '1GB',
+  projects: [
+    {
+      ...COMMON_OPTIONS,
+      displayName: 'tools',
+      testEnvironment: 'node',
+      testMatch: ['<rootDir>/__tests__/tools/**/*.test.js'],
+      transform: {
+        '\\.[jt]sx?$': 'babel-jest',
+        '\\.(jpg|png|ttf|wav|m4a|tflite)$': 'jest-expo/src/preset/assetFileTransformer.js',
+      },
+      setupFilesAfterEnv: ['<rootDir>/test/setupTools.js'],
+    },
+    createScreenProject('ios'),
+    createScreenProject('android'),
+  ],
+};

@@ -1,0 +1,1670 @@
+/** AccountPublic */
+export interface AccountPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /** Businessname */
+  businessName?: string | null;
+  /** Logoassetid */
+  logoAssetId?: string | null;
+  /**
+   * Country
+   * @pattern ^[A-Z]{2}$
+   */
+  country: string;
+  /** Currency */
+  currency: string;
+  /** Timezone */
+  timeZone: string;
+  /** Exitpin */
+  exitPin?: string | null;
+  /**
+   * Owneruserid
+   * @format uuid
+   */
+  ownerUserId: string;
+}
+/** AccountUpdate */
+export interface AccountUpdate {
+  /**
+   * Businessname
+   * @default null
+   */
+  businessName?: string | null;
+  /**
+   * Logoassetid
+   * @default null
+   */
+  logoAssetId?: string | null;
+  /**
+   * Country
+   * @pattern ^[A-Z]{2}$
+   */
+  country: string;
+  /** Currency */
+  currency: string;
+  /** Timezone */
+  timeZone: string;
+  /**
+   * Exitpin
+   * @default null
+   */
+  exitPin?: string | null;
+}
+/** AssetCreate */
+export interface AssetCreate {
+  /** Kind */
+  kind: "original" | "print" | "logo" | "designImage" | "composition" | "music";
+  /**
+   * Eventid
+   * @default null
+   */
+  eventId?: string | null;
+  /**
+   * Captureid
+   * @default null
+   */
+  captureId?: string | null;
+  /**
+   * Shotindex
+   * @default null
+   */
+  shotIndex?: number | null;
+}
+/** AssetPublic */
+export interface AssetPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /** Kind */
+  kind: "original" | "print" | "logo" | "designImage" | "composition" | "music";
+  /**
+   * Eventid
+   * @default null
+   */
+  eventId?: string | null;
+  /**
+   * Captureid
+   * @default null
+   */
+  captureId?: string | null;
+  /**
+   * Shotindex
+   * @default null
+   */
+  shotIndex?: number | null;
+  /** Remoteurl */
+  remoteUrl: string | null;
+  /** Contenttype */
+  contentType: string | null;
+  /** Md5 */
+  md5: string | null;
+}
+/** BoothSessionCreate */
+export interface BoothSessionCreate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+}
+/** BoothSessionPublic */
+export interface BoothSessionPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+}
+/** CamelModel */
+export type CamelModel = object;
+/** CapturePublic */
+export interface CapturePublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Sessionid
+   * @default null
+   */
+  sessionId?: string | null;
+  /** Mode */
+  mode:
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen";
+  /**
+   * Guesttoken
+   * @format uuid
+   */
+  guestToken: string;
+  /**
+   * Approved
+   * @default true
+   */
+  approved?: boolean;
+  /**
+   * Durations
+   * @default null
+   */
+  durationS?: number | null;
+  /** Remoteurl */
+  remoteUrl: string | null;
+  /** Thumbnailurl */
+  thumbnailUrl: string | null;
+  /** Mediatype */
+  mediaType: string | null;
+  /** Md5 */
+  md5: string | null;
+  /** Width */
+  width: number | null;
+  /** Height */
+  height: number | null;
+}
+/** CaptureUpdate */
+export interface CaptureUpdate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Sessionid
+   * @default null
+   */
+  sessionId?: string | null;
+  /** Mode */
+  mode:
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen";
+  /**
+   * Guesttoken
+   * @format uuid
+   */
+  guestToken: string;
+  /**
+   * Approved
+   * @default true
+   */
+  approved?: boolean;
+  /**
+   * Durations
+   * @default null
+   */
+  durationS?: number | null;
+}
+/**
+ * Composition
+ * A design exported for the server: background, then photos in slots, then overlay.
+ */
+export interface Composition {
+  /**
+   * Inputhash
+   * @maxLength 64
+   */
+  inputHash: string;
+  /**
+   * Width
+   * @min 1
+   * @max 1920
+   */
+  width: number;
+  /**
+   * Height
+   * @min 1
+   * @max 1920
+   */
+  height: number;
+  /**
+   * Backgroundassetid
+   * @format uuid
+   */
+  backgroundAssetId: string;
+  /**
+   * Overlayassetid
+   * @format uuid
+   */
+  overlayAssetId: string;
+  /**
+   * Slots
+   * @maxItems 4
+   * @minItems 1
+   */
+  slots: CompositionSlot[];
+}
+/** CompositionSlot */
+export interface CompositionSlot {
+  /** X */
+  x: number;
+  /** Y */
+  y: number;
+  /**
+   * W
+   * @exclusiveMin 0
+   */
+  w: number;
+  /**
+   * H
+   * @exclusiveMin 0
+   */
+  h: number;
+  /**
+   * Rotation
+   * @default 0
+   */
+  rotation?: number;
+  /**
+   * Shape
+   * @default "rectangle"
+   */
+  shape?: "rectangle" | "rounded" | "circle" | "arch";
+  /**
+   * Cornerradius
+   * @default 0
+   */
+  cornerRadius?: number;
+}
+/** ContactCreate */
+export interface ContactCreate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Email
+   * @default null
+   */
+  email?: string | null;
+  /**
+   * Phone
+   * @default null
+   */
+  phone?: string | null;
+  /**
+   * Consentat
+   * @format date-time
+   */
+  consentAt: string;
+  /**
+   * Consenttext
+   * @maxLength 20000
+   */
+  consentText: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+}
+/** ContactPublic */
+export interface ContactPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Email
+   * @default null
+   */
+  email?: string | null;
+  /**
+   * Phone
+   * @default null
+   */
+  phone?: string | null;
+  /**
+   * Consentat
+   * @format date-time
+   */
+  consentAt: string;
+  /**
+   * Consenttext
+   * @maxLength 20000
+   */
+  consentText: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+}
+/** DesignPublic */
+export interface DesignPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /** Size */
+  size: "2x6" | "4x6" | "square" | "story";
+  /** Orientation */
+  orientation: "portrait" | "landscape";
+  /**
+   * Accentcolor
+   * @pattern ^#[0-9A-Fa-f]{6}$
+   */
+  accentColor: string;
+  /**
+   * Layers
+   * @maxItems 100
+   */
+  layers: Layer[];
+  /**
+   * Photoslots
+   * @min 1
+   * @max 4
+   */
+  photoSlots: number;
+  /**
+   * Isbuiltin
+   * @default false
+   */
+  isBuiltIn?: boolean;
+}
+/** DesignUpdate */
+export interface DesignUpdate {
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /** Size */
+  size: "2x6" | "4x6" | "square" | "story";
+  /** Orientation */
+  orientation: "portrait" | "landscape";
+  /**
+   * Accentcolor
+   * @pattern ^#[0-9A-Fa-f]{6}$
+   */
+  accentColor: string;
+  /**
+   * Layers
+   * @maxItems 100
+   */
+  layers: Layer[];
+  /**
+   * Photoslots
+   * @min 1
+   * @max 4
+   */
+  photoSlots: number;
+}
+/** EventPublic */
+export interface EventPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /**
+   * Printedtitle
+   * @default null
+   */
+  printedTitle?: string | null;
+  /**
+   * Date
+   * @default null
+   */
+  date?: string | null;
+  /**
+   * Lastdate
+   * @default null
+   */
+  lastDate?: string | null;
+  /**
+   * Venue
+   * @default null
+   */
+  venue?: string | null;
+  /**
+   * Notes
+   * @default null
+   */
+  notes?: string | null;
+  /**
+   * Clientemail
+   * @default null
+   */
+  clientEmail?: string | null;
+  /**
+   * Status
+   * @default "draft"
+   */
+  status?: "draft" | "scheduled" | "live" | "ended" | "archived";
+  /**
+   * Modes
+   * @maxItems 12
+   * @minItems 1
+   * @default ["photo"]
+   */
+  modes?: (
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen"
+  )[];
+  /**
+   * Defaultmode
+   * @default "photo"
+   */
+  defaultMode?:
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen";
+  /**
+   * Countdowns
+   * @min 3
+   * @max 10
+   * @default 3
+   */
+  countdownS?: number;
+  /** An event's settings for the still capture modes. */
+  stillSettings?: StillSettings;
+  /** An event's settings for the video capture modes. */
+  videoSettings?: VideoSettings;
+  /**
+   * Designid
+   * @default null
+   */
+  designId?: string | null;
+  /**
+   * Singlephotodesignid
+   * @default null
+   */
+  singlePhotoDesignId?: string | null;
+  /**
+   * Accentcolor
+   * @default null
+   */
+  accentColor?: string | null;
+  /**
+   * Logoassetid
+   * @default null
+   */
+  logoAssetId?: string | null;
+  /** @default null */
+  printComposition?: Composition | null;
+  /** @default null */
+  singlePhotoComposition?: Composition | null;
+  /**
+   * Printsize
+   * @default "2x6"
+   */
+  printSize?: "2x6" | "4x6" | "none";
+  /**
+   * Printcopies
+   * @min 1
+   * @max 4
+   * @default 1
+   */
+  printCopies?: number;
+  /** An event's print automation and limits. */
+  printSettings?: PrintSettings;
+  /**
+   * Sharechannels
+   * @maxItems 5
+   * @default ["qr","email","sms","nearby"]
+   */
+  shareChannels?: ("email" | "sms" | "qr" | "nearby" | "station")[];
+  /**
+   * Consenttext
+   * Empty selects the standard wording.
+   * @maxLength 20000
+   * @default ""
+   */
+  consentText?: string;
+  /**
+   * Emailsubject
+   * @default null
+   */
+  emailSubject?: string | null;
+  /**
+   * Emailmessage
+   * @default null
+   */
+  emailMessage?: string | null;
+  /**
+   * Surveyid
+   * @default null
+   */
+  surveyId?: string | null;
+  /**
+   * Dropofflock
+   * @default false
+   */
+  dropOffLock?: boolean;
+  /**
+   * Language
+   * @default "en"
+   */
+  language?: "en" | "es" | "fr" | "de";
+  /** @default null */
+  openingHours?: OpeningHours | null;
+  /**
+   * Autoapprove
+   * @default true
+   */
+  autoApprove?: boolean;
+  /**
+   * Galleryenabled
+   * @default true
+   */
+  galleryEnabled?: boolean;
+  /**
+   * Virtualenabled
+   * @default false
+   */
+  virtualEnabled?: boolean;
+  /**
+   * Operatorids
+   * @maxItems 100
+   * @default []
+   */
+  operatorIds?: string[];
+  /** Gallerytoken */
+  galleryToken: string;
+  /** Virtualslug */
+  virtualSlug: string;
+}
+/** EventUpdate */
+export interface EventUpdate {
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /**
+   * Printedtitle
+   * @default null
+   */
+  printedTitle?: string | null;
+  /**
+   * Date
+   * @default null
+   */
+  date?: string | null;
+  /**
+   * Lastdate
+   * @default null
+   */
+  lastDate?: string | null;
+  /**
+   * Venue
+   * @default null
+   */
+  venue?: string | null;
+  /**
+   * Notes
+   * @default null
+   */
+  notes?: string | null;
+  /**
+   * Clientemail
+   * @default null
+   */
+  clientEmail?: string | null;
+  /**
+   * Status
+   * @default "draft"
+   */
+  status?: "draft" | "scheduled" | "live" | "ended" | "archived";
+  /**
+   * Modes
+   * @maxItems 12
+   * @minItems 1
+   * @default ["photo"]
+   */
+  modes?: (
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen"
+  )[];
+  /**
+   * Defaultmode
+   * @default "photo"
+   */
+  defaultMode?:
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen";
+  /**
+   * Countdowns
+   * @min 3
+   * @max 10
+   * @default 3
+   */
+  countdownS?: number;
+  /** An event's settings for the still capture modes. */
+  stillSettings?: StillSettings;
+  /** An event's settings for the video capture modes. */
+  videoSettings?: VideoSettings;
+  /**
+   * Designid
+   * @default null
+   */
+  designId?: string | null;
+  /**
+   * Singlephotodesignid
+   * @default null
+   */
+  singlePhotoDesignId?: string | null;
+  /**
+   * Accentcolor
+   * @default null
+   */
+  accentColor?: string | null;
+  /**
+   * Logoassetid
+   * @default null
+   */
+  logoAssetId?: string | null;
+  /** @default null */
+  printComposition?: Composition | null;
+  /** @default null */
+  singlePhotoComposition?: Composition | null;
+  /**
+   * Printsize
+   * @default "2x6"
+   */
+  printSize?: "2x6" | "4x6" | "none";
+  /**
+   * Printcopies
+   * @min 1
+   * @max 4
+   * @default 1
+   */
+  printCopies?: number;
+  /** An event's print automation and limits. */
+  printSettings?: PrintSettings;
+  /**
+   * Sharechannels
+   * @maxItems 5
+   * @default ["qr","email","sms","nearby"]
+   */
+  shareChannels?: ("email" | "sms" | "qr" | "nearby" | "station")[];
+  /**
+   * Consenttext
+   * Empty selects the standard wording.
+   * @maxLength 20000
+   * @default ""
+   */
+  consentText?: string;
+  /**
+   * Emailsubject
+   * @default null
+   */
+  emailSubject?: string | null;
+  /**
+   * Emailmessage
+   * @default null
+   */
+  emailMessage?: string | null;
+  /**
+   * Surveyid
+   * @default null
+   */
+  surveyId?: string | null;
+  /**
+   * Dropofflock
+   * @default false
+   */
+  dropOffLock?: boolean;
+  /**
+   * Language
+   * @default "en"
+   */
+  language?: "en" | "es" | "fr" | "de";
+  /** @default null */
+  openingHours?: OpeningHours | null;
+  /**
+   * Autoapprove
+   * @default true
+   */
+  autoApprove?: boolean;
+  /**
+   * Galleryenabled
+   * @default true
+   */
+  galleryEnabled?: boolean;
+  /**
+   * Virtualenabled
+   * @default false
+   */
+  virtualEnabled?: boolean;
+  /**
+   * Operatorids
+   * @maxItems 100
+   * @default []
+   */
+  operatorIds?: string[];
+}
+/**
+ * Layer
+ * Only the app draws layers, so their other properties are stored as given.
+ */
+export interface Layer {
+  /** X */
+  x: number;
+  /** Y */
+  y: number;
+  /**
+   * W
+   * @exclusiveMin 0
+   */
+  w: number;
+  /**
+   * H
+   * @exclusiveMin 0
+   */
+  h: number;
+  /** Type */
+  type: "background" | "artwork" | "photo" | "text" | "image" | "logo";
+  [key: string]: any;
+}
+/** OpeningHours */
+export interface OpeningHours {
+  /**
+   * Opensat
+   * @pattern ^([01][0-9]|2[0-3]):[0-5][0-9]$
+   */
+  opensAt: string;
+  /**
+   * Closesat
+   * @pattern ^([01][0-9]|2[0-3]):[0-5][0-9]$
+   */
+  closesAt: string;
+}
+/** PrintJobPublic */
+export interface PrintJobPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Captureid
+   * @format uuid
+   */
+  captureId: string;
+  /**
+   * Installationid
+   * @format uuid
+   */
+  installationId: string;
+  /** Size */
+  size: "2x6" | "4x6";
+  /**
+   * Copies
+   * @min 1
+   * @max 4
+   */
+  copies: number;
+  /**
+   * Status
+   * @default "queued"
+   */
+  status?: "queued" | "printing" | "done" | "unconfirmed" | "failed";
+  /**
+   * Error
+   * @default null
+   */
+  error?: string | null;
+}
+/** PrintJobUpdate */
+export interface PrintJobUpdate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Captureid
+   * @format uuid
+   */
+  captureId: string;
+  /**
+   * Installationid
+   * @format uuid
+   */
+  installationId: string;
+  /** Size */
+  size: "2x6" | "4x6";
+  /**
+   * Copies
+   * @min 1
+   * @max 4
+   */
+  copies: number;
+  /**
+   * Status
+   * @default "queued"
+   */
+  status?: "queued" | "printing" | "done" | "unconfirmed" | "failed";
+  /**
+   * Error
+   * @default null
+   */
+  error?: string | null;
+}
+/**
+ * PrintSettings
+ * An event's print automation and limits.
+ */
+export type PrintSettings = object;
+/** SharePublic */
+export interface SharePublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Captureid
+   * @format uuid
+   */
+  captureId: string;
+  /** Channel */
+  channel: "email" | "sms" | "qr" | "nearby" | "station";
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+  /**
+   * Recipient
+   * @default null
+   */
+  recipient?: string | null;
+  /**
+   * Hasconsent
+   * @default false
+   */
+  hasConsent?: boolean;
+  /**
+   * Status
+   * @default "queued"
+   */
+  status?: "queued" | "sent" | "failed";
+  /** Error */
+  error: string | null;
+}
+/** ShareUpdate */
+export interface ShareUpdate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Captureid
+   * @format uuid
+   */
+  captureId: string;
+  /** Channel */
+  channel: "email" | "sms" | "qr" | "nearby" | "station";
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+  /**
+   * Recipient
+   * @default null
+   */
+  recipient?: string | null;
+  /**
+   * Hasconsent
+   * @default false
+   */
+  hasConsent?: boolean;
+  /**
+   * Status
+   * @default "queued"
+   */
+  status?: "queued" | "sent" | "failed";
+}
+/**
+ * StillSettings
+ * An event's settings for the still capture modes.
+ */
+export type StillSettings = object;
+/** UserPublic */
+export interface UserPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /** Role */
+  role: "owner" | "operator";
+  /** Name */
+  name: string;
+  /** Email */
+  email: string;
+}
+/**
+ * VideoSettings
+ * An event's settings for the video capture modes.
+ */
+export type VideoSettings = object;
+/** Change */
+export interface Change {
+  /** Entity */
+  entity: string;
+  /**
+   * Entityid
+   * @format uuid
+   */
+  entityId: string;
+  /** Op */
+  op: "upsert" | "delete";
+  /**
+   * Payload
+   * The entity's Public schema; for a delete, only serverUpdatedAt.
+   */
+  payload: Record<string, any>;
+}
+/** DeviceCreate */
+export interface DeviceCreate {
+  /**
+   * Installationid
+   * @format uuid
+   */
+  installationId?: string;
+  /**
+   * Label
+   * @minLength 1
+   * @maxLength 80
+   * @default "Unnamed device"
+   */
+  label?: string;
+  /**
+   * Kind
+   * @default "phone"
+   */
+  kind?: "phone" | "tablet";
+}
+/** ErrorDetail */
+export interface ErrorDetail {
+  /** Code */
+  code: string;
+  /** Message */
+  message: string;
+}
+/** ErrorResponse */
+export interface ErrorResponse {
+  error: ErrorDetail;
+}
+/** Health */
+export interface Health {
+  /**
+   * Servertime
+   * @format date-time
+   */
+  serverTime: string;
+}
+/** LoginRequest */
+export interface LoginRequest {
+  /**
+   * Email
+   * @maxLength 254
+   * @pattern ^[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*@[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*\.[^\s@<>()\[\],;:"\\.\x00-\x1f]{2,}$
+   */
+  email: string;
+  /**
+   * Password
+   * @maxLength 200
+   */
+  password: string;
+  device?: DeviceCreate;
+}
+/** OperationResult */
+export interface OperationResult {
+  /** Id */
+  id: string;
+  /** Status */
+  status: "applied" | "rejected" | "retry";
+  error?: ErrorDetail | null;
+  change?: Change | null;
+}
+/** Profile */
+export interface Profile {
+  user: UserPublic;
+  account: AccountPublic;
+  /**
+   * Deviceid
+   * @format uuid
+   */
+  deviceId: string;
+  /** Publicbaseurl */
+  publicBaseUrl: string;
+  /** Communityurl */
+  communityUrl: string | null;
+}
+/** PullResponse */
+export interface PullResponse {
+  /** Changes */
+  changes: Change[];
+  /** Cursor */
+  cursor: string;
+  /** Hasmore */
+  hasMore: boolean;
+}
+/** PushRequest */
+export interface PushRequest {
+  /**
+   * Deviceid
+   * @format uuid
+   */
+  deviceId: string;
+  /**
+   * Ops
+   * @maxItems 500
+   */
+  ops: (SyncOp | Record<string, any>)[];
+}
+/** PushResponse */
+export interface PushResponse {
+  /** Results */
+  results: OperationResult[];
+}
+/** RefreshRequest */
+export interface RefreshRequest {
+  /**
+   * Refreshtoken
+   * @maxLength 200
+   */
+  refreshToken: string;
+}
+/** RegisterRequest */
+export interface RegisterRequest {
+  /**
+   * Email
+   * @maxLength 254
+   * @pattern ^[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*@[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*\.[^\s@<>()\[\],;:"\\.\x00-\x1f]{2,}$
+   */
+  email: string;
+  /**
+   * Password
+   * @minLength 8
+   * @maxLength 200
+   */
+  password: string;
+  device?: DeviceCreate;
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+}
+/** ShareDelivery */
+export interface ShareDelivery {
+  /** Status */
+  status: "queued" | "sent" | "failed";
+}
+/** SyncOp */
+export interface SyncOp {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Entity
+   * @maxLength 40
+   */
+  entity: string;
+  /**
+   * Entityid
+   * @format uuid
+   */
+  entityId: string;
+  /** Op */
+  op: "upsert" | "delete";
+  /** Payload */
+  payload?: Record<string, any>;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /** Baseupdatedat */
+  baseUpdatedAt?: string | null;
+}
+/** TokenPair */
+export interface TokenPair {
+  /** Accesstoken */
+  accessToken: string;
+  /** Refreshtoken */
+  refreshToken: string;
+}
+/** UploadResult */
+export interface UploadResult {
+  /** Remoteurl */
+  remoteUrl: string;
+  /** Thumbnailurl */
+  thumbnailUrl: string | null;
+  /** Md5 */
+  md5: string;
+}
+import type {
+  AxiosInstance,
+  AxiosRequestConfig,
+  AxiosResponse,
+  ResponseType,
+} from "axios";
+export type QueryParamsType = Record<string | number, any>;
+export interface FullRequestParams
+  extends Omit<AxiosRequestConfig, "data" | "params" | "url" | "responseType"> {
+  /** set parameter to `true` for call `securityWorker` for this request */
+  secure?: boolean;
+  /** request path */
+  path: string;
+  /** content type of request body */
+  type?: ContentType;
+  /** query params */
+  query?: QueryParamsType;
+  /** format of response (i.e. response.json() -> format: "json") */
+  format?: ResponseType;
+  /** request body */
+  body?: unknown;
+}
+export type RequestParams = Omit<
+  FullRequestParams,
+  "body" | "method" | "query" | "path"
+>;
+export interface ApiConfig<SecurityDataType = unknown>
+  extends Omit<AxiosRequestConfig, "data" | "cancelToken"> {
+  securityWorker?: (
+    securityData: SecurityDataType | null,
+  ) => Promise<AxiosRequestConfig | void> | AxiosRequestConfig | void;
+  secure?: boolean;
+  format?: ResponseType;
+}
+export declare enum ContentType {
+  Json = "application/json",
+  JsonApi = "application/vnd.api+json",
+  FormData = "multipart/form-data",
+  UrlEncoded = "application/x-www-form-urlencoded",
+  Text = "text/plain",
+}
+export declare class HttpClient<SecurityDataType = unknown> {
+  instance: AxiosInstance;
+  private securityData;
+  private securityWorker?;
+  private secure?;
+  private format?;
+  constructor({
+    securityWorker,
+    secure,
+    format,
+    ...axiosConfig
+  }?: ApiConfig<SecurityDataType>);
+  setSecurityData: (data: SecurityDataType | null) => void;
+  protected mergeRequestParams(
+    params1: AxiosRequestConfig,
+    params2?: AxiosRequestConfig,
+  ): AxiosRequestConfig;
+  protected stringifyFormItem(formItem: unknown): string;
+  protected createFormData(input: Record<string, unknown>): FormData;
+  request: <T = any, _E = any>({
+    secure,
+    path,
+    type,
+    query,
+    format,
+    body,
+    ...params
+  }: FullRequestParams) => Promise<T>;
+}
+/**
+ * @title Boothlight
+ * @version 1.0.0
+ */
+export declare class Api<
+  SecurityDataType extends unknown,
+> extends HttpClient<SecurityDataType> {
+  assets: {
+    /**
+     * No description
+     *
+     * @tags assets
+     * @name UploadAsset
+     * @summary Upload Asset
+     * @request POST:/assets/{asset_id}/upload
+     * @secure
+     */
+    uploadAsset: (
+      assetId: string,
+      data: {
+        /** @format binary */
+        file: File;
+        md5: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<UploadResult>>;
+  };
+  auth: {
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RegisterOwner
+     * @summary Register Owner
+     * @request POST:/auth/register
+     */
+    registerOwner: (
+      data: RegisterRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<TokenPair>>;
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name SignIn
+     * @summary Sign In
+     * @request POST:/auth/login
+     */
+    signIn: (
+      data: LoginRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<TokenPair>>;
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RefreshSession
+     * @summary Refresh Session
+     * @request POST:/auth/refresh
+     */
+    refreshSession: (
+      data: RefreshRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<TokenPair>>;
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name SignOut
+     * @summary Sign Out
+     * @request POST:/auth/logout
+     */
+    signOut: (
+      data: RefreshRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name GetProfile
+     * @summary Get Profile
+     * @request GET:/auth/profile
+     * @secure
+     */
+    getProfile: (params?: RequestParams) => Promise<AxiosResponse<Profile>>;
+  };
+  captures: {
+    /**
+     * No description
+     *
+     * @tags captures
+     * @name UploadCapture
+     * @summary Upload Capture
+     * @request POST:/captures/{capture_id}/upload
+     * @secure
+     */
+    uploadCapture: (
+      captureId: string,
+      data: {
+        /** @format binary */
+        file: File;
+        md5: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<UploadResult>>;
+  };
+  shares: {
+    /**
+     * No description
+     *
+     * @tags shares
+     * @name SendShare
+     * @summary Send Share
+     * @request POST:/shares/{share_id}/send
+     * @secure
+     */
+    sendShare: (
+      shareId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<ShareDelivery>>;
+  };
+  health: {
+    /**
+     * No description
+     *
+     * @tags sync
+     * @name GetHealth
+     * @summary Get Health
+     * @request GET:/health
+     */
+    getHealth: (params?: RequestParams) => Promise<AxiosResponse<Health>>;
+  };
+  sync: {
+    /**
+     * No description
+     *
+     * @tags sync
+     * @name PushOperations
+     * @summary Push Operations
+     * @request POST:/sync/push
+     * @secure
+     */
+    pushOperations: (
+      data: PushRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PushResponse>>;
+    /**
+     * No description
+     *
+     * @tags sync
+     * @name PullChanges
+     * @summary Pull Changes
+     * @request GET:/sync/pull
+     * @secure
+     */
+    pullChanges: (
+      query?: {
+        /**
+         * Since
+         * @default "0"
+         * @pattern ^[0-9]{1,18}$
+         */
+        since?: string;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PullResponse>>;
+  };
+}

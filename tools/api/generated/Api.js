@@ -1,0 +1,313 @@
+import axios from "axios";
+export var ContentType;
+(function (ContentType) {
+  ContentType["Json"] = "application/json";
+  ContentType["JsonApi"] = "application/vnd.api+json";
+  ContentType["FormData"] = "multipart/form-data";
+  ContentType["UrlEncoded"] = "application/x-www-form-urlencoded";
+  ContentType["Text"] = "text/plain";
+})(ContentType || (ContentType = {}));
+export class HttpClient {
+  instance;
+  securityData = null;
+  securityWorker;
+  secure;
+  format;
+  constructor({ securityWorker, secure, format, ...axiosConfig } = {}) {
+    this.instance = axios.create({
+      ...axiosConfig,
+      baseURL: axiosConfig.baseURL || "",
+    });
+    this.secure = secure;
+    this.format = format;
+    this.securityWorker = securityWorker;
+  }
+  setSecurityData = (data) => {
+    this.securityData = data;
+  };
+  mergeRequestParams(params1, params2) {
+    const method = params1.method || (params2 && params2.method);
+    return {
+      ...this.instance.defaults,
+      ...params1,
+      ...(params2 || {}),
+      headers: {
+        ...((method && this.instance.defaults.headers[method.toLowerCase()]) ||
+          {}),
+        ...(params1.headers || {}),
+        ...((params2 && params2.headers) || {}),
+      },
+    };
+  }
+  stringifyFormItem(formItem) {
+    if (typeof formItem === "object" && formItem !== null) {
+      return JSON.stringify(formItem);
+    } else {
+      return `${formItem}`;
+    }
+  }
+  createFormData(input) {
+    if (input instanceof FormData) {
+      return input;
+    }
+    return Object.keys(input || {}).reduce((formData, key) => {
+      const property = input[key];
+      const propertyContent = property instanceof Array ? property : [property];
+      for (const formItem of propertyContent) {
+        const isFileType = formItem instanceof Blob || formItem instanceof File;
+        formData.append(
+          key,
+          isFileType ? formItem : this.stringifyFormItem(formItem),
+        );
+      }
+      return formData;
+    }, new FormData());
+  }
+  request = async ({ secure, path, type, query, format, body, ...params }) => {
+    const secureParams =
+      ((typeof secure === "boolean" ? secure : this.secure) &&
+        this.securityWorker &&
+        (await this.securityWorker(this.securityData))) ||
+      {};
+    const requestParams = this.mergeRequestParams(params, secureParams);
+    const responseFormat = format || this.format || undefined;
+    if (
+      type === ContentType.FormData &&
+      body &&
+      body !== null &&
+      typeof body === "object"
+    ) {
+      body = this.createFormData(body);
+    }
+    if (
+      type === ContentType.Text &&
+      body &&
+      body !== null &&
+      typeof body !== "string"
+    ) {
+      body = JSON.stringify(body);
+    }
+    return this.instance
+      .request({
+        ...requestParams,
+        headers: {
+          ...(requestParams.headers || {}),
+          ...(type ? { "Content-Type": type } : {}),
+        },
+        params: query,
+        responseType: responseFormat,
+        data: body,
+        url: path,
+      })
+      .then((response) => response.data);
+  };
+}
+/**
+ * @title Boothlight
+ * @version 1.0.0
+ */
+export class Api extends HttpClient {
+  assets = {
+    /**
+     * No description
+     *
+     * @tags assets
+     * @name UploadAsset
+     * @summary Upload Asset
+     * @request POST:/assets/{asset_id}/upload
+     * @secure
+     */
+    uploadAsset: (assetId, data, params = {}) =>
+      this.request({
+        path: `/assets/${assetId}/upload`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: ContentType.FormData,
+        format: "json",
+        ...params,
+      }),
+  };
+  auth = {
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RegisterOwner
+     * @summary Register Owner
+     * @request POST:/auth/register
+     */
+    registerOwner: (data, params = {}) =>
+      this.request({
+        path: `/auth/register`,
+        method: "POST",
+        body: data,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name SignIn
+     * @summary Sign In
+     * @request POST:/auth/login
+     */
+    signIn: (data, params = {}) =>
+      this.request({
+        path: `/auth/login`,
+        method: "POST",
+        body: data,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RefreshSession
+     * @summary Refresh Session
+     * @request POST:/auth/refresh
+     */
+    refreshSession: (data, params = {}) =>
+      this.request({
+        path: `/auth/refresh`,
+        method: "POST",
+        body: data,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name SignOut
+     * @summary Sign Out
+     * @request POST:/auth/logout
+     */
+    signOut: (data, params = {}) =>
+      this.request({
+        path: `/auth/logout`,
+        method: "POST",
+        body: data,
+        type: ContentType.Json,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name GetProfile
+     * @summary Get Profile
+     * @request GET:/auth/profile
+     * @secure
+     */
+    getProfile: (params = {}) =>
+      this.request({
+        path: `/auth/profile`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  captures = {
+    /**
+     * No description
+     *
+     * @tags captures
+     * @name UploadCapture
+     * @summary Upload Capture
+     * @request POST:/captures/{capture_id}/upload
+     * @secure
+     */
+    uploadCapture: (captureId, data, params = {}) =>
+      this.request({
+        path: `/captures/${captureId}/upload`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: ContentType.FormData,
+        format: "json",
+        ...params,
+      }),
+  };
+  shares = {
+    /**
+     * No description
+     *
+     * @tags shares
+     * @name SendShare
+     * @summary Send Share
+     * @request POST:/shares/{share_id}/send
+     * @secure
+     */
+    sendShare: (shareId, params = {}) =>
+      this.request({
+        path: `/shares/${shareId}/send`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  health = {
+    /**
+     * No description
+     *
+     * @tags sync
+     * @name GetHealth
+     * @summary Get Health
+     * @request GET:/health
+     */
+    getHealth: (params = {}) =>
+      this.request({
+        path: `/health`,
+        method: "GET",
+        format: "json",
+        ...params,
+      }),
+  };
+  sync = {
+    /**
+     * No description
+     *
+     * @tags sync
+     * @name PushOperations
+     * @summary Push Operations
+     * @request POST:/sync/push
+     * @secure
+     */
+    pushOperations: (data, params = {}) =>
+      this.request({
+        path: `/sync/push`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags sync
+     * @name PullChanges
+     * @summary Pull Changes
+     * @request GET:/sync/pull
+     * @secure
+     */
+    pullChanges: (query, params = {}) =>
+      this.request({
+        path: `/sync/pull`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+}
