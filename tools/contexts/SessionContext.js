@@ -1,0 +1,71 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import * as Device from 'expo-device';
+import { createContext, useContext, useEffect, useMemo, useReducer } from 'react';
+import { createApiClient } from '../api/client';
+import { createTokenStore } from '../api/tokenStore';
+import { createAuthenticator } from '../session/authenticator';
+import { INITIAL_SESSION, sessionReducer } from '../session/sessionReducer';
+import { useServices } from './ServicesContext';
+
+const SessionContext = createContext(null);
+
+const describeDevice = () => {
+  const isTablet = Device.deviceType === Device.DeviceType.TABLET;
+  return {
+    kind: isTablet ? 'tablet' : 'phone',
+    label: Device.modelName || (isTablet ? 'Tablet' : 'Phone'),
+  };
+};
+
+export const SessionProvider = ({ children }) => {
+  const { apiUrl, httpAdapter, secureStore } = useServices();
+  const [session, dispatch] = useReducer(sessionReducer, INITIAL_SESSION);
+
+  const { api, authenticator } = useMemo(() => {
+    const tokenStore = createTokenStore(secureStore);
+    const onSessionExpired = () => dispatch({ type: 'expired' });
+    const client = createApiClient({ apiUrl, httpAdapter, tokenStore, onSessionExpired });
+    return {
+      api: client,
+      authenticator: createAuthenticator({
+        api: client,
+        tokenStore,
+        keyValueStore: AsyncStorage,
+        deviceDescription: describeDevice(),
+      }),
+    };
+  }, [apiUrl, httpAdapter, secureStore]);
+
+  useEffect(() => {
+    authenticator.restoreProfile().then((storedProfile) => {
+      dispatch({ type: 'restored', profile: storedProfile });
+      if (storedProfile) {
+        // Offline, the stored profile remains in use.
+        authenticator.refreshProfile().then(
+          (profile) => dispatch({ type: 'profileRefreshed', profile }),
+          () => {},
+        );
+      }
+    });
+  }, [authenticator]);
+
+  const value = useMemo(() => {
+    const startSession = async (authenticate, credentials) => {
+      dispatch({ type: 'signedIn', profile: await authenticate(credentials) });
+    };
+    return {
+      ...session,
+      api,
+      signIn: (credentials) => startSession(authenticator.signIn, credentials),
+      createAccount: (credentials) => startSession(authenticator.createAccount, credentials),
+      signOut: async () => {
+        await authenticator.signOut();
+        dispatch({ type: 'signedOut' });
+      },
+    };
+  }, [session, api, authenticator]);
+
+  return <SessionContext value={value}>{children}</SessionContext>;
+};
+
+export const useSession = () => useContext(SessionContext);

@@ -1,0 +1,106 @@
+import { normalizeSearchText } from '../searchText';
+
+const SEARCHED_FIELDS = [
+  'name',
+  'printedTitle',
+  'venue',
+  'email',
+  'phone',
+  'clientName',
+  'clientEmail',
+];
+
+const SELECT_RECORDS = `SELECT data, local_path, upload_state FROM records
+  LEFT JOIN files ON files.id = records.id`;
+
+const parseRow = ({ data, local_path: localPath, upload_state: uploadState }) =>
+  localPath ? { ...JSON.parse(data), localPath, uploadState } : JSON.parse(data);
+
+// `field` comes from source code, never from user input. It is inlined to match the indexes.
+const selectField = (field) => `data ->> '${field}'`;
+
+const buildCondition = (field, value) => {
+  const column = selectField(field);
+  if (Array.isArray(value)) {
+    return [`${column} IN (SELECT value FROM json_each(?))`, JSON.stringify(value)];
+  }
+  if (value?.from !== undefined) {
+    return [`${column} >= ?`, value.from];
+  }
+  return [`${column} IS ?`, typeof value === 'boolean' ? Number(value) : (value ?? null)];
+};
+
+const buildFilter = (entity, { where = {}, search = '' }) => {
+  const conditions = [
+    ['records.entity = ? AND data IS NOT NULL', entity],
+    ...Object.entries(where).map(([field, value]) => buildCondition(field, value)),
+    ...normalizeSearchText(search)
+      .split(/\s+/)
+      .filter(Boolean)
+      .map((word) => ['instr(search_text, ?)', word]),
+  ];
+  return {
+    sql: conditions.map(([sql]) => sql).join(' AND '),
+    parameters: conditions.map(([, parameter]) => parameter),
+  };
+};
+
+/** A capture or asset whose file is on this device also has `localPath` and `uploadState`. */
+export const getRecord = async (database, entity, id) => {
+  const sql = `${SELECT_RECORDS} WHERE records.entity = ? AND records.id = ?`;
+  const [row] = await database.getAllAsync(sql, [entity, id ?? null]);
+  return row?.data ? parseRow(row) : null;
+};
+
+/**
+ * `query` has `where` (field to a value, an array of values, or `{from}`), `search`,
+ * `orderBy` (a field, with a leading "-" for descending order), `limit` and `offset`.
+ */
+export const listRecords = async (database, entity, query = {}) => {
+  const { orderBy = '-createdAt', limit = -1, offset = 0 } = query;
+  const filter = buildFilter(entity, query);
+  const order = orderBy.startsWith('-')
+    ? `${selectField(orderBy.slice(1))} DESC`
+    : `${selectField(orderBy)} NULLS LAST`;
+  const rows = await database.getAllAsync(
+    `${SELECT_RECORDS} WHERE ${filter.sql} ORDER BY ${order} LIMIT ? OFFSET ?`,
+    [...filter.parameters, limit, offset],
+  );
+  return rows.map(parseRow);
+};
+
+export const countRecords = async (database, entity, query = {}) => {
+  const { sql, parameters } = buildFilter(entity, query);
+  const [{ count }] = await database.getAllAsync(
+    `SELECT count(*) AS count FROM records WHERE ${sql}`,
+    parameters,
+  );
+  return count;
+};
+
+export const getServerRecord = async (database, entity, id) => {
+  const sql = 'SELECT server_data FROM records WHERE entity = ? AND id = ?';
+  const [row] = await database.getAllAsync(sql, [entity, id]);
+  return JSON.parse(row?.server_data ?? null);
+};
+
+/** A null `record` with a `serverRecord` is hidden by a queued delete, which may be rejected. */
+export const writeRecord = (database, { entity, id, record, serverRecord }) => {
+  if (!record && !serverRecord) {
+    return database.runAsync('DELETE FROM records WHERE entity = ? AND id = ?', [entity, id]);
+  }
+  const searchText = normalizeSearchText(SEARCHED_FIELDS.map((field) => record?.[field]).join(' '));
+  return database.runAsync('INSERT OR REPLACE INTO records VALUES (?, ?, ?, ?, ?)', [
+    entity,
+    id,
+    record && JSON.stringify(record),
+    serverRecord && JSON.stringify(serverRecord),
+    searchText,
+  ]);
+};
+
+export const getCursor = async (database) =>
+  (await database.getAllAsync('SELECT cursor FROM sync_state'))[0].cursor;
+
+export const setCursor = (database, cursor) =>
+  database.runAsync('UPDATE sync_state SET cursor = ?', [cursor]);

@@ -1,0 +1,105 @@
+import tinycolor from 'tinycolor2';
+import { getRecord, listRecords } from '../database/records';
+import {
+  buildLayers,
+  BUILT_IN_CATALOG,
+  getBuiltInDesign,
+  getBuiltInDesignId,
+  getDefaultDesign,
+} from './builtInDesigns';
+import { findTextLayer, TITLE_FIELD } from './designText';
+import { buildCaptionLayers, insetBox } from './familyParts';
+import { LAYOUTS } from './layouts';
+
+const SINGLE_PHOTO_LAYOUT_ID = 'square-1';
+const LOGO_WIDTH = 200;
+
+export const matchesPrintSize = (design, printSize) =>
+  printSize === 'none' || design.size === printSize;
+
+/** Returns the built-in design of `printSize` that is closest to `design`. */
+export const getDesignForPrintSize = (design, printSize) => {
+  const sibling = BUILT_IN_CATALOG.find(
+    ({ familyId, size }) => familyId === design?.familyId && size === printSize,
+  );
+  return getBuiltInDesign(sibling?.id) ?? getDefaultDesign(printSize);
+};
+
+const buildPlainFamily = (design) => {
+  const backgroundColor =
+    design.layers.find(({ type }) => type === 'background')?.color ?? '#FFFFFF';
+  const {
+    font,
+    color: titleColor = design.accentColor,
+    isUppercase,
+  } = findTextLayer(design, TITLE_FIELD) ?? {};
+  const color = tinycolor
+    .mostReadable(backgroundColor, [titleColor], { includeFallbackColors: true, size: 'large' })
+    .toHexString();
+  const hasLogo = design.layers.some(({ type }) => type === 'logo');
+  return {
+    backgroundColor,
+    photoStyle: { shape: 'rectangle' },
+    buildLayersAbovePhotos: ({ caption }) => [
+      ...buildCaptionLayers(insetBox(caption, { right: hasLogo ? LOGO_WIDTH + 24 : 0, top: 16 }), {
+        title: { font, fontSize: 110, color, isUppercase },
+        date: { font: 'jakarta', fontSize: 32, color },
+      }),
+      ...(hasLogo
+        ? [
+            {
+              type: 'logo',
+              ...insetBox(caption, { left: caption.w - LOGO_WIDTH, right: 0, top: 24 }),
+            },
+          ]
+        : []),
+    ],
+  };
+};
+
+/** Returns `design`'s family in another layout; for a custom design, a plain one in its style. */
+export const getDesignInLayout = (design, layoutId) => {
+  if (design.isBuiltIn) {
+    return getBuiltInDesign(getBuiltInDesignId(design.familyId, layoutId));
+  }
+  const layout = LAYOUTS.find(({ id }) => id === layoutId);
+  const { size, orientation, slots } = layout;
+  return {
+    ...design,
+    size,
+    orientation,
+    photoSlots: slots.length,
+    layers: buildLayers(buildPlainFamily(design), layout),
+  };
+};
+
+export const loadDesign = async (database, designId) =>
+  getBuiltInDesign(designId) ?? getRecord(database, 'design', designId);
+
+/** Always yields both designs, even if the chosen one was deleted or has another print size. */
+export const loadEventDesigns = async (database, event) => {
+  const chosenDesign = await loadDesign(database, event.designId);
+  const design =
+    chosenDesign && matchesPrintSize(chosenDesign, event.printSize)
+      ? chosenDesign
+      : getDesignForPrintSize(chosenDesign, event.printSize);
+  const singlePhotoDesign =
+    (await loadDesign(database, event.singlePhotoDesignId)) ??
+    getDesignInLayout(design, SINGLE_PHOTO_LAYOUT_ID);
+  return { design, singlePhotoDesign };
+};
+
+/** Returns the image URI for each layer id of `design` that shows an available asset. */
+export const loadLayerImageUris = async ({ database, files }, design, event) => {
+  const getLogoAssetId = async () =>
+    event?.logoAssetId ?? (await listRecords(database, 'account'))[0].logoAssetId;
+  const imageUris = {};
+  for (const layer of design.layers) {
+    const assetId = layer.type === 'logo' ? await getLogoAssetId() : layer.assetId;
+    const uri = assetId && files.getUri(await getRecord(database, 'asset', assetId));
+    if (uri) {
+      imageUris[layer.id] = uri;
+    }
+  }
+  return imageUris;
+};

@@ -1,0 +1,18 @@
+import sortBy from 'lodash/sortBy';
+import { DESIGN_SIZES } from '../../constants/designSizes';
+
+export const getDesignDimensions = ({ size, orientation }) => {
+  const { width, height } = DESIGN_SIZES[size];
+  return orientation === 'landscape' ? { width: height, height: width } : { width, height };
+};
+
+export const getDesignAspectRatio = (design) => {
+  const { width, height } = getDesignDimensions(design);
+  return width / height;
+};
+
+export const listPhotoLayers = (design) =>
+  sortBy(
+    design.layers.filter(({ type }) => type === 'photo'),
+    'slotIndex',
+  );

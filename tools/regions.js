@@ -1,0 +1,53 @@
+import { countries } from 'countries-list';
+import { getCalendars, getLocales } from 'expo-localization';
+import sortBy from 'lodash/sortBy';
+import uniq from 'lodash/uniq';
+import moment from 'moment-timezone';
+
+export const getCountryName = (countryCode) => countries[countryCode]?.name ?? countryCode;
+
+export const getCountryCurrency = (countryCode) => countries[countryCode]?.currency[0];
+
+export const getTimeZoneName = (timeZone) => timeZone.split('/').pop().replaceAll('_', ' ');
+
+export const getDeviceRegion = () => {
+  const { regionCode, currencyCode } = getLocales()[0];
+  const { timeZone } = getCalendars()[0];
+  const country = countries[regionCode] ? regionCode : 'US';
+  return {
+    country,
+    currency: currencyCode ?? getCountryCurrency(country) ?? 'USD',
+    timeZone: moment.tz.zone(timeZone ?? '')?.name ?? 'UTC',
+  };
+};
+
+export const listCountryOptions = () =>
+  sortBy(
+    Object.entries(countries).map(([value, { name }]) => ({ value, label: name })),
+    'label',
+  );
+
+export const listCurrencyOptions = () => {
+  const countryCodes = Object.keys(countries);
+  return uniq(countryCodes.map(getCountryCurrency).filter(Boolean))
+    .sort()
+    .map((value) => ({
+      value,
+      label: value,
+      detail: countryCodes
+        .filter((code) => getCountryCurrency(code) === value)
+        .sort((code) => (value.startsWith(code) ? -1 : 0))
+        .map(getCountryName)
+        .join(', '),
+    }));
+};
+
+export const listTimeZoneOptions = () => {
+  const timeZones = uniq(moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code)));
+  const options = ['UTC', ...timeZones].map((value) => ({
+    value,
+    label: getTimeZoneName(value),
+    detail: `${value.split('/')[0]} · GMT${moment.tz(value).format('Z')}`,
+  }));
+  return sortBy(options, 'label');
+};

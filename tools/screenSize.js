@@ -1,0 +1,21 @@
+import { useWindowDimensions } from 'react-native';
+
+const TABLET_MIN_EDGE = 600;
+const TWO_COLUMN_MIN_WIDTH = 760;
+
+export const useScreenSize = () => {
+  const { width, height } = useWindowDimensions();
+  return {
+    width,
+    height,
+    isTablet: Math.min(width, height) >= TABLET_MIN_EDGE,
+    isWide: width >= TWO_COLUMN_MIN_WIDTH,
+    isLandscape: width > height,
+  };
+};
+
+/** Returns the largest size with `aspectRatio` (width / height) that fits in `bounds`. */
+export const fitSize = (aspectRatio, bounds) => {
+  const width = Math.min(bounds.width, bounds.height * aspectRatio);
+  return { width, height: width / aspectRatio };
+};

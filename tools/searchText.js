@@ -1,0 +1,3 @@
+import deburr from 'lodash/deburr';
+
+export const normalizeSearchText = (text) => deburr(text).toLowerCase().replaceAll('’', "'").trim();

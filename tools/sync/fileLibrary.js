@@ -1,0 +1,98 @@
+import { randomUUID } from 'expo-crypto';
+import findKey from 'lodash/findKey';
+import { MIME_TYPES } from '../../constants/mimeTypes';
+import { UnreachableError } from '../api/errors';
+import {
+  deleteFileRow,
+  insertFile,
+  listUploadedFiles,
+  prioritizeUpload,
+  updateUpload,
+  UPLOAD_PRIORITIES,
+} from '../database/files';
+import { listRecords } from '../database/records';
+
+// The booth needs these offline, so every device keeps a copy.
+const CACHED_ASSET_KINDS = ['logo', 'designImage', 'music'];
+
+/** The files of one user's captures and assets. Paths are relative to the document directory. */
+export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
+  const rootDirectory = `users/${userId}`;
+
+  const registerFile = async ({
+    uploadState = 'local',
+    priority = UPLOAD_PRIORITIES.asset,
+    ...file
+  }) => {
+    const byteSize = await fileSystem.getByteSize(file.localPath);
+    const row = { ...file, uploadState, priority, byteSize };
+    await store.runWrite([file], () => insertFile(database, row), {
+      isLocalWrite: uploadState === 'local',
+    });
+  };
+
+  /** Returns the local URI of a capture's or asset's file, which it downloads if necessary. */
+  const ensureLocalFile = async (entity, record) => {
+    if (record.localPath) {
+      return fileSystem.resolveUri(record.localPath);
+    }
+    const contentType = record.mediaType ?? record.contentType;
+    const extension = findKey(MIME_TYPES, (mimeType) => mimeType === contentType) ?? 'bin';
+    const localPath = `${rootDirectory}/downloads/${record.id}.${extension}`;
+    try {
+      await fileSystem.moveFile(await fileSystem.downloadFile(record.remoteUrl), localPath);
+    } catch (error) {
+      throw new UnreachableError(`Download of ${entity} id=${record.id} failed: ${error.message}`);
+    }
+    await registerFile({
+      id: record.id,
+      entity,
+      eventId: record.eventId,
+      localPath,
+      uploadState: 'uploaded',
+    });
+    return fileSystem.resolveUri(localPath);
+  };
+
+  return {
+    rootDirectory,
+    registerFile,
+    ensureLocalFile,
+
+    /** Returns a displayable URI for a capture or asset record, or null. */
+    getUri: (record) =>
+      record?.localPath ? fileSystem.resolveUri(record.localPath) : (record?.remoteUrl ?? null),
+
+    /** Moves the temporary file at `uri` into the library, queues it, and returns the asset id. */
+    createAsset: async ({ uri, extension, kind, eventId = null }) => {
+      const id = randomUUID();
+      const localPath = `${rootDirectory}/assets/${id}.${extension}`;
+      await fileSystem.moveFile(uri, localPath);
+      await store.createRecord('asset', { kind, eventId }, { id });
+      await registerFile({ id, entity: 'asset', eventId, localPath });
+      return id;
+    },
+
+    /** A download that fails does not stop the others, and the next sync repeats it. */
+    cacheAssets: async () => {
+      const assets = await listRecords(database, 'asset', {
+        where: { kind: CACHED_ASSET_KINDS },
+        orderBy: 'kind',
+      });
+      const missingAssets = assets.filter(({ remoteUrl, localPath }) => remoteUrl && !localPath);
+      await Promise.allSettled(missingAssets.map((asset) => ensureLocalFile('asset', asset)));
+    },
+
+    setUploadState: (file) => store.runWrite([file], () => updateUpload(database, file)),
+
+    prioritizeUpload: (id) => store.runWrite([], () => prioritizeUpload(database, id)),
+
+    /** Removes only those of the files with `ids` whose checksum the server has confirmed. */
+    removeUploadedFiles: async (ids) => {
+      for (const file of await listUploadedFiles(database, ids)) {
+        await store.runWrite([file], () => deleteFileRow(database, file.id));
+        await fileSystem.deleteFile(fileSystem.resolveUri(file.localPath));
+      }
+    },
+  };
+};

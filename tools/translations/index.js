@@ -1,0 +1,21 @@
+import { createInstance } from 'i18next';
+import mapValues from 'lodash/mapValues';
+import booth from './booth';
+import share from './share';
+
+export const LANGUAGES = { en: 'English', es: 'Español', fr: 'Français', de: 'Deutsch' };
+
+// Each topic has an entry for every language. A key is `<topic>.<name>`.
+const TOPICS = { booth, share };
+
+const i18n = createInstance();
+i18n.init({
+  resources: mapValues(LANGUAGES, (_, language) => ({ translation: mapValues(TOPICS, language) })),
+  lng: 'en',
+  fallbackLng: 'en',
+  initAsync: false,
+  interpolation: { escapeValue: false },
+});
+
+/** Returns `translate(key, values)` for guest screens. */
+export const getTranslator = (language = 'en') => i18n.getFixedT(language);
