@@ -1,0 +1,36 @@
+import { StyleSheet, View } from 'react-native';
+import { colors, radii, spacing } from '../../constants/theme';
+import { useServices } from '../../tools/contexts/ServicesContext';
+import { useDeviceSetting } from '../../tools/contexts/WorkspaceContext';
+import { fitSize, useScreenSize } from '../../tools/screenSize';
+
+export const CAMERA_FACING_SETTING = 'cameraFacing';
+
+/**
+ * Keeps one camera preview mounted for the whole booth. The preview and the design both crop from
+ * the centre, so at the slot's `aspectRatio` the guest sees exactly what will be printed.
+ */
+const CameraStage = ({ cameraRef, aspectRatio, cameraProps }) => {
+  const { camera } = useServices();
+  const [facing] = useDeviceSetting(CAMERA_FACING_SETTING);
+  const { width, height, isTablet } = useScreenSize();
+  const margin = isTablet ? 2 * spacing.xl : spacing.lg;
+  const frameStyle = aspectRatio
+    ? [styles.slot, fitSize(aspectRatio, { width: width - margin, height: height - margin })]
+    : StyleSheet.absoluteFill;
+
+  return (
+    <View style={styles.stage}>
+      <View style={frameStyle}>
+        <camera.Preview ref={cameraRef} facing={facing ?? 'front'} {...cameraProps} />
+      </View>
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stage: { flex: 1, alignItems: 'center', justifyContent: 'center' },
+  slot: { borderWidth: 2, borderColor: colors.white, borderRadius: radii.card, overflow: 'hidden' },
+});
+
+export default CameraStage;

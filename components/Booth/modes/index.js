@@ -1,0 +1,14 @@
+import photo from './photo';
+
+/*
+ * A mode spreads `photo` and overrides what differs. Its functions receive a context of `event`,
+ * `design`, `singlePhotoDesign`, `options`, `services`, `workspace` and `renderDesign`.
+ *
+ * Optional components, which receive `{state, dispatch, context}`:
+ *   Setup      before the countdown; dispatches optionsChanged and setupFinished
+ *   Capturing  over the preview while `takeShot` runs, in place of the flash
+ *   Selection  after the last shot; dispatches shotsSelected or shotRetakeRequested
+ * `Result` receives `{result, size}` and replaces ResultImage. `Settings` is shown in the event
+ * editor and reads its form.
+ */
+export const BOOTH_MODES = { photo };

@@ -1,0 +1,40 @@
+import { useEffect, useMemo } from 'react';
+import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
+import { useGuest } from '../Guest/GuestContext';
+
+const TEST_MODE_STORAGE = {
+  createSession: async () => null,
+  addFile: async (draft, { uri }) => uri,
+  commitDraft: async () => {},
+};
+
+/** Returns the booth's writes, and commits `draft` as soon as the booth moves on from it. */
+export const useCaptureStorage = (draft) => {
+  const { drafts, store } = useWorkspace();
+  const { isTestMode } = useGuest();
+
+  const storage = useMemo(
+    () => ({
+      ...drafts,
+      createSession: (event) =>
+        store.createRecord('boothSession', { eventId: event.id, source: 'booth' }),
+      ...(isTestMode && TEST_MODE_STORAGE),
+    }),
+    [drafts, store, isTestMode],
+  );
+
+  const { id, eventId } = draft ?? {};
+  useEffect(
+    () => () => {
+      if (id) {
+        // After a failure the marker remains, and the next start-up recovers it.
+        storage
+          .commitDraft({ id, eventId })
+          .catch((error) => console.warn(`Commit of draft id=${id} failed.`, error));
+      }
+    },
+    [storage, id, eventId],
+  );
+
+  return storage;
+};

@@ -1,0 +1,12 @@
+import { useAudioPlayer } from 'expo-audio';
+import { useCallback } from 'react';
+
+/** Returns a function that plays `source` from its start. */
+export const useSound = (source) => {
+  // Deactivating the audio session after each sound would interrupt a video recording on iOS.
+  const player = useAudioPlayer(source, { keepAudioSessionActive: true });
+  return useCallback(() => {
+    player.seekTo(0);
+    player.play();
+  }, [player]);
+};

@@ -1,0 +1,17 @@
+import { useFreeSpace } from '../../tools/contexts/useFreeSpace';
+import { formatByteSize } from '../../tools/formatting';
+import Banner from './Banner';
+
+const LowSpaceBanner = () => {
+  const { freeBytes, isLow } = useFreeSpace();
+  return (
+    isLow && (
+      <Banner
+        icon="server-outline"
+        message={`Storage is low: ${formatByteSize(freeBytes)} left on this device.`}
+      />
+    )
+  );
+};
+
+export default LowSpaceBanner;

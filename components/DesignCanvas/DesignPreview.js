@@ -1,0 +1,30 @@
+import { StyleSheet, View } from 'react-native';
+import { SAMPLE_PHOTOS } from '../../constants/samplePhotos';
+import { shadows } from '../../constants/theme';
+import { getDesignAspectRatio } from '../../tools/designs/geometry';
+import { fitSize } from '../../tools/screenSize';
+import DesignCanvas from './DesignCanvas';
+import { useLayerImageUris } from './useLayerImageUris';
+
+/** Draws `design` as large as fits in `bounds`, by default with the sample photos. */
+const DesignPreview = ({ design, event, bounds, photos = SAMPLE_PHOTOS, style }) => {
+  const imageUris = useLayerImageUris(design, event);
+  const { width } = fitSize(getDesignAspectRatio(design), bounds);
+  return (
+    <View style={[styles.print, style]}>
+      <DesignCanvas
+        design={design}
+        event={event}
+        width={width}
+        photos={photos}
+        imageUris={imageUris}
+      />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  print: { boxShadow: shadows.print },
+});
+
+export default DesignPreview;

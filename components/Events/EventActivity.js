@@ -1,0 +1,39 @@
+import { spacing } from '../../constants/theme';
+import { useRecordCount, useRecords } from '../../tools/contexts/useLiveQuery';
+import CaptureThumbnail from '../Common/CaptureThumbnail';
+import Grid from '../Common/Grid';
+import Section from '../Common/Section';
+import StatTile from '../Common/StatTile';
+
+const RECENT_CAPTURE_COUNT = 6;
+
+const EventActivity = ({ event }) => {
+  const where = { eventId: event.id };
+  const { data: captureCount = 0 } = useRecordCount('capture', { where });
+  const { data: printCount = 0 } = useRecordCount('printJob', {
+    where: { ...where, status: ['done', 'unconfirmed'] },
+  });
+  const { data: shareCount = 0 } = useRecordCount('share', { where });
+  const { data: captures = [] } = useRecords('capture', { where, limit: RECENT_CAPTURE_COUNT });
+
+  return (
+    <>
+      <Grid columnCount={3} gap={spacing.sm}>
+        <StatTile label="Captures" value={captureCount} />
+        <StatTile label="Prints" value={printCount} tone="link" />
+        <StatTile label="Shares" value={shareCount} tone="success" />
+      </Grid>
+      {captures.length > 0 && (
+        <Section title="Latest captures">
+          <Grid columnCount={3} gap={spacing.sm}>
+            {captures.map((capture) => (
+              <CaptureThumbnail key={capture.id} capture={capture} />
+            ))}
+          </Grid>
+        </Section>
+      )}
+    </>
+  );
+};
+
+export default EventActivity;

@@ -1,0 +1,89 @@
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { useAction } from '../../tools/contexts/FeedbackContext';
+import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
+import { getRecord } from '../../tools/database/records';
+import { createEvent, getEditableFields, updateEvent } from '../../tools/events/eventRules';
+import { useScreenSize } from '../../tools/screenSize';
+import Button from '../Common/Button';
+import Columns from '../Common/Columns';
+import ListCard from '../Common/ListCard';
+import Screen from '../Common/Screen';
+import Section from '../Common/Section';
+import SubScreen from '../Common/SubScreen';
+import { useUnsavedChangesGuard } from '../Common/useUnsavedChangesGuard';
+import BasicFields from './EventEditor/BasicFields';
+import SectionRow from './EventEditor/SectionRow';
+import { EDITOR_SECTIONS } from './EventEditor/sections';
+
+/** Route params: `event` to edit, or `initialFields` for a new one. */
+const EventEditor = ({ navigation, route }) => {
+  const { event, initialFields } = route.params ?? {};
+  const { database, store } = useWorkspace();
+  const { isWide } = useScreenSize();
+  const [initialValues] = useState(() => getEditableFields(event ?? initialFields));
+  const form = useForm({ defaultValues: initialValues });
+  const [openedSection, setOpenedSection] = useState(null);
+  const section = openedSection ?? (isWide ? EDITOR_SECTIONS[0] : null);
+  const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
+
+  const [saveEvent, isSaving] = useAction(async (values) => {
+    const currentEvent = await getRecord(database, 'event', event?.id);
+    await (currentEvent
+      ? updateEvent(store, currentEvent, { initialValues, values })
+      : createEvent(store, values));
+    allowLeaving();
+    navigation.goBack();
+  });
+
+  const mainColumn = (
+    <>
+      <BasicFields />
+      <ListCard>
+        {EDITOR_SECTIONS.map((item) => (
+          <SectionRow
+            key={item.title}
+            section={item}
+            isSelected={isWide && item === section}
+            onPress={() => setOpenedSection(item)}
+          />
+        ))}
+      </ListCard>
+    </>
+  );
+
+  return (
+    <FormProvider {...form}>
+      <SubScreen
+        title={section?.title}
+        content={section && !isWide && <section.Fields />}
+        onClose={() => setOpenedSection(null)}
+      >
+        <Screen
+          title={event ? 'Edit event' : 'New event'}
+          onBack={navigation.goBack}
+          footer={
+            <Button
+              title="Save event"
+              isLoading={isSaving}
+              onPress={form.handleSubmit(saveEvent)}
+            />
+          }
+        >
+          <Columns
+            first={mainColumn}
+            second={
+              isWide && (
+                <Section title={section.title}>
+                  <section.Fields />
+                </Section>
+              )
+            }
+          />
+        </Screen>
+      </SubScreen>
+    </FormProvider>
+  );
+};
+
+export default EventEditor;

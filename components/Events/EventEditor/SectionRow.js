@@ -1,0 +1,14 @@
+import { useWatch } from 'react-hook-form';
+import ListRow from '../../Common/ListRow';
+
+const SectionRow = ({ section: { icon, title, useSummary }, isSelected, onPress }) => (
+  <ListRow
+    icon={icon}
+    title={title}
+    subtitle={useSummary(useWatch())}
+    tone={isSelected ? 'link' : undefined}
+    onPress={onPress}
+  />
+);
+
+export default SectionRow;

@@ -1,0 +1,83 @@
+import { ScrollView, StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+import { fitSize, useScreenSize } from '../../tools/screenSize';
+import AppText from '../Common/AppText';
+import IconButton from '../Common/IconButton';
+import MeasuredView from '../Common/MeasuredView';
+import GuestButton from './GuestButton';
+import { useGuest } from './GuestContext';
+import GuestScreen from './GuestScreen';
+import ResultImage from './ResultImage';
+import QrPanel from './ShareScreen/QrPanel';
+import SendPanel from './ShareScreen/SendPanel';
+
+/**
+ * `capture` has `id`, `eventId` and `guestToken`. `result` has a local or remote `uri`, `width`
+ * and `height`. `onInteraction` reports typing, which produces no touch event.
+ */
+const ShareScreen = ({ capture, result, Result = ResultImage, onInteraction, onBack, onDone }) => {
+  const { event, translate } = useGuest();
+  const { isTablet, isWide, isLandscape } = useScreenSize();
+  const hasResultColumn = isTablet && isLandscape;
+  const aspectRatio = result.width / result.height;
+
+  return (
+    <GuestScreen style={styles.screen}>
+      <View style={styles.header}>
+        <IconButton
+          isLarge
+          icon="chevron-back"
+          label={translate('share.back')}
+          onPress={onBack}
+          style={styles.backButton}
+        />
+        <AppText role="heading" variant={isTablet ? 'display' : 'subtitle'} style={styles.fill}>
+          {translate('share.title')}
+        </AppText>
+        <GuestButton
+          variant="secondary"
+          title={translate('booth.done')}
+          onPress={onDone}
+          style={isTablet && styles.wideButton}
+        />
+      </View>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, hasResultColumn && styles.resultFirst]}
+      >
+        <View style={[styles.panels, isWide && styles.row, hasResultColumn && styles.fill]}>
+          {event.shareChannels.includes('qr') && (
+            <QrPanel capture={capture} style={isWide && styles.fill} />
+          )}
+          <SendPanel
+            capture={capture}
+            onInteraction={onInteraction}
+            style={isWide && styles.sendColumn}
+          />
+        </View>
+        {isTablet && (
+          <MeasuredView
+            style={hasResultColumn ? { width: `${Math.min(aspectRatio, 0.5) * 60}%` } : styles.fill}
+          >
+            {(bounds) => <Result result={result} size={fitSize(aspectRatio, bounds)} />}
+          </MeasuredView>
+        )}
+      </ScrollView>
+    </GuestScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { gap: spacing.lg },
+  header: { flexDirection: 'row', alignItems: 'center' },
+  backButton: { marginLeft: -spacing.lg },
+  wideButton: { paddingHorizontal: spacing.xxl },
+  content: { flexGrow: 1, gap: spacing.xl },
+  resultFirst: { flexDirection: 'row-reverse' },
+  panels: { gap: spacing.lg },
+  row: { flexDirection: 'row', gap: spacing.xl },
+  fill: { flex: 1 },
+  sendColumn: { flex: 1.45 },
+});
+
+export default ShareScreen;

@@ -1,0 +1,39 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import { getCapturePageUrl } from '../../../tools/booth/sharing';
+import { useSession } from '../../../tools/contexts/SessionContext';
+import { useScreenSize } from '../../../tools/screenSize';
+import AppText from '../../Common/AppText';
+import Card from '../../Common/Card';
+import QrCode from '../../Common/QrCode';
+import { useGuest } from '../GuestContext';
+
+const QrPanel = ({ capture, style }) => {
+  const { translate } = useGuest();
+  const { isWide } = useScreenSize();
+  const url = `${getCapturePageUrl(useSession().profile.publicBaseUrl, capture)}?via=qr`;
+
+  return (
+    <Card style={[styles.panel, !isWide && styles.row, style]}>
+      <QrCode url={url} size={isWide ? 252 : 154} label={translate('share.qrCode')} />
+      <View style={styles.text}>
+        <AppText variant="subtitle" isCentered={isWide}>
+          {translate('share.scanTitle')}
+        </AppText>
+        {isWide && (
+          <AppText variant="guestBody" tone="textMuted" isCentered>
+            {translate('share.scanHint')}
+          </AppText>
+        )}
+      </View>
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  panel: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  row: { flexDirection: 'row' },
+  text: { flexShrink: 1, gap: spacing.sm },
+});
+
+export default QrPanel;

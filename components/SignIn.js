@@ -1,0 +1,84 @@
+import { useState } from 'react';
+import { FormProvider, useForm } from 'react-hook-form';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../constants/theme';
+import { describeError, UnreachableError } from '../tools/api/errors';
+import { useSession } from '../tools/contexts/SessionContext';
+import { requireText } from '../tools/formRules';
+import Banner from './Common/Banner';
+import Button from './Common/Button';
+import EmailField from './Common/EmailField';
+import FormTextField from './Common/FormTextField';
+import PasswordField from './Common/PasswordField';
+import Screen from './Common/Screen';
+import { useBackHandler } from './Common/useBackHandler';
+import Welcome from './SignIn/Welcome';
+
+const SignIn = () => {
+  const { signIn, createAccount, isExpired } = useSession();
+  const [isNewAccount, setIsNewAccount] = useState(false);
+  const [error, setError] = useState(null);
+  const form = useForm({
+    defaultValues: { name: '', email: '', password: '' },
+    shouldUnregister: true,
+  });
+
+  const submitForm = form.handleSubmit(async (values) => {
+    setError(null);
+    await (isNewAccount ? createAccount : signIn)(values).catch(setError);
+  });
+
+  const switchForm = () => {
+    setError(null);
+    form.clearErrors();
+    setIsNewAccount(!isNewAccount);
+  };
+  useBackHandler(isNewAccount, switchForm);
+
+  return (
+    <Screen>
+      <FormProvider {...form}>
+        <View style={styles.form}>
+          <Welcome />
+          {isExpired && (
+            <Banner message="Your session has ended. Sign in again; everything on this device is safe." />
+          )}
+          {isNewAccount && (
+            <FormTextField
+              name="name"
+              label="Your name"
+              rules={requireText('Enter your name.')}
+              autoComplete="name"
+            />
+          )}
+          <EmailField autoComplete="email" />
+          <PasswordField isNew={isNewAccount} enterKeyHint="go" onSubmitEditing={submitForm} />
+          {error && (
+            <Banner
+              tone="danger"
+              message={describeError(error)}
+              actionTitle="Retry"
+              onAction={error instanceof UnreachableError ? submitForm : undefined}
+            />
+          )}
+          <Button
+            title={isNewAccount ? 'Create account' : 'Sign in'}
+            isLoading={form.formState.isSubmitting}
+            onPress={submitForm}
+          />
+          <Button
+            variant="plain"
+            title={isNewAccount ? 'I already have an account' : 'New here? Create an account'}
+            onPress={switchForm}
+          />
+        </View>
+      </FormProvider>
+    </Screen>
+  );
+};
+
+const styles = StyleSheet.create({
+  form: { width: '100%', maxWidth: 420, margin: 'auto', gap: spacing.lg },
+});
+
+export default SignIn;
