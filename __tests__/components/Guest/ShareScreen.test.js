@@ -1,0 +1,70 @@
+import { screen } from '@testing-library/react-native';
+import { renderBooth, takePhoto } from '../../../test/boothActions';
+import { advanceTime, fillField, pressButton, pressByRole } from '../../../test/renderApp';
+
+const renderShareScreen = async (eventFields) => {
+  const app = await renderBooth(eventFields);
+  await takePhoto();
+  await pressButton('Share');
+  return app;
+};
+
+const sendText = async () => {
+  await pressByRole('tab', 'Text');
+  await fillField('Your mobile number', '(415) 555-0123');
+  await pressButton('Send');
+};
+
+test('a contact stores the wording that the guest agreed to', async () => {
+  const { server } = await renderShareScreen({ consentText: 'Send me offers.' });
+
+  await fillField('Your email', 'ana@example.com');
+  await pressByRole('checkbox', 'Send me offers.');
+  await pressButton('Send');
+
+  expect(server.listRecords('contact')).toMatchObject([
+    { email: 'ana@example.com', consentText: 'Send me offers.' },
+  ]);
+});
+
+test('the next guest sees neither the address nor the tick of a guest who timed out', async () => {
+  await renderShareScreen();
+  await fillField('Your email', 'ana@example.com');
+  await pressByRole('checkbox');
+
+  await advanceTime(61000);
+  await takePhoto();
+  await pressButton('Share');
+
+  expect(screen.getByLabelText('Your email')).toHaveDisplayValue('');
+  expect(screen.getByRole('checkbox')).not.toBeChecked();
+});
+
+test('a text opens the composer with the E.164 number and the link', async () => {
+  const { services } = await renderShareScreen();
+
+  await sendText();
+
+  expect(services.smsComposer.composeMessage).toHaveBeenCalledWith(
+    '+14155550123',
+    expect.stringContaining('https://booth.example/c/'),
+  );
+});
+
+test('under the drop-off lock, a text stays queued and the composer stays closed', async () => {
+  const { server, services } = await renderShareScreen({ dropOffLock: true });
+
+  await sendText();
+
+  expect(services.smsComposer.composeMessage).not.toHaveBeenCalled();
+  expect(server.listRecords('share')).toMatchObject([{ channel: 'sms', status: 'queued' }]);
+});
+
+test('a nearby transfer is counted as a share', async () => {
+  const { server } = await renderShareScreen();
+
+  await pressByRole('tab', 'Nearby');
+  await pressButton('Send to my phone');
+
+  expect(server.listRecords('share')).toMatchObject([{ channel: 'nearby', status: 'sent' }]);
+});

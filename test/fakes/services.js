@@ -1,0 +1,29 @@
+import { createCamera } from './camera';
+import { createDatabaseService } from './database';
+import { createFileSystem } from './fileSystem';
+import { createKeyValueStore } from './keyValueStore';
+import { createPrinter } from './printer';
+
+export const createTestServices = (server) => {
+  const fileSystem = createFileSystem(server);
+  return {
+    apiUrl: 'http://api.test',
+    httpAdapter: server.httpAdapter,
+    network: server.network,
+    camera: createCamera(fileSystem),
+    database: createDatabaseService(),
+    fileSystem,
+    printer: createPrinter(),
+    secureStore: createKeyValueStore(),
+    shareSheet: { shareFile: jest.fn(async () => true) },
+    smsComposer: {
+      isAvailable: jest.fn(async () => true),
+      composeMessage: jest.fn(async () => 'sent'),
+    },
+    viewCapture: {
+      getPixelRatio: () => 2,
+      captureView: (view, options) =>
+        fileSystem.writeTemporaryFile(`view.${options.format}`, JSON.stringify(options)),
+    },
+  };
+};

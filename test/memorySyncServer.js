@@ -1,0 +1,141 @@
+import { AxiosError } from 'axios';
+import { createEmitter } from '../tools/emitter';
+
+export const buildErrorReply = (status, code) => ({
+  status,
+  data: { error: { code, message: code } },
+});
+
+const FAULT_REPLIES = {
+  serverError: buildErrorReply(500, 'server_error'),
+  captivePortal: { status: 200, data: '<html>Hotel Wi-Fi</html>', contentType: 'text/html' },
+};
+
+const waitFor = (delayMs) => delayMs > 0 && new Promise((resolve) => setTimeout(resolve, delayMs));
+
+/** A stand-in for push, pull and upload. It has none of the real server's validation or merging. */
+export const createMemorySyncServer = () => {
+  const changesById = new Map();
+  const networkEmitter = createEmitter();
+  const routes = new Map();
+  let changeClock = 0;
+  let fault = null;
+  let delayMs = 0;
+
+  const writeChange = ({
+    entity,
+    entityId,
+    op = 'upsert',
+    payload,
+    createdAt = new Date().toISOString(),
+  }) => {
+    changeClock += 1;
+    const record = {
+      id: entityId,
+      createdAt,
+      ...changesById.get(entityId)?.payload,
+      ...payload,
+      serverUpdatedAt: String(changeClock),
+    };
+    return changesById.set(entityId, { entity, entityId, op, payload: record }).get(entityId);
+  };
+
+  const handleRequest = async (route, request) => {
+    if (fault === 'offline') {
+      throw new AxiosError('Network Error');
+    }
+    server.requests.push({ route, ...request });
+    return (
+      FAULT_REPLIES[fault] ??
+      (await routes.get(route)?.(request)) ??
+      buildErrorReply(404, 'not_found')
+    );
+  };
+
+  const server = {
+    requests: [],
+    uploads: new Map(),
+    network: { subscribe: networkEmitter.subscribe },
+
+    /** `route` is like "GET /health"; `handler({body, params, headers})` returns `{status, data}`. */
+    setRoute: (route, handler) => routes.set(route, handler),
+
+    /** `nextFault` is "offline", "serverError", "captivePortal" or null. */
+    setFault: (nextFault) => {
+      fault = nextFault;
+      networkEmitter.emit();
+    },
+    setDelay: (nextDelayMs) => {
+      delayMs = nextDelayMs;
+    },
+    saveRecord: (entity, record) =>
+      writeChange({ entity, entityId: record.id, payload: record }).payload,
+    deleteRecord: (entity, entityId) => writeChange({ entity, entityId, op: 'delete' }),
+    listRecords: (entity) =>
+      [...changesById.values()]
+        .filter((change) => change.entity === entity && change.op === 'upsert')
+        .map(({ payload }) => payload),
+
+    httpAdapter: async (config) => {
+      await waitFor(Math.min(delayMs, config.timeout));
+      if (delayMs >= config.timeout) {
+        throw new AxiosError('Timeout');
+      }
+      const request = {
+        body: JSON.parse(config.data ?? null),
+        params: config.params,
+        headers: config.headers,
+      };
+      const {
+        status = 200,
+        data,
+        contentType = 'application/json',
+      } = await handleRequest(`${config.method.toUpperCase()} ${config.url}`, request);
+      const response = { status, data, headers: { 'content-type': contentType }, config };
+      if (status >= 400) {
+        throw new AxiosError(`Status ${status}`, undefined, config, undefined, response);
+      }
+      return response;
+    },
+
+    uploadFile: async ({ url, ...request }) => {
+      const { status = 200, data } = await handleRequest('POST upload', {
+        ...request,
+        id: url.split('/').at(-2),
+      });
+      return { status, body: JSON.stringify(data) };
+    },
+    downloadFile: async (url) =>
+      (await handleRequest('GET download', { id: url.split('/').at(-1) })).data,
+  };
+
+  server.setRoute('GET /health', () => ({ data: { serverTime: new Date().toISOString() } }));
+  server.setRoute('POST /sync/push', ({ body }) => ({
+    data: {
+      results: body.ops.map((operation) => ({
+        id: operation.id,
+        status: 'applied',
+        change: writeChange(operation),
+      })),
+    },
+  }));
+  server.setRoute('GET /sync/pull', ({ params: { since = 0 } }) => {
+    const changes = [...changesById.values()].filter(
+      ({ payload }) => Number(payload.serverUpdatedAt) > Number(since),
+    );
+    return { data: { changes, cursor: String(changeClock), hasMore: false } };
+  });
+  server.setRoute('POST upload', ({ id, content, parameters }) => {
+    server.uploads.set(id, content);
+    return {
+      data: server.saveRecord(changesById.get(id).entity, {
+        id,
+        remoteUrl: `http://api.test/${id}`,
+        md5: parameters.md5,
+      }),
+    };
+  });
+  server.setRoute('GET download', ({ id }) => ({ data: server.uploads.get(id) }));
+
+  return server;
+};
