@@ -26,6 +26,7 @@ module.exports = [
       'ft-flow/use-flow-type': 'off',
       'import/default': 'error',
       'import/named': 'error',
+      'import/order': ['error', { alphabetize: { order: 'asc', caseInsensitive: true } }],
       'import/no-cycle': ['error', { ignoreExternal: true }],
       'import/no-restricted-paths': [
         'error',

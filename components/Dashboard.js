@@ -1,5 +1,5 @@
 import moment from 'moment-timezone';
-import { useAccount } from '../tools/contexts/AccountContext';
+import { useAccount, useIsOwner } from '../tools/contexts/AccountContext';
 import { useLiveQuery } from '../tools/contexts/useLiveQuery';
 import { countRecords, listRecords } from '../tools/database/records';
 import { getToday } from '../tools/dates';
@@ -9,9 +9,12 @@ import OfflineBanner from './Common/OfflineBanner';
 import QueryResult from './Common/QueryResult';
 import Screen from './Common/Screen';
 import { useSyncRefreshControl } from './Common/useSyncRefreshControl';
+import BookingSummary from './Dashboard/BookingSummary';
+import LiveBooths from './Dashboard/LiveBooths';
 import NextEventCard from './Dashboard/NextEventCard';
 import NoEventCard from './Dashboard/NoEventCard';
 import SyncIndicator from './Dashboard/SyncIndicator';
+import TextsToSendBanner from './Dashboard/TextsToSendBanner';
 import UpcomingEvents from './Dashboard/UpcomingEvents';
 import AreaTiles from './More/AreaTiles';
 
@@ -36,6 +39,7 @@ const loadOverview = async (database, today) => {
 
 const Dashboard = () => {
   const account = useAccount();
+  const isOwner = useIsOwner();
   const today = getToday(account.timeZone);
   const overviewQuery = useLiveQuery(['event'], today, (database) => loadOverview(database, today));
 
@@ -48,6 +52,8 @@ const Dashboard = () => {
     >
       <OfflineBanner />
       <LowSpaceBanner />
+      {isOwner && <TextsToSendBanner />}
+      {isOwner && <LiveBooths />}
       <QueryResult query={overviewQuery}>
         {({ events: [nextEvent, ...laterEvents], eventCount }) => (
           <Columns
@@ -58,7 +64,12 @@ const Dashboard = () => {
                 <NoEventCard isFirstEvent={eventCount === 0} />
               )
             }
-            second={laterEvents.length > 0 && <UpcomingEvents events={laterEvents} />}
+            second={
+              <>
+                {isOwner && <BookingSummary />}
+                {laterEvents.length > 0 && <UpcomingEvents events={laterEvents} />}
+              </>
+            }
           />
         )}
       </QueryResult>

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
+import { getCameraFeatures } from '../../tools/booth/cameraFeatures';
 import ShareScreen from '../Guest/ShareScreen';
+import SurveyScreen from '../Guest/SurveyScreen';
 import LockButton from '../Pin/LockButton';
 import Attract from './Attract';
 import CameraStage from './CameraStage';
@@ -33,11 +35,15 @@ const BoothSession = ({ hasMicrophone, onUnlock }) => {
   };
   const reportInteraction = () => dispatch({ type: 'guestInteracted' });
   const endSession = () => dispatch({ type: 'sessionEnded' });
+  const finishSharing = context.event.surveyId
+    ? () => dispatch({ type: 'surveyOpened' })
+    : endSession;
 
   return (
     <View style={styles.booth} onStartShouldSetResponderCapture={reportInteraction}>
       <CameraStage
         cameraRef={cameraRef}
+        features={getCameraFeatures(context.event, { hasMicrophone })}
         aspectRatio={mode?.getAspectRatio(context, state.shotIndex)}
         cameraProps={mode?.getCameraProps(context)}
       />
@@ -57,7 +63,7 @@ const BoothSession = ({ hasMicrophone, onUnlock }) => {
           saveCapture={saveCapture}
           onShare={openShare}
           onRetake={retakeCapture}
-          onDone={endSession}
+          onDone={finishSharing}
         />
       )}
       {step === 'share' && (
@@ -65,9 +71,10 @@ const BoothSession = ({ hasMicrophone, onUnlock }) => {
           {...resultProps}
           onInteraction={reportInteraction}
           onBack={() => dispatch({ type: 'shareClosed' })}
-          onDone={endSession}
+          onDone={finishSharing}
         />
       )}
+      {step === 'survey' && <SurveyScreen onInteraction={reportInteraction} onDone={endSession} />}
       {step === 'attract' && <LockButton onUnlock={onUnlock} />}
     </View>
   );

@@ -10,7 +10,7 @@ export const CAMERA_FACING_SETTING = 'cameraFacing';
  * Keeps one camera preview mounted for the whole booth. The preview and the design both crop from
  * the centre, so at the slot's `aspectRatio` the guest sees exactly what will be printed.
  */
-const CameraStage = ({ cameraRef, aspectRatio, cameraProps }) => {
+const CameraStage = ({ cameraRef, features, aspectRatio, cameraProps }) => {
   const { camera } = useServices();
   const [facing] = useDeviceSetting(CAMERA_FACING_SETTING);
   const { width, height, isTablet } = useScreenSize();
@@ -22,7 +22,12 @@ const CameraStage = ({ cameraRef, aspectRatio, cameraProps }) => {
   return (
     <View style={styles.stage}>
       <View style={frameStyle}>
-        <camera.Preview ref={cameraRef} facing={facing ?? 'front'} {...cameraProps} />
+        <camera.Preview
+          ref={cameraRef}
+          facing={facing ?? 'front'}
+          features={features}
+          {...cameraProps}
+        />
       </View>
     </View>
   );

@@ -15,6 +15,7 @@ import { useSyncRefreshControl } from '../Common/useSyncRefreshControl';
 import { describeModes, describePrinting, describeSharing } from './describeEvent';
 import EventActions from './EventActions';
 import EventActivity from './EventActivity';
+import EventAudience from './EventAudience';
 import EventCard from './EventCard';
 import StartBoothButton from './StartBoothButton';
 
@@ -22,6 +23,7 @@ const EventDetail = ({ navigation, route }) => {
   const eventQuery = useRecord('event', route.params.eventId);
   const event = eventQuery.data;
   const isOwner = useIsOwner();
+  const openScreen = (screenName) => navigation.navigate(screenName, { eventId: event.id });
 
   return (
     <Screen
@@ -59,6 +61,27 @@ const EventDetail = ({ navigation, route }) => {
               <>
                 <EventCard event={event} />
                 <EventActivity event={event} />
+                <ListCard>
+                  {isOwner && (
+                    <ListRow
+                      icon="bar-chart-outline"
+                      title="Event analytics"
+                      onPress={() => openScreen('EventAnalytics')}
+                    />
+                  )}
+                  {isOwner && (
+                    <ListRow
+                      icon="id-card-outline"
+                      title="Event contacts"
+                      onPress={() => openScreen('Contacts')}
+                    />
+                  )}
+                  <ListRow
+                    icon="print-outline"
+                    title="Print queue"
+                    onPress={() => openScreen('PrintQueue')}
+                  />
+                </ListCard>
               </>
             }
             second={
@@ -72,6 +95,7 @@ const EventDetail = ({ navigation, route }) => {
                     </Card>
                   </Section>
                 )}
+                <EventAudience event={event} />
                 <Section title="Booth set-up">
                   <ListCard>
                     <ListRow

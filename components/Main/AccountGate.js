@@ -1,6 +1,7 @@
 import { useEffect } from 'react';
 import { AccountContext } from '../../tools/contexts/AccountContext';
 import { useSession } from '../../tools/contexts/SessionContext';
+import { useCompositionExport } from '../../tools/contexts/useCompositionExport';
 import { useKiosk } from '../../tools/contexts/useKiosk';
 import { useRecord } from '../../tools/contexts/useLiveQuery';
 import BusinessSetup from '../BusinessSetup';
@@ -12,6 +13,7 @@ const AccountGate = () => {
   const { profile, isExpired, signOut } = useSession();
   const { data: account, error, retry } = useRecord('account', profile.account.id);
   const { kiosk } = useKiosk();
+  useCompositionExport();
 
   // An expired session returns to Sign in only after the kiosk closes, so no guest sees it.
   useEffect(() => {

@@ -9,7 +9,18 @@ import Grid from '../Common/Grid';
 import IconTile from '../Common/IconTile';
 import Touchable from '../Common/Touchable';
 
-const AREAS = [{ screenName: 'Printer', icon: 'print-outline', description: 'Set-up and queue' }];
+const AREAS = [
+  { screenName: 'Portfolio', icon: 'globe-outline', description: 'Your public site' },
+  { screenName: 'Contacts', icon: 'id-card-outline', description: 'Guests who opted in' },
+  { screenName: 'Analytics', icon: 'bar-chart-outline', description: 'How events went' },
+  { screenName: 'Team', icon: 'people-outline', description: 'Your operators' },
+  { screenName: 'Printer', icon: 'print-outline', description: 'Set-up and queue' },
+  { screenName: 'Devices', icon: 'tablet-portrait-outline', description: 'Phones and tablets' },
+  { screenName: 'Sync', icon: 'cloud-upload-outline', description: 'What’s left to send' },
+  { screenName: 'Storage', icon: 'server-outline', description: 'Space on this device' },
+  { screenName: 'Help', icon: 'help-buoy-outline', description: 'Guides and support' },
+  { screenName: 'Settings', icon: 'settings-outline', description: 'Business and sign-in' },
+];
 
 /** With `screenNames`, shows only those areas. */
 const AreaTiles = ({ screenNames }) => {

@@ -3,6 +3,7 @@ import { useEffect, useImperativeHandle, useRef, useSyncExternalStore } from 're
 import { SAMPLE_PHOTOS } from '../../constants/samplePhotos';
 import { showOutput } from '../controlPanel';
 import { defineControl, subscribeToControls } from '../controls';
+import { recordVideo } from './videoRecording';
 
 const sourceControl = defineControl('Camera source', ['sample photos', 'webcam']);
 const PERMISSION_CONTROLS = {
@@ -29,6 +30,7 @@ const Preview = ({ ref, facing, onReady, onError }) => {
   const shotCountRef = useRef(0);
 
   useImperativeHandle(ref, () => ({
+    recordVideo: (options) => recordVideo(elementRef.current, options),
     takePhoto: async () => {
       const element = elementRef.current;
       const photo = await encodeFrame(element);

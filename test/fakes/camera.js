@@ -1,4 +1,5 @@
 import { useEffect, useImperativeHandle } from 'react';
+import { createRecordVideo } from './videoRecording';
 
 const PHOTO_SIZE = { width: 1600, height: 1200 };
 
@@ -9,9 +10,10 @@ export const createCamera = (fileSystem) => {
     extension: 'jpg',
     ...PHOTO_SIZE,
   }));
+  const recordVideo = createRecordVideo(fileSystem);
 
   const Preview = ({ ref, onReady }) => {
-    useImperativeHandle(ref, () => ({ takePhoto }));
+    useImperativeHandle(ref, () => ({ takePhoto, recordVideo }));
     useEffect(() => {
       onReady?.();
     }, [onReady]);
@@ -21,6 +23,7 @@ export const createCamera = (fileSystem) => {
   return {
     permissions,
     takePhoto,
+    recordVideo,
     Preview,
     getPermission: async (name) => permissions[name],
     requestPermission: async (name) => permissions[name],

@@ -1,8 +1,13 @@
+import { createBattery } from './battery';
 import { createCamera } from './camera';
 import { createDatabaseService } from './database';
 import { createFileSystem } from './fileSystem';
 import { createKeyValueStore } from './keyValueStore';
+import { createModelRuntime } from './modelRuntime';
+import { createMotionSensor } from './motionSensor';
+import { createPager } from './pager';
 import { createPrinter } from './printer';
+import { createVideoFrameExtractor } from './videoFrameExtractor';
 
 export const createTestServices = (server) => {
   const fileSystem = createFileSystem(server);
@@ -13,6 +18,11 @@ export const createTestServices = (server) => {
     camera: createCamera(fileSystem),
     database: createDatabaseService(),
     fileSystem,
+    battery: createBattery(),
+    modelRuntime: createModelRuntime(),
+    motionSensor: createMotionSensor(),
+    pager: createPager(),
+    videoFrameExtractor: createVideoFrameExtractor(fileSystem),
     printer: createPrinter(),
     secureStore: createKeyValueStore(),
     shareSheet: { shareFile: jest.fn(async () => true) },

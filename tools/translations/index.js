@@ -1,12 +1,16 @@
 import { createInstance } from 'i18next';
 import mapValues from 'lodash/mapValues';
 import booth from './booth';
+import effects from './effects';
 import share from './share';
+import station from './station';
+import survey from './survey';
+import video from './video';
 
 export const LANGUAGES = { en: 'English', es: 'Español', fr: 'Français', de: 'Deutsch' };
 
 // Each topic has an entry for every language. A key is `<topic>.<name>`.
-const TOPICS = { booth, share };
+const TOPICS = { booth, effects, share, station, survey, video };
 
 const i18n = createInstance();
 i18n.init({

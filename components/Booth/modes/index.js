@@ -1,4 +1,6 @@
 import photo from './photo';
+import { STILL_MODES } from './stillModes';
+import { VIDEO_MODES } from './videoModes';
 
 /*
  * A mode spreads `photo` and overrides what differs. Its functions receive a context of `event`,
@@ -11,4 +13,4 @@ import photo from './photo';
  * `Result` receives `{result, size}` and replaces ResultImage. `Settings` is shown in the event
  * editor and reads its form.
  */
-export const BOOTH_MODES = { photo };
+export const BOOTH_MODES = { photo, ...STILL_MODES, ...VIDEO_MODES };

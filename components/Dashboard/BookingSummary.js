@@ -1,0 +1,3 @@
+const BookingSummary = () => null;
+
+export default BookingSummary;

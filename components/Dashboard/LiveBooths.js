@@ -1,0 +1,3 @@
+const LiveBooths = () => null;
+
+export default LiveBooths;

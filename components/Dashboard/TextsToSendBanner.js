@@ -1,0 +1,3 @@
+const TextsToSendBanner = () => null;
+
+export default TextsToSendBanner;

@@ -1,0 +1,3 @@
+const DesignEditor = () => null;
+
+export default DesignEditor;

@@ -1,0 +1,3 @@
+const Designs = () => null;
+
+export default Designs;

@@ -1,0 +1,3 @@
+const EventAudience = () => null;
+
+export default EventAudience;

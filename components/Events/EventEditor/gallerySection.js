@@ -1,0 +1,6 @@
+export default {
+  title: 'Gallery and virtual booth',
+  icon: 'images-outline',
+  useSummary: () => null,
+  Fields: () => null,
+};

@@ -1,0 +1,6 @@
+export default {
+  title: 'Language',
+  icon: 'language-outline',
+  useSummary: () => null,
+  Fields: () => null,
+};

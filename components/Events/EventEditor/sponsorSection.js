@@ -1,0 +1,6 @@
+export default {
+  title: 'Sponsor branding',
+  icon: 'ribbon-outline',
+  useSummary: () => null,
+  Fields: () => null,
+};

@@ -1,0 +1,6 @@
+export default {
+  title: 'Staff',
+  icon: 'people-outline',
+  useSummary: () => null,
+  Fields: () => null,
+};

@@ -1,0 +1,6 @@
+export default {
+  title: 'Survey',
+  icon: 'clipboard-outline',
+  useSummary: () => null,
+  Fields: () => null,
+};

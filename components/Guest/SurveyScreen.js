@@ -1,0 +1,3 @@
+const SurveyScreen = () => null;
+
+export default SurveyScreen;

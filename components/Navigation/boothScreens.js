@@ -1,0 +1,3 @@
+import Printer from '../Printer';
+
+export const BOOTH_SCREENS = { Printer };

@@ -1,0 +1,3 @@
+import DesignEditor from '../DesignEditor';
+
+export const DESIGN_SCREENS = { DesignEditor };

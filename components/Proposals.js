@@ -1,0 +1,3 @@
+const Proposals = () => null;
+
+export default Proposals;

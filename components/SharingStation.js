@@ -1,0 +1,3 @@
+const SharingStation = () => null;
+
+export default SharingStation;

@@ -1,0 +1,3 @@
+const RenderStatus = () => null;
+
+export default RenderStatus;

@@ -1,0 +1,1 @@
+export const createRecordVideo = () => jest.fn();
