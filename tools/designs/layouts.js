@@ -35,6 +35,20 @@ export const LAYOUTS = [
     caption: { x: 90, y: 1370, w: 1020, h: 360 },
   },
   {
+    id: 'portrait-2',
+    size: '4x6',
+    orientation: 'portrait',
+    slots: buildGrid({ x: 110, y: 90, w: 980, h: 1250, rowCount: 2, gap: 30 }),
+    caption: { x: 90, y: 1370, w: 1020, h: 360 },
+  },
+  {
+    id: 'portrait-4',
+    size: '4x6',
+    orientation: 'portrait',
+    slots: buildGrid({ x: 90, y: 90, w: 1020, h: 1240, columnCount: 2, rowCount: 2 }),
+    caption: { x: 90, y: 1370, w: 1020, h: 360 },
+  },
+  {
     id: 'landscape-1',
     size: '4x6',
     orientation: 'landscape',
@@ -49,10 +63,27 @@ export const LAYOUTS = [
     caption: { x: 81, y: 836, w: 1638, h: 300 },
   },
   {
+    id: 'collage-3',
+    size: '4x6',
+    orientation: 'landscape',
+    slots: [
+      ...buildGrid({ x: 80, y: 72, w: 1086, h: 810 }),
+      ...buildGrid({ x: 1190, y: 72, w: 530, h: 810, rowCount: 2 }),
+    ],
+    caption: { x: 80, y: 906, w: 1640, h: 236 },
+  },
+  {
     id: 'square-1',
     size: 'square',
     orientation: 'portrait',
     slots: buildGrid({ x: 72, y: 72, w: 1056, h: 792 }),
     caption: { x: 72, y: 890, w: 1056, h: 250 },
+  },
+  {
+    id: 'story-1',
+    size: 'story',
+    orientation: 'portrait',
+    slots: buildGrid({ x: 72, y: 96, w: 936, h: 1344 }),
+    caption: { x: 72, y: 1476, w: 936, h: 360 },
   },
 ];
