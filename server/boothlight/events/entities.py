@@ -17,6 +17,7 @@ from boothlight.events.schemas import (
     EventPublic,
     EventUpdate,
 )
+from boothlight.surveys.models import Survey
 
 
 class EventEntity(SyncEntity[Event]):
@@ -31,6 +32,7 @@ class EventEntity(SyncEntity[Event]):
         "single_photo_design_id": Design,
         "logo_asset_id": Asset,
         "operator_ids": User,
+        "survey_id": Survey,
     }
 
     def build_operator_filter(self, caller: Caller) -> ColumnElement[bool]:
