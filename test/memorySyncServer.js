@@ -18,6 +18,7 @@ export const createMemorySyncServer = () => {
   const changesById = new Map();
   const networkEmitter = createEmitter();
   const routes = new Map();
+  const socket = { close: () => {} };
   let changeClock = 0;
   let fault = null;
   let delayMs = 0;
@@ -55,7 +56,10 @@ export const createMemorySyncServer = () => {
   const server = {
     requests: [],
     uploads: new Map(),
-    network: { subscribe: networkEmitter.subscribe },
+    network: { subscribe: networkEmitter.subscribe, openSocket: () => socket },
+
+    /** Tells the connected device to pull, as the real server does after each write. */
+    announceChange: () => socket.onmessage({ data: 'pull' }),
 
     /** `route` is like "GET /health"; `handler({body, params, headers})` returns `{status, data}`. */
     setRoute: (route, handler) => routes.set(route, handler),

@@ -15,6 +15,7 @@ export const httpAdapter = async (config) => {
 };
 
 export const network = {
+  openSocket: (url) => new WebSocket(url),
   subscribe: (listener) =>
     subscribeToControls((control) => control === networkControl && listener()),
 };

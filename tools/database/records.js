@@ -78,6 +78,16 @@ export const countRecords = async (database, entity, query = {}) => {
   return count;
 };
 
+/** Returns `{entity, entityId}` of each other event, and of each record that belongs to one. */
+export const listRecordsOutsideEvents = (database, eventIds) =>
+  database.getAllAsync(
+    `SELECT entity, id AS entityId FROM (
+      SELECT entity, id, iif(entity = 'event', id, server_data ->> 'eventId') AS event_id
+      FROM records
+    ) WHERE event_id IS NOT NULL AND event_id NOT IN (SELECT value FROM json_each(?))`,
+    [JSON.stringify(eventIds)],
+  );
+
 export const getServerRecord = async (database, entity, id) => {
   const sql = 'SELECT server_data FROM records WHERE entity = ? AND id = ?';
   const [row] = await database.getAllAsync(sql, [entity, id]);

@@ -5,6 +5,8 @@ import { AppState } from 'react-native';
 NetInfo.configure({ reachabilityShouldRun: () => false });
 
 export const network = {
+  openSocket: (url) => new WebSocket(url),
+
   /** Calls `listener` whenever the server may have become reachable or unreachable. */
   subscribe: (listener) => {
     const removeNetInfoListener = NetInfo.addEventListener(() => listener());

@@ -1,5 +1,13 @@
 import { SYNC_TIMEOUT_MS } from '../../config';
-import { getCursor } from '../database/records';
+import { getCursor, listRecordsOutsideEvents } from '../database/records';
+
+// These remove only the server's version of a record; its queued operations and file remain.
+const listUnassignments = async (database, { assignedEventIds }) => {
+  const records = assignedEventIds
+    ? await listRecordsOutsideEvents(database, assignedEventIds)
+    : [];
+  return records.map((record) => ({ ...record, op: 'delete' }));
+};
 
 export const pullChanges = async ({ api, database, store, files, signal }) => {
   let hasMore = true;
@@ -7,9 +15,10 @@ export const pullChanges = async ({ api, database, store, files, signal }) => {
     const since = (await getCursor(database)) ?? undefined;
     const page = await api.sync.pullChanges({ since }, { timeout: SYNC_TIMEOUT_MS });
     if (page.cursor !== since) {
-      const deletions = page.changes.filter(({ op }) => op === 'delete');
+      const changes = [...(await listUnassignments(database, page)), ...page.changes];
+      const deletions = changes.filter(({ op }) => op === 'delete');
       await files.removeUploadedFiles(deletions.map(({ entityId }) => entityId));
-      await store.applyPull(page);
+      await store.applyPull({ changes, cursor: page.cursor });
     }
     hasMore = page.hasMore;
   }

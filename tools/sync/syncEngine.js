@@ -8,6 +8,7 @@ import { coalesceCalls } from './coalesceCalls';
 import { pullChanges } from './pull';
 import { pushOperations } from './push';
 import { hasFailed, INITIAL_RETRY_STATE } from './retryPolicy';
+import { createChangeSocket } from './socket';
 import { uploadFiles } from './uploadQueue';
 
 const INITIAL_STATUS = {
@@ -28,6 +29,7 @@ export const createSyncEngine = ({ clock, network, ...services }) => {
   const emitter = createEmitter();
   let status = INITIAL_STATUS;
   let nextRunTimer;
+  let socket;
 
   const updateStatus = (fields) => {
     const nextStatus = { ...status, ...fields };
@@ -79,6 +81,9 @@ export const createSyncEngine = ({ clock, network, ...services }) => {
     await pushOperations(dependencies);
     await pullChanges(dependencies);
     updateStatus({ lastSyncAt: Date.now(), error: null });
+    if (!controller.signal.aborted) {
+      await socket?.ensureOpen();
+    }
   });
 
   const syncFiles = createLoop(async () => {
@@ -114,9 +119,13 @@ export const createSyncEngine = ({ clock, network, ...services }) => {
     syncNow,
 
     start: () => {
-      for (const unsubscribe of [store.subscribe(handleStoreChange), network.subscribe(syncNow)]) {
-        controller.signal.addEventListener('abort', unsubscribe);
-      }
+      socket = createChangeSocket({ api: services.api, network, onChange: syncNow });
+      const cleanUps = [
+        store.subscribe(handleStoreChange),
+        network.subscribe(syncNow),
+        socket.close,
+      ];
+      cleanUps.forEach((cleanUp) => controller.signal.addEventListener('abort', cleanUp));
       refreshCounts();
       syncNow();
     },

@@ -4,6 +4,7 @@ from sqlalchemy.orm import Session
 from boothlight.accounts.models import Account
 from boothlight.core.caller import Caller
 from boothlight.sync.changes import build_change
+from boothlight.sync.operator_scope import load_pull_scope
 from boothlight.sync.registry import ENTITIES_BY_NAME
 from boothlight.sync.schemas import PullResponse
 
@@ -23,9 +24,19 @@ def list_next_stamps(session: Session, caller: Caller, since: int) -> list[tuple
     return [(stamp, name) for stamp, name in session.execute(query)]
 
 
-def pull_changes(session: Session, caller: Caller, since: int) -> PullResponse:
+def pull_changes(session: Session, caller: Caller, cursor: str) -> PullResponse:
     # One snapshot for every query, so the cursor describes exactly the rows that were read.
     session.connection(execution_options={"isolation_level": "REPEATABLE READ"})
+    stamp, _, scope_digest = cursor.partition(".")
+    scope = load_pull_scope(session, caller)
+    has_scope_changed = scope_digest != scope.digest
+    page = read_page(session, caller, 0 if has_scope_changed else int(stamp))
+    page.cursor = ".".join(filter(None, [page.cursor, scope.digest]))
+    page.assigned_event_ids = scope.event_ids if has_scope_changed else None
+    return page
+
+
+def read_page(session: Session, caller: Caller, since: int) -> PullResponse:
     change_clock = session.get_one(Account, caller.account_id).change_clock
     if since >= change_clock:
         return PullResponse(changes=[], cursor=str(change_clock), has_more=False)

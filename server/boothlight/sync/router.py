@@ -4,9 +4,10 @@ from fastapi import APIRouter
 
 from boothlight.auth.dependencies import CurrentCaller
 from boothlight.core.clock import get_current_time
-from boothlight.core.database import DatabaseSession
+from boothlight.core.database import DatabaseSession, open_transaction
 from boothlight.core.schemas import CamelModel
 from boothlight.sync import pull
+from boothlight.sync.device_activity import record_device_sync
 from boothlight.sync.push import PushBatch
 from boothlight.sync.schemas import Cursor, PullResponse, PushRequest, PushResponse
 
@@ -33,4 +34,6 @@ def push_operations(
 def pull_changes(
     caller: CurrentCaller, session: DatabaseSession, since: Cursor = "0"
 ) -> PullResponse:
-    return pull.pull_changes(session, caller, int(since))
+    with open_transaction() as write_session:
+        record_device_sync(write_session, caller)
+    return pull.pull_changes(session, caller, since)

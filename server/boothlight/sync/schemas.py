@@ -6,7 +6,9 @@ from pydantic import Field, StringConstraints
 from boothlight.core.errors import ErrorDetail
 from boothlight.core.schemas import CamelModel, Instant
 
-Cursor = Annotated[str, StringConstraints(pattern=r"^[0-9]{1,18}$")]
+Stamp = Annotated[str, StringConstraints(pattern=r"^[0-9]{1,18}$")]
+# A stamp and, for an operator, the digest of their assignments.
+Cursor = Annotated[str, StringConstraints(pattern=r"^[0-9]{1,18}(\.[0-9a-f]{16})?$")]
 OperationKind = Literal["upsert", "delete"]
 
 
@@ -17,7 +19,7 @@ class SyncOp(CamelModel):
     op: OperationKind
     payload: dict[str, Any] = Field(default_factory=dict)
     created_at: Instant
-    base_updated_at: Cursor | None = None
+    base_updated_at: Stamp | None = None
 
 
 class PushRequest(CamelModel):
@@ -52,3 +54,7 @@ class PullResponse(CamelModel):
     changes: list[Change]
     cursor: str
     has_more: bool
+    assigned_event_ids: list[UUID] | None = Field(
+        default=None,
+        description="Set when assignments changed: the device drops the rows of other events.",
+    )

@@ -205,6 +205,31 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "surveys",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_surveys_account_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_surveys")),
+    )
+    op.create_index(
+        op.f("ix_surveys_account_id_server_updated_at"),
+        "surveys",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_table(
         "users",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("role", sa.Text(), nullable=False),
@@ -398,6 +423,55 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
     op.create_table(
+        "survey_responses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("survey_id", sa.Uuid(), nullable=False),
+        sa.Column("source", sa.Text(), nullable=False),
+        sa.Column("answers", postgresql.JSONB(astext_type=sa.Text()), nullable=True),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_survey_responses_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"],
+            ["events.id"],
+            name=op.f("fk_survey_responses_event_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["survey_id"],
+            ["surveys.id"],
+            name=op.f("fk_survey_responses_survey_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_survey_responses")),
+    )
+    op.create_index(
+        op.f("ix_survey_responses_account_id_server_updated_at"),
+        "survey_responses",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_survey_responses_event_id"), "survey_responses", ["event_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_survey_responses_survey_id"), "survey_responses", ["survey_id"], unique=False
+    )
+    op.create_table(
         "assets",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("kind", sa.Text(), nullable=False),
@@ -545,6 +619,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_assets_capture_id"), table_name="assets")
     op.drop_index(op.f("ix_assets_account_id_server_updated_at"), table_name="assets")
     op.drop_table("assets")
+    op.drop_index(op.f("ix_survey_responses_survey_id"), table_name="survey_responses")
+    op.drop_index(op.f("ix_survey_responses_event_id"), table_name="survey_responses")
+    op.drop_index(
+        op.f("ix_survey_responses_account_id_server_updated_at"), table_name="survey_responses"
+    )
+    op.drop_table("survey_responses")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_account_id_server_updated_at"), table_name="devices")
     op.drop_table("devices")
@@ -567,6 +647,8 @@ def downgrade() -> None:
     op.drop_table("booth_sessions")
     op.drop_index(op.f("ix_users_account_id_server_updated_at"), table_name="users")
     op.drop_table("users")
+    op.drop_index(op.f("ix_surveys_account_id_server_updated_at"), table_name="surveys")
+    op.drop_table("surveys")
     op.drop_index(op.f("ix_outgoing_emails_next_attempt_at"), table_name="outgoing_emails")
     op.drop_index(op.f("ix_outgoing_emails_account_id"), table_name="outgoing_emails")
     op.drop_table("outgoing_emails")

@@ -1192,6 +1192,156 @@ export interface ShareUpdate {
  * An event's settings for the still capture modes.
  */
 export type StillSettings = object;
+/**
+ * SurveyAnswer
+ * It carries the question as it was asked, so it stays readable after an edit.
+ */
+export interface SurveyAnswer {
+  /**
+   * Questionid
+   * @format uuid
+   */
+  questionId: string;
+  /**
+   * Questiontext
+   * @maxLength 200
+   */
+  questionText: string;
+  /** Type */
+  type: "rating" | "choice" | "text";
+  /** Value */
+  value: number | string;
+}
+/** SurveyPublic */
+export interface SurveyPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Questions
+   * @maxItems 10
+   */
+  questions: SurveyQuestion[];
+}
+/** SurveyQuestion */
+export interface SurveyQuestion {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Text
+   * @minLength 1
+   * @maxLength 200
+   */
+  text: string;
+  /** Type */
+  type: "rating" | "choice" | "text";
+  /**
+   * Options
+   * @maxItems 8
+   * @default []
+   */
+  options?: string[];
+}
+/** SurveyResponseCreate */
+export interface SurveyResponseCreate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Surveyid
+   * @format uuid
+   */
+  surveyId: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+  /**
+   * Answers
+   * @maxItems 10
+   * @minItems 1
+   */
+  answers: SurveyAnswer[];
+}
+/** SurveyResponsePublic */
+export interface SurveyResponsePublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Surveyid
+   * @format uuid
+   */
+  surveyId: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+  /**
+   * Answers
+   * @maxItems 10
+   * @minItems 1
+   */
+  answers: SurveyAnswer[];
+}
+/** SurveyUpdate */
+export interface SurveyUpdate {
+  /**
+   * Questions
+   * @maxItems 10
+   */
+  questions: SurveyQuestion[];
+}
 /** UserPublic */
 export interface UserPublic {
   /**
@@ -1330,6 +1480,11 @@ export interface PullResponse {
   cursor: string;
   /** Hasmore */
   hasMore: boolean;
+  /**
+   * Assignedeventids
+   * Set when assignments changed: the device drops the rows of other events.
+   */
+  assignedEventIds?: string[] | null;
 }
 /** PushRequest */
 export interface PushRequest {
@@ -1660,7 +1815,7 @@ export declare class Api<
         /**
          * Since
          * @default "0"
-         * @pattern ^[0-9]{1,18}$
+         * @pattern ^[0-9]{1,18}(\.[0-9a-f]{16})?$
          */
         since?: string;
       },
