@@ -14,6 +14,7 @@ export const colors = {
   success: '#3DDC97',
   warning: '#F5A623',
   danger: '#FF6B6B',
+  guide: '#FF4FD8',
   white: '#FFFFFF',
   black: '#000000',
   scrim: '#010914C4',

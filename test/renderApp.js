@@ -12,10 +12,10 @@ const TIME_STEP_MS = 250;
 
 // Jest has no layout engine and loads no image, so this sends the renderer both events.
 const completeRenderStage = async () => {
-  const stage = screen.queryByTestId('render-stage');
-  if (stage) {
-    fireEvent(stage, 'layout');
-    const images = within(stage).UNSAFE_queryAllByType(Image);
+  const stages = screen.queryAllByTestId('render-stage');
+  if (stages.length > 0) {
+    const images = stages.flatMap((stage) => within(stage).UNSAFE_queryAllByType(Image));
+    stages.forEach((stage) => fireEvent(stage, 'layout'));
     await act(async () => images.forEach((image) => image.props.onLoad()));
   }
 };

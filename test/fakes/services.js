@@ -25,7 +25,11 @@ export const createTestServices = (server) => {
     videoFrameExtractor: createVideoFrameExtractor(fileSystem),
     printer: createPrinter(),
     secureStore: createKeyValueStore(),
-    shareSheet: { shareFile: jest.fn(async () => true) },
+    shareSheet: {
+      shareFile: jest.fn(async () => true),
+      shareFiles: jest.fn(async () => true),
+      shareLink: jest.fn(async () => true),
+    },
     smsComposer: {
       isAvailable: jest.fn(async () => true),
       composeMessage: jest.fn(async () => 'sent'),

@@ -27,7 +27,11 @@ const buildCondition = (field, value) => {
   if (value?.from !== undefined) {
     return [`${column} >= ?`, value.from];
   }
-  return [`${column} IS ?`, typeof value === 'boolean' ? Number(value) : (value ?? null)];
+  const [operator, operand] = value?.not === undefined ? ['IS', value] : ['IS NOT', value.not];
+  return [
+    `${column} ${operator} ?`,
+    typeof operand === 'boolean' ? Number(operand) : (operand ?? null),
+  ];
 };
 
 const buildFilter = (entity, { where = {}, search = '' }) => {
@@ -53,7 +57,7 @@ export const getRecord = async (database, entity, id) => {
 };
 
 /**
- * `query` has `where` (field to a value, an array of values, or `{from}`), `search`,
+ * `query` has `where` (field to a value, an array of values, `{from}` or `{not}`), `search`,
  * `orderBy` (a field, with a leading "-" for descending order), `limit` and `offset`.
  */
 export const listRecords = async (database, entity, query = {}) => {

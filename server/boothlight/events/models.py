@@ -45,6 +45,7 @@ class Event(SyncedRow):
     logo_asset_id: Mapped[UUID | None]
     print_composition: Mapped[dict[str, Any] | None]
     single_photo_composition: Mapped[dict[str, Any] | None]
+    video_composition: Mapped[dict[str, Any] | None]
 
     print_size: Mapped[PrintSize]
     print_copies: Mapped[int]

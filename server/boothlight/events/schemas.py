@@ -49,6 +49,7 @@ class EventUpdate(CamelModel):
     logo_asset_id: UUID | None = None
     print_composition: Composition | None = None
     single_photo_composition: Composition | None = None
+    video_composition: Composition | None = None
 
     print_size: PrintSize = "2x6"
     print_copies: int = Field(default=1, ge=1, le=4)

@@ -123,6 +123,11 @@ def upgrade() -> None:
             postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
             nullable=True,
         ),
+        sa.Column(
+            "video_composition",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
         sa.Column("print_size", sa.Text(), nullable=False),
         sa.Column("print_copies", sa.Integer(), nullable=False),
         sa.Column(

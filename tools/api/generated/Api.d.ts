@@ -687,6 +687,8 @@ export interface EventPublic {
   printComposition?: Composition | null;
   /** @default null */
   singlePhotoComposition?: Composition | null;
+  /** @default null */
+  videoComposition?: Composition | null;
   /**
    * Printsize
    * @default "2x6"
@@ -882,6 +884,8 @@ export interface EventUpdate {
   printComposition?: Composition | null;
   /** @default null */
   singlePhotoComposition?: Composition | null;
+  /** @default null */
+  videoComposition?: Composition | null;
   /**
    * Printsize
    * @default "2x6"
