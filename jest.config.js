@@ -1,9 +1,11 @@
 const COMMON_OPTIONS = {
   roots: ['<rootDir>/__tests__'],
+  moduleNameMapper: { '^@shopify/react-native-skia$': '<rootDir>/test/skia.js' },
   transformIgnorePatterns: [
     '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
+    '/node_modules/@shopify/react-native-skia/lib/commonjs/',
   ],
 };
 
