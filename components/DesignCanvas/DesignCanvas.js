@@ -15,7 +15,8 @@ const getLayerPosition = ({ x, y, w, h, rotation = 0, opacity }, scale) => ({
 
 /**
  * Draws `design` at `width`. `photos` has an image source for each slot, and `imageUris` comes
- * from `loadLayerImageUris`. Each image calls `onImageLoad(layerId)` or `onImageError(error)`.
+ * from `loadLayerImageUris`. Each image calls `onImageLoad(layerId)` or `onImageError(layer)`.
+ * `photoContent` is an element, such as a video, that is drawn inside each photo slot.
  */
 const DesignCanvas = ({ design, width, ...contentProps }) => {
   const dimensions = getDesignDimensions(design);

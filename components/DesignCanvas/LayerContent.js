@@ -1,5 +1,5 @@
 import { Image, StyleSheet, View } from 'react-native';
-import { SvgXml } from 'react-native-svg';
+import ArtworkLayer from './ArtworkLayer';
 import TextLayer from './TextLayer';
 
 export const getLayerImageSource = (layer, { photos = [], imageUris = {} }) =>
@@ -17,18 +17,21 @@ const getShapeStyle = ({ shape, w, h, cornerRadius = 0 }, scale) => {
 };
 
 /** Fills its parent with one layer. `scale` is layout units for each output pixel. */
-const LayerContent = ({ layer, scale, event, photos, imageUris, onImageLoad, onImageError }) => {
+const LayerContent = ({
+  layer,
+  scale,
+  event,
+  photos,
+  photoContent,
+  imageUris,
+  onImageLoad,
+  onImageError,
+}) => {
   if (layer.type === 'text') {
     return <TextLayer layer={layer} scale={scale} event={event} />;
   }
   if (layer.type === 'artwork') {
-    return (
-      <SvgXml
-        xml={`<svg viewBox="${layer.viewBox}" preserveAspectRatio="none">${layer.svg}</svg>`}
-        width="100%"
-        height="100%"
-      />
-    );
+    return <ArtworkLayer viewBox={layer.viewBox} svg={layer.svg} />;
   }
 
   const source = getLayerImageSource(layer, { photos, imageUris });
@@ -42,12 +45,11 @@ const LayerContent = ({ layer, scale, event, photos, imageUris, onImageLoad, onI
           resizeMethod="resize"
           fadeDuration={0}
           onLoad={() => onImageLoad?.(layer.id)}
-          onError={() =>
-            onImageError?.(new Error(`The image of layer id=${layer.id} did not load.`))
-          }
+          onError={() => onImageError?.(layer)}
           style={styles.image}
         />
       )}
+      {layer.type === 'photo' && photoContent}
       {layer.borderWidth > 0 && (
         <View
           style={[

@@ -6,6 +6,7 @@ import DesignCanvas from './DesignCanvas';
 import { getLayerImageSource } from './LayerContent';
 
 const RENDER_TIMEOUT_MS = 30000;
+const REMOTE_IMAGE_TIMEOUT_MS = 2000;
 const LAYOUT_ID = 'layout';
 
 const RenderStage = ({ job }) => {
@@ -26,6 +27,20 @@ const RenderStage = ({ job }) => {
   const markComplete = (id) =>
     setPendingIds((ids) => (ids.includes(id) ? ids.filter((other) => other !== id) : ids));
   const isReady = pendingIds.length === 0;
+
+  // A guest's photo is produced without a logo or overlay that cannot load. An export is not.
+  const handleImageError = (layer) =>
+    layer.type === 'photo' || job.isExport
+      ? reject(new Error(`The image of layer id=${layer.id} did not load.`))
+      : markComplete(layer.id);
+
+  useEffect(() => {
+    const timer = setTimeout(
+      () => setPendingIds((ids) => ids.filter((id) => !imageUris[id]?.startsWith('http'))),
+      REMOTE_IMAGE_TIMEOUT_MS,
+    );
+    return () => clearTimeout(timer);
+  }, [imageUris]);
 
   useEffect(() => {
     const timer = setTimeout(
@@ -56,7 +71,7 @@ const RenderStage = ({ job }) => {
         photos={photos}
         imageUris={imageUris}
         onImageLoad={markComplete}
-        onImageError={reject}
+        onImageError={handleImageError}
       />
     </View>
   );

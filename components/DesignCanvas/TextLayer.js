@@ -5,6 +5,16 @@ import { fitText, LINE_HEIGHT } from '../../tools/designs/fitText';
 // Both platforms clip glyphs to the Text's frame, so each line's frame is larger than the line.
 const FRAME_HEIGHT_EMS = 2.4;
 
+// Android draws no shadow with a radius of 0.
+const MIN_SHADOW_RADIUS = 0.01;
+
+/** The lengths of `shadow` are in ems. */
+const getShadowStyle = ({ color, x = 0, y = 0, blur = 0 }, fontSize) => ({
+  textShadowColor: color,
+  textShadowOffset: { width: x * fontSize, height: y * fontSize },
+  textShadowRadius: Math.max(blur * fontSize, MIN_SHADOW_RADIUS),
+});
+
 const TextLayer = ({ layer, scale, event }) => {
   const { align = 'center', letterSpacing = 0, lineHeight = LINE_HEIGHT } = layer;
   const { lines, fontSize: outputFontSize } = fitText(fillTextFields(layer.text, event), layer);
@@ -21,6 +31,7 @@ const TextLayer = ({ layer, scale, event }) => {
     paddingLeft: align === 'left' ? fontSize : 0,
     paddingRight: align === 'right' ? fontSize : 0,
     textAlign: align,
+    ...(layer.shadow && getShadowStyle(layer.shadow, fontSize)),
   };
 
   return (

@@ -1,3 +1,5 @@
+import mapValues from 'lodash/mapValues';
+import pickBy from 'lodash/pickBy';
 import tinycolor from 'tinycolor2';
 import { getRecord, listRecords } from '../database/records';
 import {
@@ -89,17 +91,22 @@ export const loadEventDesigns = async (database, event) => {
   return { design, singlePhotoDesign };
 };
 
-/** Returns the image URI for each layer id of `design` that shows an available asset. */
-export const loadLayerImageUris = async ({ database, files }, design, event) => {
-  const getLogoAssetId = async () =>
-    event?.logoAssetId ?? (await listRecords(database, 'account'))[0].logoAssetId;
-  const imageUris = {};
+export const loadLogoAssetId = async (database, event) =>
+  event?.logoAssetId ?? (await listRecords(database, 'account'))[0].logoAssetId;
+
+/** Returns the asset record for each layer id of `design` that shows an existing asset. */
+export const loadLayerAssets = async (database, design, event) => {
+  const assets = {};
   for (const layer of design.layers) {
-    const assetId = layer.type === 'logo' ? await getLogoAssetId() : layer.assetId;
-    const uri = assetId && files.getUri(await getRecord(database, 'asset', assetId));
-    if (uri) {
-      imageUris[layer.id] = uri;
+    const assetId = layer.type === 'logo' ? await loadLogoAssetId(database, event) : layer.assetId;
+    const asset = assetId && (await getRecord(database, 'asset', assetId));
+    if (asset) {
+      assets[layer.id] = asset;
     }
   }
-  return imageUris;
+  return assets;
 };
+
+/** Returns the image URI for each layer id of `design` that shows an available asset. */
+export const loadLayerImageUris = async ({ database, files }, design, event) =>
+  pickBy(mapValues(await loadLayerAssets(database, design, event), (asset) => files.getUri(asset)));

@@ -16,3 +16,10 @@ export const listPhotoLayers = (design) =>
     design.layers.filter(({ type }) => type === 'photo'),
     'slotIndex',
   );
+
+/** Compares two `{x, y, w, h}` boxes, ignoring rotation. */
+export const hasOverlap = (first, second) =>
+  first.x < second.x + second.w &&
+  second.x < first.x + first.w &&
+  first.y < second.y + second.h &&
+  second.y < first.y + first.h;
