@@ -8,11 +8,12 @@ from boothlight.core.discovery import import_domain_modules
 from boothlight.core.error_handlers import add_error_handlers
 from boothlight.core.errors import ErrorResponse
 from boothlight.core.settings import Settings, get_settings
+from boothlight.payments.gateway import PaymentGateway, load_payment_gateway
 from boothlight.public_pages.responses import STATIC_DIRECTORY
 from boothlight.sync.openapi import add_entity_schemas
 
 
-def create_app(settings: Settings) -> FastAPI:
+def create_app(settings: Settings, payment_gateway: PaymentGateway | None) -> FastAPI:
     app = FastAPI(
         title="Boothlight",
         version="1.0.0",
@@ -22,6 +23,7 @@ def create_app(settings: Settings) -> FastAPI:
         generate_unique_id_function=lambda route: route.name,
     )
     app.state.settings = settings
+    app.state.payment_gateway = payment_gateway
     app.add_middleware(BodyLimitMiddleware)
     add_error_handlers(app)
     import_domain_modules("models")
@@ -35,4 +37,5 @@ def create_app(settings: Settings) -> FastAPI:
 def create_production_app() -> FastAPI:
     require_postgresql(get_engine())
     require_redis()
-    return create_app(get_settings())
+    settings = get_settings()
+    return create_app(settings, load_payment_gateway(settings))

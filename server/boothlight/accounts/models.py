@@ -19,5 +19,7 @@ class Account(SyncedRow):
     currency: Mapped[str] = mapped_column(default="USD")
     time_zone: Mapped[str] = mapped_column(default="UTC")
     exit_pin: Mapped[str | None]
+    # Tells a client how to pay outside the payment gateway.
+    payment_instructions: Mapped[str | None]
     # The highest `server_updated_at` among the account's committed rows.
     change_clock: Mapped[int] = mapped_column(BigInteger, default=0)

@@ -6,7 +6,7 @@ from zoneinfo import available_timezones
 from babel.numbers import is_currency
 from pydantic import AfterValidator, Field
 
-from boothlight.core.schemas import CamelModel, Name, SyncedRowPublic
+from boothlight.core.schemas import CamelModel, LongText, Name, SyncedRowPublic
 
 get_time_zone_names = cache(available_timezones)
 
@@ -30,6 +30,7 @@ class AccountUpdate(CamelModel):
     currency: Annotated[str, AfterValidator(validate_currency)]
     time_zone: Annotated[str, AfterValidator(validate_time_zone)]
     exit_pin: str | None = Field(None, pattern=r"^\$2[aby]\$\d\d\$[./A-Za-z0-9]{53}$")
+    payment_instructions: LongText | None = None
 
 
 class AccountPublic(AccountUpdate, SyncedRowPublic):

@@ -19,6 +19,7 @@ def upgrade() -> None:
         sa.Column("currency", sa.Text(), nullable=False),
         sa.Column("time_zone", sa.Text(), nullable=False),
         sa.Column("exit_pin", sa.Text(), nullable=True),
+        sa.Column("payment_instructions", sa.Text(), nullable=True),
         sa.Column("change_clock", sa.BigInteger(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
         sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
@@ -181,6 +182,39 @@ def upgrade() -> None:
     )
     op.create_index(op.f("ix_events_status"), "events", ["status"], unique=False)
     op.create_table(
+        "inquiries",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=True),
+        sa.Column("email", sa.Text(), nullable=True),
+        sa.Column("event_date", sa.Date(), nullable=True),
+        sa.Column("venue", sa.Text(), nullable=True),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_inquiries_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_inquiries")),
+    )
+    op.create_index(
+        op.f("ix_inquiries_account_id_server_updated_at"),
+        "inquiries",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_table(
         "outgoing_emails",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("account_id", sa.Uuid(), nullable=False),
@@ -208,6 +242,104 @@ def upgrade() -> None:
         "outgoing_emails",
         ["next_attempt_at"],
         unique=False,
+    )
+    op.create_table(
+        "portfolios",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("slug", sa.Text(), nullable=False),
+        sa.Column("published", sa.Boolean(), nullable=False),
+        sa.Column("preview_token", sa.Text(), nullable=False),
+        sa.Column("theme", sa.Text(), nullable=False),
+        sa.Column("headline", sa.Text(), nullable=False),
+        sa.Column("about", sa.Text(), nullable=False),
+        sa.Column("services", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("featured_capture_ids", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("service_area", sa.Text(), nullable=True),
+        sa.Column("contact_email", sa.Text(), nullable=True),
+        sa.Column("contact_phone", sa.Text(), nullable=True),
+        sa.Column("contact_form_enabled", sa.Boolean(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_portfolios_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_portfolios")),
+        sa.UniqueConstraint("slug", name=op.f("uq_portfolios_slug")),
+    )
+    op.create_index(
+        op.f("ix_portfolios_account_id_server_updated_at"),
+        "portfolios",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_table(
+        "proposals",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("client_name", sa.Text(), nullable=True),
+        sa.Column("client_email", sa.Text(), nullable=True),
+        sa.Column("event_name", sa.Text(), nullable=True),
+        sa.Column("event_date", sa.Date(), nullable=True),
+        sa.Column("venue", sa.Text(), nullable=True),
+        sa.Column("message", sa.Text(), nullable=True),
+        sa.Column("terms", sa.Text(), nullable=True),
+        sa.Column("currency", sa.Text(), nullable=False),
+        sa.Column("items", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("total_cents", sa.BigInteger(), nullable=False),
+        sa.Column("deposit_pct", sa.Integer(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("public_token", sa.Text(), nullable=False),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("emailed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("expires_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("viewed_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("accepted_name", sa.Text(), nullable=True),
+        sa.Column("accepted_terms", sa.Text(), nullable=True),
+        sa.Column("declined_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("decline_reason", sa.Text(), nullable=True),
+        sa.Column("paid_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("payment_ref", sa.Text(), nullable=True),
+        sa.Column("card_paid_cents", sa.BigInteger(), nullable=False),
+        sa.Column("booked_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("booked_event_id", sa.Uuid(), nullable=True),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_proposals_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_proposals")),
+        sa.UniqueConstraint("public_token", name=op.f("uq_proposals_public_token")),
+    )
+    op.create_index(
+        op.f("ix_proposals_account_id_server_updated_at"),
+        "proposals",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_proposals_status_expires_at"), "proposals", ["status", "expires_at"], unique=False
     )
     op.create_table(
         "surveys",
@@ -356,6 +488,22 @@ def upgrade() -> None:
         postgresql_where=sa.text("media_path IS NOT NULL AND thumbnail_path IS NULL"),
     )
     op.create_table(
+        "checkouts",
+        sa.Column("reference", sa.Text(), nullable=False),
+        sa.Column("proposal_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("status", sa.Text(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.ForeignKeyConstraint(
+            ["proposal_id"],
+            ["proposals.id"],
+            name=op.f("fk_checkouts_proposal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("reference", name=op.f("pk_checkouts")),
+    )
+    op.create_index(op.f("ix_checkouts_proposal_id"), "checkouts", ["proposal_id"], unique=False)
+    op.create_table(
         "contacts",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("email", sa.Text(), nullable=True),
@@ -427,6 +575,47 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "recorded_payments",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("proposal_id", sa.Uuid(), nullable=False),
+        sa.Column("amount_cents", sa.BigInteger(), nullable=False),
+        sa.Column("method", sa.Text(), nullable=False),
+        sa.Column("received_on", sa.Date(), nullable=False),
+        sa.Column("note", sa.Text(), nullable=True),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_recorded_payments_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["proposal_id"],
+            ["proposals.id"],
+            name=op.f("fk_recorded_payments_proposal_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recorded_payments")),
+    )
+    op.create_index(
+        op.f("ix_recorded_payments_account_id_server_updated_at"),
+        "recorded_payments",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_recorded_payments_proposal_id"), "recorded_payments", ["proposal_id"], unique=False
+    )
     op.create_table(
         "survey_responses",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -630,12 +819,19 @@ def downgrade() -> None:
         op.f("ix_survey_responses_account_id_server_updated_at"), table_name="survey_responses"
     )
     op.drop_table("survey_responses")
+    op.drop_index(op.f("ix_recorded_payments_proposal_id"), table_name="recorded_payments")
+    op.drop_index(
+        op.f("ix_recorded_payments_account_id_server_updated_at"), table_name="recorded_payments"
+    )
+    op.drop_table("recorded_payments")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_account_id_server_updated_at"), table_name="devices")
     op.drop_table("devices")
     op.drop_index(op.f("ix_contacts_event_id"), table_name="contacts")
     op.drop_index(op.f("ix_contacts_account_id_server_updated_at"), table_name="contacts")
     op.drop_table("contacts")
+    op.drop_index(op.f("ix_checkouts_proposal_id"), table_name="checkouts")
+    op.drop_table("checkouts")
     op.drop_index(
         "ix_captures_missing_thumbnail",
         table_name="captures",
@@ -654,9 +850,16 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_surveys_account_id_server_updated_at"), table_name="surveys")
     op.drop_table("surveys")
+    op.drop_index(op.f("ix_proposals_status_expires_at"), table_name="proposals")
+    op.drop_index(op.f("ix_proposals_account_id_server_updated_at"), table_name="proposals")
+    op.drop_table("proposals")
+    op.drop_index(op.f("ix_portfolios_account_id_server_updated_at"), table_name="portfolios")
+    op.drop_table("portfolios")
     op.drop_index(op.f("ix_outgoing_emails_next_attempt_at"), table_name="outgoing_emails")
     op.drop_index(op.f("ix_outgoing_emails_account_id"), table_name="outgoing_emails")
     op.drop_table("outgoing_emails")
+    op.drop_index(op.f("ix_inquiries_account_id_server_updated_at"), table_name="inquiries")
+    op.drop_table("inquiries")
     op.drop_index(op.f("ix_events_status"), table_name="events")
     op.drop_index(op.f("ix_events_account_id_server_updated_at"), table_name="events")
     op.drop_table("events")

@@ -37,1351 +37,14 @@ export interface AccountPublic {
   timeZone: string;
   /** Exitpin */
   exitPin?: string | null;
+  /** Paymentinstructions */
+  paymentInstructions?: string | null;
   /**
    * Owneruserid
    * @format uuid
    */
   ownerUserId: string;
 }
-/** AccountUpdate */
-export interface AccountUpdate {
-  /**
-   * Businessname
-   * @default null
-   */
-  businessName?: string | null;
-  /**
-   * Logoassetid
-   * @default null
-   */
-  logoAssetId?: string | null;
-  /**
-   * Country
-   * @pattern ^[A-Z]{2}$
-   */
-  country: string;
-  /** Currency */
-  currency: string;
-  /** Timezone */
-  timeZone: string;
-  /**
-   * Exitpin
-   * @default null
-   */
-  exitPin?: string | null;
-}
-/** AssetCreate */
-export interface AssetCreate {
-  /** Kind */
-  kind: "original" | "print" | "logo" | "designImage" | "composition" | "music";
-  /**
-   * Eventid
-   * @default null
-   */
-  eventId?: string | null;
-  /**
-   * Captureid
-   * @default null
-   */
-  captureId?: string | null;
-  /**
-   * Shotindex
-   * @default null
-   */
-  shotIndex?: number | null;
-}
-/** AssetPublic */
-export interface AssetPublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /** Kind */
-  kind: "original" | "print" | "logo" | "designImage" | "composition" | "music";
-  /**
-   * Eventid
-   * @default null
-   */
-  eventId?: string | null;
-  /**
-   * Captureid
-   * @default null
-   */
-  captureId?: string | null;
-  /**
-   * Shotindex
-   * @default null
-   */
-  shotIndex?: number | null;
-  /** Remoteurl */
-  remoteUrl: string | null;
-  /** Contenttype */
-  contentType: string | null;
-  /** Md5 */
-  md5: string | null;
-}
-/** BoothSessionCreate */
-export interface BoothSessionCreate {
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Source
-   * @default "booth"
-   */
-  source?: "booth" | "virtual" | "station";
-}
-/** BoothSessionPublic */
-export interface BoothSessionPublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Source
-   * @default "booth"
-   */
-  source?: "booth" | "virtual" | "station";
-}
-/** CamelModel */
-export type CamelModel = object;
-/** CapturePublic */
-export interface CapturePublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Sessionid
-   * @default null
-   */
-  sessionId?: string | null;
-  /** Mode */
-  mode:
-    | "photo"
-    | "gif"
-    | "boomerang"
-    | "slowmo"
-    | "video"
-    | "v360"
-    | "group"
-    | "multi"
-    | "ar"
-    | "mask"
-    | "glam"
-    | "greenscreen";
-  /**
-   * Guesttoken
-   * @format uuid
-   */
-  guestToken: string;
-  /**
-   * Approved
-   * @default true
-   */
-  approved?: boolean;
-  /**
-   * Durations
-   * @default null
-   */
-  durationS?: number | null;
-  /** Remoteurl */
-  remoteUrl: string | null;
-  /** Thumbnailurl */
-  thumbnailUrl: string | null;
-  /** Mediatype */
-  mediaType: string | null;
-  /** Md5 */
-  md5: string | null;
-  /** Width */
-  width: number | null;
-  /** Height */
-  height: number | null;
-}
-/** CaptureUpdate */
-export interface CaptureUpdate {
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Sessionid
-   * @default null
-   */
-  sessionId?: string | null;
-  /** Mode */
-  mode:
-    | "photo"
-    | "gif"
-    | "boomerang"
-    | "slowmo"
-    | "video"
-    | "v360"
-    | "group"
-    | "multi"
-    | "ar"
-    | "mask"
-    | "glam"
-    | "greenscreen";
-  /**
-   * Guesttoken
-   * @format uuid
-   */
-  guestToken: string;
-  /**
-   * Approved
-   * @default true
-   */
-  approved?: boolean;
-  /**
-   * Durations
-   * @default null
-   */
-  durationS?: number | null;
-}
-/**
- * Composition
- * A design exported for the server: background, then photos in slots, then overlay.
- */
-export interface Composition {
-  /**
-   * Inputhash
-   * @maxLength 64
-   */
-  inputHash: string;
-  /**
-   * Width
-   * @min 1
-   * @max 1920
-   */
-  width: number;
-  /**
-   * Height
-   * @min 1
-   * @max 1920
-   */
-  height: number;
-  /**
-   * Backgroundassetid
-   * @format uuid
-   */
-  backgroundAssetId: string;
-  /**
-   * Overlayassetid
-   * @format uuid
-   */
-  overlayAssetId: string;
-  /**
-   * Slots
-   * @maxItems 4
-   * @minItems 1
-   */
-  slots: CompositionSlot[];
-}
-/** CompositionSlot */
-export interface CompositionSlot {
-  /** X */
-  x: number;
-  /** Y */
-  y: number;
-  /**
-   * W
-   * @exclusiveMin 0
-   */
-  w: number;
-  /**
-   * H
-   * @exclusiveMin 0
-   */
-  h: number;
-  /**
-   * Rotation
-   * @default 0
-   */
-  rotation?: number;
-  /**
-   * Shape
-   * @default "rectangle"
-   */
-  shape?: "rectangle" | "rounded" | "circle" | "arch";
-  /**
-   * Cornerradius
-   * @default 0
-   */
-  cornerRadius?: number;
-}
-/** ContactCreate */
-export interface ContactCreate {
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Email
-   * @default null
-   */
-  email?: string | null;
-  /**
-   * Phone
-   * @default null
-   */
-  phone?: string | null;
-  /**
-   * Consentat
-   * @format date-time
-   */
-  consentAt: string;
-  /**
-   * Consenttext
-   * @maxLength 20000
-   */
-  consentText: string;
-  /**
-   * Source
-   * @default "booth"
-   */
-  source?: "booth" | "virtual" | "station";
-}
-/** ContactPublic */
-export interface ContactPublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Email
-   * @default null
-   */
-  email?: string | null;
-  /**
-   * Phone
-   * @default null
-   */
-  phone?: string | null;
-  /**
-   * Consentat
-   * @format date-time
-   */
-  consentAt: string;
-  /**
-   * Consenttext
-   * @maxLength 20000
-   */
-  consentText: string;
-  /**
-   * Source
-   * @default "booth"
-   */
-  source?: "booth" | "virtual" | "station";
-}
-/** DesignPublic */
-export interface DesignPublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /**
-   * Name
-   * @minLength 1
-   * @maxLength 80
-   */
-  name: string;
-  /** Size */
-  size: "2x6" | "4x6" | "square" | "story";
-  /** Orientation */
-  orientation: "portrait" | "landscape";
-  /**
-   * Accentcolor
-   * @pattern ^#[0-9A-Fa-f]{6}$
-   */
-  accentColor: string;
-  /**
-   * Layers
-   * @maxItems 100
-   */
-  layers: Layer[];
-  /**
-   * Photoslots
-   * @min 1
-   * @max 4
-   */
-  photoSlots: number;
-  /**
-   * Isbuiltin
-   * @default false
-   */
-  isBuiltIn?: boolean;
-}
-/** DesignUpdate */
-export interface DesignUpdate {
-  /**
-   * Name
-   * @minLength 1
-   * @maxLength 80
-   */
-  name: string;
-  /** Size */
-  size: "2x6" | "4x6" | "square" | "story";
-  /** Orientation */
-  orientation: "portrait" | "landscape";
-  /**
-   * Accentcolor
-   * @pattern ^#[0-9A-Fa-f]{6}$
-   */
-  accentColor: string;
-  /**
-   * Layers
-   * @maxItems 100
-   */
-  layers: Layer[];
-  /**
-   * Photoslots
-   * @min 1
-   * @max 4
-   */
-  photoSlots: number;
-}
-/** EventPublic */
-export interface EventPublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /**
-   * Name
-   * @minLength 1
-   * @maxLength 80
-   */
-  name: string;
-  /**
-   * Printedtitle
-   * @default null
-   */
-  printedTitle?: string | null;
-  /**
-   * Date
-   * @default null
-   */
-  date?: string | null;
-  /**
-   * Lastdate
-   * @default null
-   */
-  lastDate?: string | null;
-  /**
-   * Venue
-   * @default null
-   */
-  venue?: string | null;
-  /**
-   * Notes
-   * @default null
-   */
-  notes?: string | null;
-  /**
-   * Clientemail
-   * @default null
-   */
-  clientEmail?: string | null;
-  /**
-   * Status
-   * @default "draft"
-   */
-  status?: "draft" | "scheduled" | "live" | "ended" | "archived";
-  /**
-   * Modes
-   * @maxItems 12
-   * @minItems 1
-   * @default ["photo"]
-   */
-  modes?: (
-    | "photo"
-    | "gif"
-    | "boomerang"
-    | "slowmo"
-    | "video"
-    | "v360"
-    | "group"
-    | "multi"
-    | "ar"
-    | "mask"
-    | "glam"
-    | "greenscreen"
-  )[];
-  /**
-   * Defaultmode
-   * @default "photo"
-   */
-  defaultMode?:
-    | "photo"
-    | "gif"
-    | "boomerang"
-    | "slowmo"
-    | "video"
-    | "v360"
-    | "group"
-    | "multi"
-    | "ar"
-    | "mask"
-    | "glam"
-    | "greenscreen";
-  /**
-   * Countdowns
-   * @min 3
-   * @max 10
-   * @default 3
-   */
-  countdownS?: number;
-  /** An event's settings for the still capture modes. */
-  stillSettings?: StillSettings;
-  /** An event's settings for the video capture modes. */
-  videoSettings?: VideoSettings;
-  /**
-   * Designid
-   * @default null
-   */
-  designId?: string | null;
-  /**
-   * Singlephotodesignid
-   * @default null
-   */
-  singlePhotoDesignId?: string | null;
-  /**
-   * Accentcolor
-   * @default null
-   */
-  accentColor?: string | null;
-  /**
-   * Logoassetid
-   * @default null
-   */
-  logoAssetId?: string | null;
-  /** @default null */
-  printComposition?: Composition | null;
-  /** @default null */
-  singlePhotoComposition?: Composition | null;
-  /** @default null */
-  videoComposition?: Composition | null;
-  /**
-   * Printsize
-   * @default "2x6"
-   */
-  printSize?: "2x6" | "4x6" | "none";
-  /**
-   * Printcopies
-   * @min 1
-   * @max 4
-   * @default 1
-   */
-  printCopies?: number;
-  /** An event's print automation and limits. */
-  printSettings?: PrintSettings;
-  /**
-   * Sharechannels
-   * @maxItems 5
-   * @default ["qr","email","sms","nearby"]
-   */
-  shareChannels?: ("email" | "sms" | "qr" | "nearby" | "station")[];
-  /**
-   * Consenttext
-   * Empty selects the standard wording.
-   * @maxLength 20000
-   * @default ""
-   */
-  consentText?: string;
-  /**
-   * Emailsubject
-   * @default null
-   */
-  emailSubject?: string | null;
-  /**
-   * Emailmessage
-   * @default null
-   */
-  emailMessage?: string | null;
-  /**
-   * Surveyid
-   * @default null
-   */
-  surveyId?: string | null;
-  /**
-   * Dropofflock
-   * @default false
-   */
-  dropOffLock?: boolean;
-  /**
-   * Language
-   * @default "en"
-   */
-  language?: "en" | "es" | "fr" | "de";
-  /** @default null */
-  openingHours?: OpeningHours | null;
-  /**
-   * Autoapprove
-   * @default true
-   */
-  autoApprove?: boolean;
-  /**
-   * Galleryenabled
-   * @default true
-   */
-  galleryEnabled?: boolean;
-  /**
-   * Virtualenabled
-   * @default false
-   */
-  virtualEnabled?: boolean;
-  /**
-   * Operatorids
-   * @maxItems 100
-   * @default []
-   */
-  operatorIds?: string[];
-  /** Gallerytoken */
-  galleryToken: string;
-  /** Virtualslug */
-  virtualSlug: string;
-}
-/** EventUpdate */
-export interface EventUpdate {
-  /**
-   * Name
-   * @minLength 1
-   * @maxLength 80
-   */
-  name: string;
-  /**
-   * Printedtitle
-   * @default null
-   */
-  printedTitle?: string | null;
-  /**
-   * Date
-   * @default null
-   */
-  date?: string | null;
-  /**
-   * Lastdate
-   * @default null
-   */
-  lastDate?: string | null;
-  /**
-   * Venue
-   * @default null
-   */
-  venue?: string | null;
-  /**
-   * Notes
-   * @default null
-   */
-  notes?: string | null;
-  /**
-   * Clientemail
-   * @default null
-   */
-  clientEmail?: string | null;
-  /**
-   * Status
-   * @default "draft"
-   */
-  status?: "draft" | "scheduled" | "live" | "ended" | "archived";
-  /**
-   * Modes
-   * @maxItems 12
-   * @minItems 1
-   * @default ["photo"]
-   */
-  modes?: (
-    | "photo"
-    | "gif"
-    | "boomerang"
-    | "slowmo"
-    | "video"
-    | "v360"
-    | "group"
-    | "multi"
-    | "ar"
-    | "mask"
-    | "glam"
-    | "greenscreen"
-  )[];
-  /**
-   * Defaultmode
-   * @default "photo"
-   */
-  defaultMode?:
-    | "photo"
-    | "gif"
-    | "boomerang"
-    | "slowmo"
-    | "video"
-    | "v360"
-    | "group"
-    | "multi"
-    | "ar"
-    | "mask"
-    | "glam"
-    | "greenscreen";
-  /**
-   * Countdowns
-   * @min 3
-   * @max 10
-   * @default 3
-   */
-  countdownS?: number;
-  /** An event's settings for the still capture modes. */
-  stillSettings?: StillSettings;
-  /** An event's settings for the video capture modes. */
-  videoSettings?: VideoSettings;
-  /**
-   * Designid
-   * @default null
-   */
-  designId?: string | null;
-  /**
-   * Singlephotodesignid
-   * @default null
-   */
-  singlePhotoDesignId?: string | null;
-  /**
-   * Accentcolor
-   * @default null
-   */
-  accentColor?: string | null;
-  /**
-   * Logoassetid
-   * @default null
-   */
-  logoAssetId?: string | null;
-  /** @default null */
-  printComposition?: Composition | null;
-  /** @default null */
-  singlePhotoComposition?: Composition | null;
-  /** @default null */
-  videoComposition?: Composition | null;
-  /**
-   * Printsize
-   * @default "2x6"
-   */
-  printSize?: "2x6" | "4x6" | "none";
-  /**
-   * Printcopies
-   * @min 1
-   * @max 4
-   * @default 1
-   */
-  printCopies?: number;
-  /** An event's print automation and limits. */
-  printSettings?: PrintSettings;
-  /**
-   * Sharechannels
-   * @maxItems 5
-   * @default ["qr","email","sms","nearby"]
-   */
-  shareChannels?: ("email" | "sms" | "qr" | "nearby" | "station")[];
-  /**
-   * Consenttext
-   * Empty selects the standard wording.
-   * @maxLength 20000
-   * @default ""
-   */
-  consentText?: string;
-  /**
-   * Emailsubject
-   * @default null
-   */
-  emailSubject?: string | null;
-  /**
-   * Emailmessage
-   * @default null
-   */
-  emailMessage?: string | null;
-  /**
-   * Surveyid
-   * @default null
-   */
-  surveyId?: string | null;
-  /**
-   * Dropofflock
-   * @default false
-   */
-  dropOffLock?: boolean;
-  /**
-   * Language
-   * @default "en"
-   */
-  language?: "en" | "es" | "fr" | "de";
-  /** @default null */
-  openingHours?: OpeningHours | null;
-  /**
-   * Autoapprove
-   * @default true
-   */
-  autoApprove?: boolean;
-  /**
-   * Galleryenabled
-   * @default true
-   */
-  galleryEnabled?: boolean;
-  /**
-   * Virtualenabled
-   * @default false
-   */
-  virtualEnabled?: boolean;
-  /**
-   * Operatorids
-   * @maxItems 100
-   * @default []
-   */
-  operatorIds?: string[];
-}
-/**
- * Layer
- * Only the app draws layers, so their other properties are stored as given.
- */
-export interface Layer {
-  /** X */
-  x: number;
-  /** Y */
-  y: number;
-  /**
-   * W
-   * @exclusiveMin 0
-   */
-  w: number;
-  /**
-   * H
-   * @exclusiveMin 0
-   */
-  h: number;
-  /** Type */
-  type: "background" | "artwork" | "photo" | "text" | "image" | "logo";
-  [key: string]: any;
-}
-/** OpeningHours */
-export interface OpeningHours {
-  /**
-   * Opensat
-   * @pattern ^([01][0-9]|2[0-3]):[0-5][0-9]$
-   */
-  opensAt: string;
-  /**
-   * Closesat
-   * @pattern ^([01][0-9]|2[0-3]):[0-5][0-9]$
-   */
-  closesAt: string;
-}
-/** PrintJobPublic */
-export interface PrintJobPublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Captureid
-   * @format uuid
-   */
-  captureId: string;
-  /**
-   * Installationid
-   * @format uuid
-   */
-  installationId: string;
-  /** Size */
-  size: "2x6" | "4x6";
-  /**
-   * Copies
-   * @min 1
-   * @max 4
-   */
-  copies: number;
-  /**
-   * Status
-   * @default "queued"
-   */
-  status?: "queued" | "printing" | "done" | "unconfirmed" | "failed";
-  /**
-   * Error
-   * @default null
-   */
-  error?: string | null;
-}
-/** PrintJobUpdate */
-export interface PrintJobUpdate {
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Captureid
-   * @format uuid
-   */
-  captureId: string;
-  /**
-   * Installationid
-   * @format uuid
-   */
-  installationId: string;
-  /** Size */
-  size: "2x6" | "4x6";
-  /**
-   * Copies
-   * @min 1
-   * @max 4
-   */
-  copies: number;
-  /**
-   * Status
-   * @default "queued"
-   */
-  status?: "queued" | "printing" | "done" | "unconfirmed" | "failed";
-  /**
-   * Error
-   * @default null
-   */
-  error?: string | null;
-}
-/**
- * PrintSettings
- * An event's print automation and limits.
- */
-export type PrintSettings = object;
-/** SharePublic */
-export interface SharePublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Captureid
-   * @format uuid
-   */
-  captureId: string;
-  /** Channel */
-  channel: "email" | "sms" | "qr" | "nearby" | "station";
-  /**
-   * Source
-   * @default "booth"
-   */
-  source?: "booth" | "virtual" | "station";
-  /**
-   * Recipient
-   * @default null
-   */
-  recipient?: string | null;
-  /**
-   * Hasconsent
-   * @default false
-   */
-  hasConsent?: boolean;
-  /**
-   * Status
-   * @default "queued"
-   */
-  status?: "queued" | "sent" | "failed";
-  /** Error */
-  error: string | null;
-}
-/** ShareUpdate */
-export interface ShareUpdate {
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Captureid
-   * @format uuid
-   */
-  captureId: string;
-  /** Channel */
-  channel: "email" | "sms" | "qr" | "nearby" | "station";
-  /**
-   * Source
-   * @default "booth"
-   */
-  source?: "booth" | "virtual" | "station";
-  /**
-   * Recipient
-   * @default null
-   */
-  recipient?: string | null;
-  /**
-   * Hasconsent
-   * @default false
-   */
-  hasConsent?: boolean;
-  /**
-   * Status
-   * @default "queued"
-   */
-  status?: "queued" | "sent" | "failed";
-}
-/**
- * StillSettings
- * An event's settings for the still capture modes.
- */
-export type StillSettings = object;
-/**
- * SurveyAnswer
- * It carries the question as it was asked, so it stays readable after an edit.
- */
-export interface SurveyAnswer {
-  /**
-   * Questionid
-   * @format uuid
-   */
-  questionId: string;
-  /**
-   * Questiontext
-   * @maxLength 200
-   */
-  questionText: string;
-  /** Type */
-  type: "rating" | "choice" | "text";
-  /** Value */
-  value: number | string;
-}
-/** SurveyPublic */
-export interface SurveyPublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /**
-   * Questions
-   * @maxItems 10
-   */
-  questions: SurveyQuestion[];
-}
-/** SurveyQuestion */
-export interface SurveyQuestion {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Text
-   * @minLength 1
-   * @maxLength 200
-   */
-  text: string;
-  /** Type */
-  type: "rating" | "choice" | "text";
-  /**
-   * Options
-   * @maxItems 8
-   * @default []
-   */
-  options?: string[];
-}
-/** SurveyResponseCreate */
-export interface SurveyResponseCreate {
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Surveyid
-   * @format uuid
-   */
-  surveyId: string;
-  /**
-   * Source
-   * @default "booth"
-   */
-  source?: "booth" | "virtual" | "station";
-  /**
-   * Answers
-   * @maxItems 10
-   * @minItems 1
-   */
-  answers: SurveyAnswer[];
-}
-/** SurveyResponsePublic */
-export interface SurveyResponsePublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /**
-   * Eventid
-   * @format uuid
-   */
-  eventId: string;
-  /**
-   * Surveyid
-   * @format uuid
-   */
-  surveyId: string;
-  /**
-   * Source
-   * @default "booth"
-   */
-  source?: "booth" | "virtual" | "station";
-  /**
-   * Answers
-   * @maxItems 10
-   * @minItems 1
-   */
-  answers: SurveyAnswer[];
-}
-/** SurveyUpdate */
-export interface SurveyUpdate {
-  /**
-   * Questions
-   * @maxItems 10
-   */
-  questions: SurveyQuestion[];
-}
-/** UserPublic */
-export interface UserPublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /** Role */
-  role: "owner" | "operator";
-  /** Name */
-  name: string;
-  /** Email */
-  email: string;
-}
-/**
- * VideoSettings
- * An event's settings for the video capture modes.
- */
-export type VideoSettings = object;
 /** Change */
 export interface Change {
   /** Entity */
@@ -1462,6 +125,28 @@ export interface OperationResult {
   error?: ErrorDetail | null;
   change?: Change | null;
 }
+/** PortfolioLink */
+export interface PortfolioLink {
+  /** Published */
+  published: boolean;
+  /** Pageurl */
+  pageUrl: string;
+}
+/** PortfolioPublicationUpdate */
+export interface PortfolioPublicationUpdate {
+  /** Published */
+  published: boolean;
+}
+/** PortfolioSlugUpdate */
+export interface PortfolioSlugUpdate {
+  /**
+   * Slug
+   * @minLength 3
+   * @maxLength 40
+   * @pattern ^[a-z0-9]+(-[a-z0-9]+)*$
+   */
+  slug: string;
+}
 /** Profile */
 export interface Profile {
   user: UserPublic;
@@ -1475,6 +160,25 @@ export interface Profile {
   publicBaseUrl: string;
   /** Communityurl */
   communityUrl: string | null;
+}
+/** ProposalLink */
+export interface ProposalLink {
+  /** Status */
+  status:
+    | "draft"
+    | "sent"
+    | "viewed"
+    | "accepted"
+    | "paid"
+    | "declined"
+    | "expired";
+  /** Pageurl */
+  pageUrl: string;
+}
+/** ProposalSendRequest */
+export interface ProposalSendRequest {
+  /** Channel */
+  channel: "email" | "link";
 }
 /** PullResponse */
 export interface PullResponse {
@@ -1587,6 +291,37 @@ export interface UploadResult {
   thumbnailUrl: string | null;
   /** Md5 */
   md5: string;
+}
+/** UserPublic */
+export interface UserPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /** Role */
+  role: "owner" | "operator";
+  /** Name */
+  name: string;
+  /** Email */
+  email: string;
 }
 import type {
   AxiosInstance,
@@ -1764,6 +499,88 @@ export declare class Api<
       },
       params?: RequestParams,
     ) => Promise<AxiosResponse<UploadResult>>;
+  };
+  portfolio: {
+    /**
+     * @description A repeated call returns the existing portfolio.
+     *
+     * @tags portfolio
+     * @name CreatePortfolio
+     * @summary Create Portfolio
+     * @request POST:/portfolio
+     * @secure
+     */
+    createPortfolio: (
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PortfolioLink>>;
+    /**
+     * No description
+     *
+     * @tags portfolio
+     * @name SetPortfolioSlug
+     * @summary Set Portfolio Slug
+     * @request PUT:/portfolio/slug
+     * @secure
+     */
+    setPortfolioSlug: (
+      data: PortfolioSlugUpdate,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PortfolioLink>>;
+    /**
+     * No description
+     *
+     * @tags portfolio
+     * @name SetPortfolioPublication
+     * @summary Set Portfolio Publication
+     * @request PUT:/portfolio/publication
+     * @secure
+     */
+    setPortfolioPublication: (
+      data: PortfolioPublicationUpdate,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<PortfolioLink>>;
+  };
+  proposals: {
+    /**
+     * @description A repeated call has no second effect.
+     *
+     * @tags proposals
+     * @name SendProposal
+     * @summary Send Proposal
+     * @request POST:/proposals/{proposal_id}/send
+     * @secure
+     */
+    sendProposal: (
+      proposalId: string,
+      data: ProposalSendRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<ProposalLink>>;
+    /**
+     * No description
+     *
+     * @tags proposals
+     * @name ResendProposal
+     * @summary Resend Proposal
+     * @request POST:/proposals/{proposal_id}/resend
+     * @secure
+     */
+    resendProposal: (
+      proposalId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<ProposalLink>>;
+    /**
+     * No description
+     *
+     * @tags proposals
+     * @name RegenerateProposalLink
+     * @summary Regenerate Proposal Link
+     * @request POST:/proposals/{proposal_id}/regenerate-link
+     * @secure
+     */
+    regenerateProposalLink: (
+      proposalId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<ProposalLink>>;
   };
   shares: {
     /**

@@ -235,6 +235,118 @@ export class Api extends HttpClient {
         ...params,
       }),
   };
+  portfolio = {
+    /**
+     * @description A repeated call returns the existing portfolio.
+     *
+     * @tags portfolio
+     * @name CreatePortfolio
+     * @summary Create Portfolio
+     * @request POST:/portfolio
+     * @secure
+     */
+    createPortfolio: (params = {}) =>
+      this.request({
+        path: `/portfolio`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags portfolio
+     * @name SetPortfolioSlug
+     * @summary Set Portfolio Slug
+     * @request PUT:/portfolio/slug
+     * @secure
+     */
+    setPortfolioSlug: (data, params = {}) =>
+      this.request({
+        path: `/portfolio/slug`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags portfolio
+     * @name SetPortfolioPublication
+     * @summary Set Portfolio Publication
+     * @request PUT:/portfolio/publication
+     * @secure
+     */
+    setPortfolioPublication: (data, params = {}) =>
+      this.request({
+        path: `/portfolio/publication`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+  };
+  proposals = {
+    /**
+     * @description A repeated call has no second effect.
+     *
+     * @tags proposals
+     * @name SendProposal
+     * @summary Send Proposal
+     * @request POST:/proposals/{proposal_id}/send
+     * @secure
+     */
+    sendProposal: (proposalId, data, params = {}) =>
+      this.request({
+        path: `/proposals/${proposalId}/send`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags proposals
+     * @name ResendProposal
+     * @summary Resend Proposal
+     * @request POST:/proposals/{proposal_id}/resend
+     * @secure
+     */
+    resendProposal: (proposalId, params = {}) =>
+      this.request({
+        path: `/proposals/${proposalId}/resend`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags proposals
+     * @name RegenerateProposalLink
+     * @summary Regenerate Proposal Link
+     * @request POST:/proposals/{proposal_id}/regenerate-link
+     * @secure
+     */
+    regenerateProposalLink: (proposalId, params = {}) =>
+      this.request({
+        path: `/proposals/${proposalId}/regenerate-link`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   shares = {
     /**
      * No description
