@@ -7,6 +7,7 @@ from boothlight.core.redis_client import get_redis
 from dev import HOST, PORT
 from dev.database import prepare_database
 from dev.demo.business import DEMO_EMAIL, DEMO_PASSWORD, seed_demo_business
+from dev.demo.seed_15_operators import DEMO_OPERATOR_EMAIL
 
 
 def main() -> None:
@@ -19,6 +20,7 @@ def main() -> None:
     print(f"API:        http://{HOST}:{PORT}")
     print(f"Mail inbox: http://127.0.0.1:{PORT + 2}")
     print(f"Demo login: {DEMO_EMAIL} / {DEMO_PASSWORD}")
+    print(f"Operator:   {DEMO_OPERATOR_EMAIL} / {DEMO_PASSWORD}")
 
 
 if __name__ == "__main__":

@@ -1,7 +1,7 @@
 from sqlalchemy import ColumnElement
 
-from boothlight.auth.models import User
-from boothlight.auth.schemas import UserPublic
+from boothlight.auth.models import Device, User
+from boothlight.auth.schemas import DevicePublic, DeviceUpdate, UserPublic
 from boothlight.core.caller import Caller
 from boothlight.core.sync_entity import SyncEntity
 
@@ -17,4 +17,13 @@ class UserEntity(SyncEntity[User]):
         return User.id == caller.user_id
 
 
-ENTITIES = [UserEntity()]
+class DeviceEntity(SyncEntity[Device]):
+    name = "device"
+    model = Device
+    public_schema = DevicePublic
+    write_schema = DeviceUpdate
+    deleting_roles = frozenset()
+    is_creatable = False
+
+
+ENTITIES = [UserEntity(), DeviceEntity()]

@@ -1,12 +1,16 @@
+from uuid import UUID
+
 from fastapi import APIRouter, Request
 
 from boothlight.accounts.models import Account
 from boothlight.accounts.schemas import AccountPublic
-from boothlight.auth import service
-from boothlight.auth.dependencies import CurrentCaller
+from boothlight.auth import passwords, service
+from boothlight.auth.dependencies import CurrentCaller, CurrentOwner
 from boothlight.auth.models import User
 from boothlight.auth.schemas import (
     LoginRequest,
+    PasswordChange,
+    PasswordResetRequest,
     Profile,
     RefreshRequest,
     RegisterRequest,
@@ -41,6 +45,25 @@ def refresh_session(body: RefreshRequest, session: DatabaseSession) -> TokenPair
 @router.post("/logout", status_code=204)
 def sign_out(body: RefreshRequest, session: DatabaseSession) -> None:
     service.sign_out(session, body.refresh_token)
+
+
+@router.delete("/devices/{device_id}", status_code=204)
+def sign_out_device(device_id: UUID, caller: CurrentOwner, session: DatabaseSession) -> None:
+    service.sign_out_device(session, caller, device_id)
+
+
+@router.post("/password", status_code=204)
+def change_password(body: PasswordChange, caller: CurrentCaller, session: DatabaseSession) -> None:
+    passwords.change_password(session, caller, body)
+
+
+@router.post("/password-reset", status_code=204)
+def request_password_reset(
+    body: PasswordResetRequest, request: Request, session: DatabaseSession
+) -> None:
+    enforce_rate_limit("60/minute", "password reset", get_client_address(request))
+    enforce_rate_limit("3/minute", "password reset", body.email)
+    passwords.send_reset_link(session, body.email)
 
 
 @router.get("/profile")

@@ -9,7 +9,11 @@ from boothlight.auth.models import DeviceKind
 from boothlight.core.caller import Role
 from boothlight.core.schemas import CamelModel, EmailAddress, Name, SyncedRowPublic
 
-NewPassword = Annotated[str, StringConstraints(min_length=8, max_length=200)]
+MIN_PASSWORD_LENGTH = 8
+MAX_PASSWORD_LENGTH = 200
+
+Password = Annotated[str, StringConstraints(max_length=MAX_PASSWORD_LENGTH)]
+NewPassword = Annotated[Password, StringConstraints(min_length=MIN_PASSWORD_LENGTH)]
 
 
 class DeviceCreate(CamelModel):
@@ -20,7 +24,7 @@ class DeviceCreate(CamelModel):
 
 class LoginRequest(CamelModel):
     email: EmailAddress
-    password: str = Field(max_length=200)
+    password: Password
     device: DeviceCreate = Field(default_factory=DeviceCreate)
 
 
@@ -33,6 +37,16 @@ class RefreshRequest(CamelModel):
     refresh_token: str = Field(max_length=200)
 
 
+class PasswordChange(CamelModel):
+    current_password: Password
+    new_password: NewPassword
+    should_sign_out_other_devices: bool = True
+
+
+class PasswordResetRequest(CamelModel):
+    email: EmailAddress
+
+
 class TokenPair(CamelModel):
     access_token: str
     refresh_token: str
@@ -41,12 +55,17 @@ class TokenPair(CamelModel):
 class UserPublic(SyncedRowPublic):
     role: Role
     name: str
-    email: str
+    email: str | None
+    invited_email: str | None
+    invitation_expires_at: datetime | None
 
 
-class DevicePublic(SyncedRowPublic):
+class DeviceUpdate(CamelModel):
+    label: Name
+
+
+class DevicePublic(DeviceUpdate, SyncedRowPublic):
     user_id: UUID
-    label: str
     kind: DeviceKind
     last_sync_at: datetime | None
 

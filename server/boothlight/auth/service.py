@@ -1,5 +1,5 @@
 from datetime import timedelta
-from uuid import uuid4
+from uuid import UUID, uuid4
 
 from sqlalchemy import select, update
 from sqlalchemy.exc import IntegrityError
@@ -13,7 +13,7 @@ from boothlight.auth.schemas import DeviceCreate, LoginRequest, RegisterRequest,
 from boothlight.core.caller import Caller
 from boothlight.core.change_tracking import lock_account, lock_and_refresh
 from boothlight.core.clock import get_current_time
-from boothlight.core.errors import ConflictError, UnauthorizedError
+from boothlight.core.errors import ConflictError, NotFoundError, UnauthorizedError
 from boothlight.core.tokens import generate_token, hash_token
 
 REFRESH_TOKEN_LIFETIME = timedelta(days=180)
@@ -21,10 +21,13 @@ REFRESH_TOKEN_LIFETIME = timedelta(days=180)
 
 def create_device_session(session: Session, user: User, description: DeviceCreate) -> TokenPair:
     lock_account(session, user.account_id)
-    previous_sessions = Device.select_active(user.account_id).where(
-        Device.user_id == user.id, Device.installation_id == description.installation_id
+    previous_device = session.scalar(
+        select(Device)
+        .where(Device.user_id == user.id, Device.installation_id == description.installation_id)
+        .order_by(Device.created_at.desc())
+        .limit(1)
     )
-    for previous_device in session.scalars(previous_sessions):
+    if previous_device and not previous_device.deleted_at:
         previous_device.mark_deleted()
 
     refresh_token = generate_token()
@@ -34,14 +37,17 @@ def create_device_session(session: Session, user: User, description: DeviceCreat
         user_id=user.id,
         refresh_token_hash=hash_token(refresh_token),
         refresh_expires_at=get_current_time() + REFRESH_TOKEN_LIFETIME,
-        **description.model_dump(),
+        installation_id=description.installation_id,
+        kind=description.kind,
+        # A label that the owner chose survives signing in again.
+        label=previous_device.label if previous_device else description.label,
     )
     session.add(device)
     access_token = encode_access_token(user.id, device.id)
     return TokenPair(access_token=access_token, refresh_token=refresh_token)
 
 
-def insert_user(session: Session, user: User) -> None:
+def save_user(session: Session, user: User) -> None:
     session.add(user)
     try:
         session.flush()
@@ -61,7 +67,7 @@ def register_owner(session: Session, request: RegisterRequest) -> TokenPair:
     )
     session.add(Account(id=account_id, account_id=account_id, owner_user_id=user_id))
     session.flush()
-    insert_user(session, user)
+    save_user(session, user)
     return create_device_session(session, user, request.device)
 
 
@@ -95,6 +101,21 @@ def sign_out(session: Session, refresh_token: str) -> None:
     if device := session.scalar(query):
         lock_and_refresh(session, device)
         device.mark_deleted()
+
+
+def sign_out_device(session: Session, caller: Caller, device_id: UUID) -> None:
+    lock_account(session, caller.account_id)
+    device = session.scalar(Device.select_active(caller.account_id).where(Device.id == device_id))
+    if device is None:
+        raise NotFoundError(f"device_id={device_id} does not exist.")
+    device.mark_deleted()
+
+
+def revoke_sessions(session: Session, user: User, except_device_id: UUID | None = None) -> None:
+    query = Device.select_active(user.account_id).where(Device.user_id == user.id)
+    for device in session.scalars(query):
+        if device.id != except_device_id:
+            device.mark_deleted()
 
 
 def resolve_caller(session: Session, access_token: str) -> Caller:

@@ -1,3 +1,11 @@
+/** AccountDeletion */
+export interface AccountDeletion {
+  /**
+   * Password
+   * @maxLength 200
+   */
+  password: string;
+}
 /** AccountPublic */
 export interface AccountPublic {
   /**
@@ -124,6 +132,49 @@ export interface OperationResult {
   status: "applied" | "rejected" | "retry";
   error?: ErrorDetail | null;
   change?: Change | null;
+}
+/** OperatorInvitation */
+export interface OperatorInvitation {
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /**
+   * Email
+   * @maxLength 254
+   * @pattern ^[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*@[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*\.[^\s@<>()\[\],;:"\\.\x00-\x1f]{2,}$
+   */
+  email: string;
+}
+/** PasswordChange */
+export interface PasswordChange {
+  /**
+   * Currentpassword
+   * @maxLength 200
+   */
+  currentPassword: string;
+  /**
+   * Newpassword
+   * @minLength 8
+   * @maxLength 200
+   */
+  newPassword: string;
+  /**
+   * Shouldsignoutotherdevices
+   * @default true
+   */
+  shouldSignOutOtherDevices?: boolean;
+}
+/** PasswordResetRequest */
+export interface PasswordResetRequest {
+  /**
+   * Email
+   * @maxLength 254
+   * @pattern ^[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*@[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*\.[^\s@<>()\[\],;:"\\.\x00-\x1f]{2,}$
+   */
+  email: string;
 }
 /** PortfolioLink */
 export interface PortfolioLink {
@@ -321,7 +372,11 @@ export interface UserPublic {
   /** Name */
   name: string;
   /** Email */
-  email: string;
+  email: string | null;
+  /** Invitedemail */
+  invitedEmail: string | null;
+  /** Invitationexpiresat */
+  invitationExpiresAt: string | null;
 }
 import type {
   AxiosInstance,
@@ -473,6 +528,44 @@ export declare class Api<
      * No description
      *
      * @tags auth
+     * @name SignOutDevice
+     * @summary Sign Out Device
+     * @request DELETE:/auth/devices/{device_id}
+     * @secure
+     */
+    signOutDevice: (
+      deviceId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name ChangePassword
+     * @summary Change Password
+     * @request POST:/auth/password
+     * @secure
+     */
+    changePassword: (
+      data: PasswordChange,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RequestPasswordReset
+     * @summary Request Password Reset
+     * @request POST:/auth/password-reset
+     */
+    requestPasswordReset: (
+      data: PasswordResetRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+    /**
+     * No description
+     *
+     * @tags auth
      * @name GetProfile
      * @summary Get Profile
      * @request GET:/auth/profile
@@ -499,6 +592,49 @@ export declare class Api<
       },
       params?: RequestParams,
     ) => Promise<AxiosResponse<UploadResult>>;
+  };
+  account: {
+    /**
+     * No description
+     *
+     * @tags account
+     * @name DeleteAccount
+     * @summary Delete Account
+     * @request POST:/account/delete
+     * @secure
+     */
+    deleteAccount: (
+      data: AccountDeletion,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
+  };
+  operators: {
+    /**
+     * No description
+     *
+     * @tags operators
+     * @name InviteOperator
+     * @summary Invite Operator
+     * @request POST:/operators
+     * @secure
+     */
+    inviteOperator: (
+      data: OperatorInvitation,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<UserPublic>>;
+    /**
+     * No description
+     *
+     * @tags operators
+     * @name RemoveOperator
+     * @summary Remove Operator
+     * @request DELETE:/operators/{user_id}
+     * @secure
+     */
+    removeOperator: (
+      userId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<void>>;
   };
   portfolio: {
     /**

@@ -200,6 +200,56 @@ export class Api extends HttpClient {
      * No description
      *
      * @tags auth
+     * @name SignOutDevice
+     * @summary Sign Out Device
+     * @request DELETE:/auth/devices/{device_id}
+     * @secure
+     */
+    signOutDevice: (deviceId, params = {}) =>
+      this.request({
+        path: `/auth/devices/${deviceId}`,
+        method: "DELETE",
+        secure: true,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name ChangePassword
+     * @summary Change Password
+     * @request POST:/auth/password
+     * @secure
+     */
+    changePassword: (data, params = {}) =>
+      this.request({
+        path: `/auth/password`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
+     * @name RequestPasswordReset
+     * @summary Request Password Reset
+     * @request POST:/auth/password-reset
+     */
+    requestPasswordReset: (data, params = {}) =>
+      this.request({
+        path: `/auth/password-reset`,
+        method: "POST",
+        body: data,
+        type: ContentType.Json,
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags auth
      * @name GetProfile
      * @summary Get Profile
      * @request GET:/auth/profile
@@ -232,6 +282,63 @@ export class Api extends HttpClient {
         secure: true,
         type: ContentType.FormData,
         format: "json",
+        ...params,
+      }),
+  };
+  account = {
+    /**
+     * No description
+     *
+     * @tags account
+     * @name DeleteAccount
+     * @summary Delete Account
+     * @request POST:/account/delete
+     * @secure
+     */
+    deleteAccount: (data, params = {}) =>
+      this.request({
+        path: `/account/delete`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        ...params,
+      }),
+  };
+  operators = {
+    /**
+     * No description
+     *
+     * @tags operators
+     * @name InviteOperator
+     * @summary Invite Operator
+     * @request POST:/operators
+     * @secure
+     */
+    inviteOperator: (data, params = {}) =>
+      this.request({
+        path: `/operators`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags operators
+     * @name RemoveOperator
+     * @summary Remove Operator
+     * @request DELETE:/operators/{user_id}
+     * @secure
+     */
+    removeOperator: (userId, params = {}) =>
+      this.request({
+        path: `/operators/${userId}`,
+        method: "DELETE",
+        secure: true,
         ...params,
       }),
   };

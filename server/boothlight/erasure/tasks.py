@@ -1,0 +1,86 @@
+"""Each task removes files before the rows that locate them, so an interrupted run can repeat."""
+
+import logging
+import shutil
+from datetime import datetime
+
+from celery import shared_task
+from sqlalchemy import delete, select, update
+
+from boothlight.accounts.models import Account
+from boothlight.assets.models import Asset
+from boothlight.captures.models import Capture
+from boothlight.core.clock import get_current_time
+from boothlight.core.database import open_transaction
+from boothlight.core.storage import resolve_media_path
+from boothlight.core.uploads import UploadedRow
+from boothlight.emails.models import OutgoingEmail
+from boothlight.erasure.service import PURGE_DELAY
+
+logger = logging.getLogger(__name__)
+
+PERIODIC_TASKS = {
+    "erasure.purge_accounts": 3600,
+    "erasure.purge_files": 3600,
+    "erasure.purge_emails": 3600,
+}
+MAX_ROWS_PER_RUN = 10_000
+
+
+def get_purge_cutoff() -> datetime:
+    return get_current_time() - PURGE_DELAY
+
+
+def remove_directory(relative_path: str) -> bool:
+    """Return whether the directory is absent. One failure does not stop the rest of the run."""
+    directory = resolve_media_path(relative_path)
+    try:
+        if directory.exists():
+            shutil.rmtree(directory)
+    except OSError:
+        logger.exception("directory=%s was not removed; the next run retries", directory)
+        return False
+    return True
+
+
+@shared_task(name="erasure.purge_accounts")
+def purge_accounts() -> None:
+    query = select(Account.id).where(Account.deleted_at <= get_purge_cutoff())
+    with open_transaction() as session:
+        account_ids = session.scalars(query).all()
+    for account_id in account_ids:
+        if remove_directory(str(account_id)):
+            with open_transaction() as session:
+                # Every other table cascades from `accounts`.
+                session.execute(delete(Account).where(Account.id == account_id))
+
+
+def purge_row_files(model: type[UploadedRow]) -> None:
+    # A `byte_size` of 0 marks a purged row. `upload_path` cannot: it is also None for a row that
+    # was deleted during its upload, which leaves a file.
+    query = select(model).where(
+        model.deleted_at <= get_purge_cutoff(), model.byte_size.is_distinct_from(0)
+    )
+    with open_transaction() as session:
+        rows = session.scalars(query.limit(MAX_ROWS_PER_RUN)).all()
+    purged_ids = [row.id for row in rows if remove_directory(row.media_directory)]
+    with open_transaction() as session:
+        session.execute(
+            update(model).where(model.id.in_(purged_ids)).values(upload_path=None, byte_size=0)
+        )
+
+
+@shared_task(name="erasure.purge_files")
+def purge_files() -> None:
+    purge_row_files(Capture)
+    purge_row_files(Asset)
+
+
+@shared_task(name="erasure.purge_emails")
+def purge_emails() -> None:
+    with open_transaction() as session:
+        session.execute(
+            delete(OutgoingEmail).where(
+                OutgoingEmail.status != "queued", OutgoingEmail.created_at <= get_purge_cutoff()
+            )
+        )
