@@ -94,6 +94,21 @@ test('an edit does not overwrite a field that another device changed meanwhile',
   ]);
 });
 
+test('an ended event that moves to a later date is scheduled again', async () => {
+  const event = buildEvent({ status: 'ended', date: '2027-06-05' });
+  const { server } = await renderApp({ records: { event: [event] } });
+  await openTab('Events');
+  await pressByRole('tab', 'Past');
+  await pressButton(/Ava & Noah/);
+  await pressButton('Edit event');
+
+  await pressButton(/Date/);
+  await pressButton('June 20, 2027');
+  await pressButton('Save event');
+
+  expect(server.listRecords('event')).toMatchObject([{ status: 'scheduled' }]);
+});
+
 test('a duplicate is an undated draft with the same settings', async () => {
   const { server } = await renderDetail({ printCopies: 3 });
 

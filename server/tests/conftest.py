@@ -1,14 +1,9 @@
 import os
-import socket
 import tempfile
 
 import pytest
 
-
-def find_free_port():
-    with socket.create_server(("127.0.0.1", 0)) as listener:
-        return listener.getsockname()[1]
-
+from tests.support.ports import find_free_port
 
 media_directory = tempfile.TemporaryDirectory(prefix="boothlight-test-")
 
@@ -21,5 +16,5 @@ os.environ.update(
     PUBLIC_BASE_URL="http://testserver",
 )
 
-pytest.register_assert_rewrite("tests.support")
+pytest.register_assert_rewrite("tests.support.api_user")
 pytest_plugins = ["tests.support.fixtures"]

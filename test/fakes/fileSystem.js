@@ -5,8 +5,10 @@ const resolveUri = (path) => `file:///documents/${path}`;
 /** `contents` maps each URI to a Buffer. Transfers go to `server`. */
 export const createFileSystem = (server) => {
   const contents = new Map();
-  const listUris = (path) =>
-    [...contents.keys()].filter((uri) => uri.startsWith(resolveUri(`${path}/`)));
+  const listUris = (path) => {
+    const prefix = resolveUri(`${path}/`);
+    return [...contents.keys()].filter((uri) => uri.startsWith(prefix));
+  };
   const readFile = (uri) => {
     if (!contents.has(uri)) {
       throw new Error(`No file has uri=${uri}.`);

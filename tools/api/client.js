@@ -1,6 +1,8 @@
 import { REQUEST_TIMEOUT_MS } from '../../config';
-import { ServerError, toRequestError } from './errors';
+import { toRequestError } from './errors';
 import { Api } from './generated/Api';
+
+const buildHeaders = (tokens) => ({ Authorization: `Bearer ${tokens?.accessToken}` });
 
 const rejectForeignResponse = (response) => {
   const isJson = response.headers['content-type']?.startsWith('application/json');
@@ -22,13 +24,22 @@ export const createApiClient = ({ apiUrl, tokenStore, onSessionExpired, httpAdap
 
   const refreshTokens = async () => {
     const refreshToken = (await tokenStore.getTokens())?.refreshToken ?? '';
+    const tokens = await api.auth.refreshSession({ refreshToken });
+    // The user may have signed out, or another signed in, during the request.
+    if ((await tokenStore.getTokens())?.refreshToken === refreshToken) {
+      await tokenStore.setTokens(tokens);
+    }
+    return tokens;
+  };
+
+  let pendingRefresh = null;
+
+  const resendAfterRefresh = async (sendRequest) => {
+    pendingRefresh ??= refreshTokens().finally(() => {
+      pendingRefresh = null;
+    });
     try {
-      const tokens = await api.auth.refreshSession({ refreshToken });
-      // The user may have signed out, or another signed in, during the request.
-      if ((await tokenStore.getTokens())?.refreshToken === refreshToken) {
-        await tokenStore.setTokens(tokens);
-      }
-      return tokens;
+      return await sendRequest(buildHeaders(await pendingRefresh));
     } catch (error) {
       if (error.status === 401) {
         onSessionExpired();
@@ -37,22 +48,15 @@ export const createApiClient = ({ apiUrl, tokenStore, onSessionExpired, httpAdap
     }
   };
 
-  let pendingRefresh = null;
-
   /** Calls `sendRequest(headers)`. File transfers use it because they do not go through axios. */
   api.sendAuthorized = async (sendRequest) => {
-    const sendWithTokens = (tokens) =>
-      sendRequest({ Authorization: `Bearer ${tokens?.accessToken}` });
     try {
-      return await sendWithTokens(await tokenStore.getTokens());
+      return await sendRequest(buildHeaders(await tokenStore.getTokens()));
     } catch (error) {
-      if (!(error instanceof ServerError && error.status === 401)) {
+      if (error.status !== 401) {
         throw error;
       }
-      pendingRefresh ??= refreshTokens().finally(() => {
-        pendingRefresh = null;
-      });
-      return sendWithTokens(await pendingRefresh);
+      return resendAfterRefresh(sendRequest);
     }
   };
 

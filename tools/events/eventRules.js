@@ -77,7 +77,11 @@ export const updateEvent = async (store, event, { initialValues, values }) => {
     trimTextFields(values),
     (value, field) => !isEqual(value, initialValues[field]),
   );
-  const status = getStatusAfterSave(event.status, { ...event, ...changes }.date);
+  const isPostponed = event.status === 'ended' && changes.date > event.date;
+  const status = getStatusAfterSave(
+    isPostponed ? 'scheduled' : event.status,
+    { ...event, ...changes }.date,
+  );
   if (status !== event.status) {
     changes.status = status;
   }

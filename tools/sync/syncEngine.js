@@ -41,6 +41,7 @@ export const createSyncEngine = ({ clock, network, ...services }) => {
   const dependencies = {
     ...services,
     signal: controller.signal,
+    interruptedIds: new Set(),
     onProgress: (upload) => updateStatus({ upload }),
   };
 
@@ -97,6 +98,10 @@ export const createSyncEngine = ({ clock, network, ...services }) => {
   const syncNow = async () => {
     for (const runLoop of [syncRecords, syncFiles]) {
       await runLoop();
+      if (!status.isOnline) {
+        scheduleNextRun([]);
+        return;
+      }
       await refreshCounts();
       scheduleNextRun([
         nextUploadAt,

@@ -6,7 +6,7 @@ import { MAX_RETRY_DELAY_MS, recordFailure } from './retryPolicy';
 // Sending the same bytes again cannot change these answers.
 const FINAL_ERROR_CODES = ['too_large', 'unreadable_file', 'not_found', 'forbidden', 'conflict'];
 
-const attemptUpload = async ({ api, fileSystem, files, onProgress }, file) => {
+const attemptUpload = async ({ api, fileSystem, files, interruptedIds, onProgress }, file) => {
   await files.setUploadState({ ...file, uploadState: 'uploading' });
   try {
     await uploadFile({
@@ -17,6 +17,8 @@ const attemptUpload = async ({ api, fileSystem, files, onProgress }, file) => {
     });
   } catch (error) {
     if (error instanceof UnreachableError || error.status === 401) {
+      // No attempt is used. The next run starts with another file, in case only this one fails.
+      interruptedIds.add(file.id);
       await files.setUploadState({ ...file, uploadState: 'local' });
       throw error;
     }
@@ -35,16 +37,28 @@ const attemptUpload = async ({ api, fileSystem, files, onProgress }, file) => {
   });
 };
 
-/** Uploads due files, one at a time, except those whose record the server does not have yet. */
-export const uploadFiles = async (dependencies) => {
-  const { database, queue, signal } = dependencies;
-  while (!signal.aborted) {
-    const now = Date.now();
-    const file = await getNextUpload(database, {
+/** Prefers a file that has not been interrupted. Skips those whose record is still queued. */
+const selectNextFile = async ({ database, queue, interruptedIds }) => {
+  const now = Date.now();
+  const findFile = () =>
+    getNextUpload(database, {
       now,
       latestPlausibleTime: now + MAX_RETRY_DELAY_MS,
-      excludedIds: queue.listRecordIds(),
+      excludedIds: [...queue.listRecordIds(), ...interruptedIds],
     });
+  const file = await findFile();
+  if (file || interruptedIds.size === 0) {
+    return file;
+  }
+  interruptedIds.clear();
+  return findFile();
+};
+
+/** Uploads due files, one at a time. */
+export const uploadFiles = async (dependencies) => {
+  const { queue, signal } = dependencies;
+  while (!signal.aborted) {
+    const file = await selectNextFile(dependencies);
     // The record may have been queued while the query ran.
     if (!file || queue.listRecordOperations(file.entity, file.id).length > 0) {
       return;

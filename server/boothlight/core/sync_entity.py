@@ -47,6 +47,8 @@ class SyncEntity(Generic[RowT]):
     references: ClassVar[Mapping[str, type[SyncedRow]]] = {}
     deleting_roles: ClassVar[Set[Role]] = frozenset({"owner"})
     is_creatable: ClassVar[bool] = True
+    # Whether `select_target` redirects an upsert of a tombstone, which is otherwise ignored.
+    redirects_tombstone_writes: ClassVar[bool] = False
 
     def build_operator_filter(self, caller: Caller) -> ColumnElement[bool]:
         """Select the rows that an operator pulls."""

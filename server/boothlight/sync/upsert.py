@@ -82,7 +82,7 @@ def update_row(
     context: WriteContext, entity: SyncEntity[RowT], operation: SyncOp, row: RowT
 ) -> RowT:
     check_write_access(context, entity, row)
-    if row.deleted_at:
+    if row.deleted_at and not entity.redirects_tombstone_writes:
         return row
     values = parse_values(entity, context.caller.role, operation.payload, row)
     check_references(context, entity, values)
