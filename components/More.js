@@ -1,20 +1,23 @@
 import { useSession } from '../tools/contexts/SessionContext';
+import Avatar from './Common/Avatar';
 import Button from './Common/Button';
 import ListCard from './Common/ListCard';
 import ListRow from './Common/ListRow';
 import Screen from './Common/Screen';
 import AreaTiles from './More/AreaTiles';
+import { useSignOut } from './Settings/useSignOut';
 
 const More = () => {
-  const { profile, signOut } = useSession();
+  const { user } = useSession().profile;
+  const signOut = useSignOut();
   return (
     <Screen title="More">
       <AreaTiles />
       <ListCard>
         <ListRow
-          icon="person-outline"
-          title={profile.user.name}
-          subtitle={profile.user.email}
+          leading={<Avatar name={user.name} />}
+          title={user.name}
+          subtitle={user.email}
           trailing={<Button variant="plain" title="Sign out" onPress={signOut} />}
         />
       </ListCard>

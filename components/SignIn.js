@@ -12,12 +12,15 @@ import FormTextField from './Common/FormTextField';
 import PasswordField from './Common/PasswordField';
 import Screen from './Common/Screen';
 import { useBackHandler } from './Common/useBackHandler';
+import PasswordResetSheet from './SignIn/PasswordResetSheet';
 import Welcome from './SignIn/Welcome';
 
 const SignIn = () => {
   const { signIn, createAccount, isExpired } = useSession();
   const [isNewAccount, setIsNewAccount] = useState(false);
   const [error, setError] = useState(null);
+  const [isResettingPassword, setIsResettingPassword] = useState(false);
+  const [resetEmail, setResetEmail] = useState(null);
   const form = useForm({
     defaultValues: { name: '', email: '', password: '' },
     shouldUnregister: true,
@@ -35,6 +38,11 @@ const SignIn = () => {
   };
   useBackHandler(isNewAccount, switchForm);
 
+  const showResetNotice = (email) => {
+    setError(null);
+    setResetEmail(email);
+  };
+
   return (
     <Screen>
       <FormProvider {...form}>
@@ -42,6 +50,13 @@ const SignIn = () => {
           <Welcome />
           {isExpired && (
             <Banner message="Your session has ended. Sign in again; everything on this device is safe." />
+          )}
+          {resetEmail && !isNewAccount && (
+            <Banner
+              icon="mail-outline"
+              tone="success"
+              message={`If ${resetEmail} has an account, a link is on its way. It works for an hour.`}
+            />
           )}
           {isNewAccount && (
             <FormTextField
@@ -53,6 +68,14 @@ const SignIn = () => {
           )}
           <EmailField autoComplete="email" />
           <PasswordField isNew={isNewAccount} enterKeyHint="go" onSubmitEditing={submitForm} />
+          {!isNewAccount && (
+            <Button
+              variant="plain"
+              title="Forgot password?"
+              onPress={() => setIsResettingPassword(true)}
+              style={styles.resetButton}
+            />
+          )}
           {error && (
             <Banner
               tone="danger"
@@ -73,12 +96,20 @@ const SignIn = () => {
           />
         </View>
       </FormProvider>
+      {isResettingPassword && (
+        <PasswordResetSheet
+          initialEmail={form.getValues('email')}
+          onSent={showResetNotice}
+          onClose={() => setIsResettingPassword(false)}
+        />
+      )}
     </Screen>
   );
 };
 
 const styles = StyleSheet.create({
   form: { width: '100%', maxWidth: 420, margin: 'auto', gap: spacing.lg },
+  resetButton: { alignSelf: 'flex-end', marginVertical: -spacing.md },
 });
 
 export default SignIn;

@@ -63,3 +63,14 @@ test('Business Setup defaults to the device’s region', async () => {
     { businessName: 'Maple Booths', country: 'CA', currency: 'CAD', timeZone: 'America/Toronto' },
   ]);
 });
+
+test('Forgot password requests a link for the email that was typed', async () => {
+  const { server } = await renderApp({ isSignedIn: false });
+  server.setRoute('POST /auth/password-reset', () => ({ status: 204 }));
+  await fillField('Email', 'maya@example.com');
+
+  await pressButton('Forgot password?');
+  await pressButton('Email me a link');
+
+  expect(screen.getByText(/If maya@example.com has an account/)).toBeVisible();
+});

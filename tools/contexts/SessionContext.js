@@ -4,6 +4,7 @@ import { createContext, useContext, useEffect, useMemo, useReducer } from 'react
 import { createApiClient } from '../api/client';
 import { createTokenStore } from '../api/tokenStore';
 import { createAuthenticator } from '../session/authenticator';
+import { eraseWorkspace } from '../session/eraseWorkspace';
 import { INITIAL_SESSION, sessionReducer } from '../session/sessionReducer';
 import { useServices } from './ServicesContext';
 
@@ -61,6 +62,16 @@ export const SessionProvider = ({ children }) => {
       signOut: async () => {
         await authenticator.signOut();
         dispatch({ type: 'signedOut' });
+      },
+      deleteAccount: async (workspace, password) => {
+        const userId = session.profile.user.id;
+        await api.account.deleteAccount({ password });
+        try {
+          await eraseWorkspace(workspace, { keyValueStore: AsyncStorage, userId });
+        } finally {
+          await authenticator.signOut();
+          dispatch({ type: 'accountDeleted' });
+        }
       },
     };
   }, [session, api, authenticator]);

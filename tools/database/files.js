@@ -40,8 +40,20 @@ export const prioritizeUpload = (database, id) =>
 export const deleteFileRow = (database, id) =>
   database.runAsync('DELETE FROM files WHERE id = ?', [id]);
 
+const listInUploadOrder = (database, condition, limit) =>
+  listFiles(database, `${condition} ORDER BY priority, rowid LIMIT ?`, [limit]);
+
 export const listUnsentFiles = (database, limit = -1) =>
-  listFiles(database, `${IS_UNSENT} ORDER BY priority, rowid LIMIT ?`, [limit]);
+  listInUploadOrder(database, IS_UNSENT, limit);
+
+export const listPendingFiles = (database, limit) =>
+  listInUploadOrder(database, `${IS_UNSENT} AND next_attempt_at IS NOT NULL`, limit);
+
+export const listFailedFiles = (database, limit) =>
+  listInUploadOrder(database, `${IS_UNSENT} AND next_attempt_at IS NULL`, limit);
+
+export const getUnsentFile = async (database, id) =>
+  (await listFiles(database, `${IS_UNSENT} AND id = ?`, [id]))[0] ?? null;
 
 /** A `next_attempt_at` after `latestPlausibleTime` means that the device clock was set back. */
 export const getNextUpload = async (database, { now, latestPlausibleTime, excludedIds }) => {

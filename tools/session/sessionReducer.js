@@ -14,6 +14,8 @@ export const sessionReducer = (session, action) => {
       return session.profile && !session.isExpired ? { ...session, isExpired: true } : session;
     case 'signedOut':
       return { ...session, profile: null };
+    case 'accountDeleted':
+      return { ...session, profile: null, isExpired: false };
     default:
       throw new Error(`Unknown session action type=${action.type}.`);
   }

@@ -54,6 +54,11 @@ export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
     return fileSystem.resolveUri(localPath);
   };
 
+  const removeFile = async (file) => {
+    await store.runWrite([file], () => deleteFileRow(database, file.id));
+    await fileSystem.deleteFile(fileSystem.resolveUri(file.localPath));
+  };
+
   return {
     rootDirectory,
     registerFile,
@@ -90,9 +95,11 @@ export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
     /** Removes only those of the files with `ids` whose checksum the server has confirmed. */
     removeUploadedFiles: async (ids) => {
       for (const file of await listUploadedFiles(database, ids)) {
-        await store.runWrite([file], () => deleteFileRow(database, file.id));
-        await fileSystem.deleteFile(fileSystem.resolveUri(file.localPath));
+        await removeFile(file);
       }
     },
+
+    /** Removes `file` even if it is unsent. Call it only after the user has exported a copy. */
+    removeFile,
   };
 };
