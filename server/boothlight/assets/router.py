@@ -13,5 +13,6 @@ router = APIRouter(prefix="/assets", tags=["assets"])
 @router.post("/{asset_id}/upload", openapi_extra=UPLOAD_OPENAPI)
 async def upload_asset(asset_id: UUID, request: Request, caller: CurrentCaller) -> UploadResult:
     asset = await run_transaction(service.get_uploadable_asset, caller, asset_id)
-    upload = await receive_upload(request, asset, service.IMAGE_RULES)
+    rules = service.MUSIC_RULES if asset.kind == "music" else service.IMAGE_RULES
+    upload = await receive_upload(request, asset, rules)
     return await run_transaction(service.record_upload, caller, asset_id, upload)

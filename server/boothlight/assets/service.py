@@ -6,11 +6,14 @@ from boothlight.assets.models import CAPTURE_ASSET_KINDS, Asset
 from boothlight.core.caller import Caller
 from boothlight.core.change_tracking import lock_account
 from boothlight.core.errors import ForbiddenError, NotFoundError
+from boothlight.core.jobs import enqueue_task
 from boothlight.core.uploads import StoredUpload, UploadResult, UploadRules
 from boothlight.events.service import can_record_for_event
 from boothlight.media_processing.images import MAX_IMAGE_MEGABYTES, prepare_image
+from boothlight.media_processing.music import MAX_MUSIC_MEGABYTES, prepare_music
 
 IMAGE_RULES = UploadRules(MAX_IMAGE_MEGABYTES, prepare_image)
+MUSIC_RULES = UploadRules(MAX_MUSIC_MEGABYTES, prepare_music)
 
 
 def can_write_asset(session: Session, caller: Caller, asset: Asset) -> bool:
@@ -34,4 +37,6 @@ def record_upload(
     lock_account(session, caller.account_id)
     asset = get_uploadable_asset(session, caller, asset_id)
     asset.attach_upload(upload)
+    if asset.kind == "music":
+        enqueue_task(session, "soundtracks.analyze_uploads")
     return UploadResult(remote_url=str(asset.remote_url), thumbnail_url=None, md5=upload.md5)

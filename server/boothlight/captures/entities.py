@@ -11,10 +11,11 @@ class CaptureEntity(EventRowEntity[Capture]):
     public_schema = CapturePublic
     write_schema = CaptureUpdate
     operator_fields = set(CaptureUpdate.model_fields) - {"approved"}
-    immutable_fields = {"event_id", "session_id", "mode", "guest_token"}
+    immutable_fields = {"event_id", "session_id", "mode", "guest_token", "render_settings"}
     references = {"session_id": BoothSession}
 
     def finish_upsert(self, context: WriteContext, row: Capture, is_new: bool) -> Capture:
+        row.approved = row.approved and not row.is_private
         if is_new:
             event = context.session.get_one(Event, row.event_id)
             row.approved = row.approved and event.auto_approve

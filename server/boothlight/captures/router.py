@@ -14,5 +14,6 @@ router = APIRouter(prefix="/captures", tags=["captures"])
 @router.post("/{capture_id}/upload", openapi_extra=UPLOAD_OPENAPI)
 async def upload_capture(capture_id: UUID, request: Request, caller: CurrentCaller) -> UploadResult:
     capture = await run_transaction(service.get_uploadable_capture, caller, capture_id)
-    upload = await receive_upload(request, capture, IMAGE_RULES)
+    rules = service.RECORDING_RULES if capture.is_clip else IMAGE_RULES
+    upload = await receive_upload(request, capture, rules)
     return await run_transaction(service.record_upload, caller, capture_id, upload)

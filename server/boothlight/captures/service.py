@@ -5,10 +5,14 @@ from sqlalchemy.orm import Session
 from boothlight.captures.models import Capture
 from boothlight.core.caller import Caller
 from boothlight.core.change_tracking import lock_account
+from boothlight.core.clock import get_current_time
 from boothlight.core.errors import ForbiddenError, InvalidInputError, NotFoundError
 from boothlight.core.jobs import enqueue_task
-from boothlight.core.uploads import StoredUpload, UploadResult
+from boothlight.core.uploads import StoredUpload, UploadResult, UploadRules
 from boothlight.events.service import can_record_for_event
+from boothlight.media_processing.video.recording import MAX_VIDEO_MEGABYTES, prepare_recording
+
+RECORDING_RULES = UploadRules(MAX_VIDEO_MEGABYTES, prepare_recording)
 
 
 def check_capture_event(session: Session, capture_id: UUID, event_id: UUID | None) -> None:
@@ -26,8 +30,22 @@ def get_uploadable_capture(session: Session, caller: Caller, capture_id: UUID) -
     return capture
 
 
+def queue_render(session: Session, capture: Capture) -> None:
+    """Any render of `capture` that is in progress stops at its next progress report."""
+    capture.render_status = "queued"
+    capture.render_progress = 0
+    capture.render_error = None
+    capture.render_id = None
+    capture.render_attempt_count = 0
+    capture.render_queued_at = capture.render_due_at = get_current_time()
+    enqueue_task(session, "video.render_capture", capture.id)
+
+
 def attach_capture_file(session: Session, capture: Capture, upload: StoredUpload) -> None:
     capture.attach_upload(upload)
+    if capture.is_clip:
+        queue_render(session, capture)
+        return
     capture.media_path = upload.path
     capture.media_type = upload.info.content_type
     enqueue_task(session, "captures.generate_thumbnail", capture.id)

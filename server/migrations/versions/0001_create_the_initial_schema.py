@@ -342,6 +342,39 @@ def upgrade() -> None:
         op.f("ix_proposals_status_expires_at"), "proposals", ["status", "expires_at"], unique=False
     )
     op.create_table(
+        "soundtracks",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("title", sa.Text(), nullable=False),
+        sa.Column("asset_id", sa.Uuid(), nullable=False),
+        sa.Column("url", sa.Text(), nullable=True),
+        sa.Column("duration_s", sa.Double(), nullable=True),
+        sa.Column("beats_per_minute", sa.Double(), nullable=True),
+        sa.Column("first_beat_s", sa.Double(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_soundtracks_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_soundtracks")),
+    )
+    op.create_index(
+        op.f("ix_soundtracks_account_id_server_updated_at"),
+        "soundtracks",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_table(
         "surveys",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -400,6 +433,37 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "video_templates",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("name", sa.Text(), nullable=False),
+        sa.Column("soundtrack_id", sa.Text(), nullable=False),
+        sa.Column("speed_ramps", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("overlay_design_id", sa.Text(), nullable=True),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_video_templates_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_video_templates")),
+    )
+    op.create_index(
+        op.f("ix_video_templates_account_id_server_updated_at"),
+        "video_templates",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_table(
         "booth_sessions",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("source", sa.Text(), nullable=False),
@@ -441,10 +505,25 @@ def upgrade() -> None:
         sa.Column("mode", sa.Text(), nullable=False),
         sa.Column("guest_token", sa.Uuid(), nullable=False),
         sa.Column("approved", sa.Boolean(), nullable=False),
+        sa.Column("is_private", sa.Boolean(), nullable=False),
         sa.Column("duration_s", sa.Double(), nullable=True),
+        sa.Column("frame_rate", sa.Double(), nullable=True),
         sa.Column("media_path", sa.Text(), nullable=True),
         sa.Column("media_type", sa.Text(), nullable=True),
         sa.Column("thumbnail_path", sa.Text(), nullable=True),
+        sa.Column(
+            "render_settings",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=True,
+        ),
+        sa.Column("render_status", sa.Text(), nullable=True),
+        sa.Column("render_progress", sa.Double(), nullable=False),
+        sa.Column("render_error", sa.Text(), nullable=True),
+        sa.Column("render_id", sa.Uuid(), nullable=True),
+        sa.Column("render_attempt_count", sa.Integer(), nullable=False),
+        sa.Column("render_queued_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("render_due_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("rendered_at", sa.DateTime(timezone=True), nullable=True),
         sa.Column("event_id", sa.Uuid(), nullable=False),
         sa.Column("upload_path", sa.Text(), nullable=True),
         sa.Column("md5", sa.Text(), nullable=True),
@@ -490,6 +569,13 @@ def upgrade() -> None:
         ["id"],
         unique=False,
         postgresql_where=sa.text("media_path IS NOT NULL AND thumbnail_path IS NULL"),
+    )
+    op.create_index(
+        op.f("ix_captures_render_due_at"),
+        "captures",
+        ["render_due_at"],
+        unique=False,
+        postgresql_where=sa.text("render_due_at IS NOT NULL"),
     )
     op.create_table(
         "checkouts",
@@ -837,6 +923,11 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_checkouts_proposal_id"), table_name="checkouts")
     op.drop_table("checkouts")
     op.drop_index(
+        op.f("ix_captures_render_due_at"),
+        table_name="captures",
+        postgresql_where=sa.text("render_due_at IS NOT NULL"),
+    )
+    op.drop_index(
         "ix_captures_missing_thumbnail",
         table_name="captures",
         postgresql_where=sa.text("media_path IS NOT NULL AND thumbnail_path IS NULL"),
@@ -850,10 +941,16 @@ def downgrade() -> None:
         op.f("ix_booth_sessions_account_id_server_updated_at"), table_name="booth_sessions"
     )
     op.drop_table("booth_sessions")
+    op.drop_index(
+        op.f("ix_video_templates_account_id_server_updated_at"), table_name="video_templates"
+    )
+    op.drop_table("video_templates")
     op.drop_index(op.f("ix_users_account_id_server_updated_at"), table_name="users")
     op.drop_table("users")
     op.drop_index(op.f("ix_surveys_account_id_server_updated_at"), table_name="surveys")
     op.drop_table("surveys")
+    op.drop_index(op.f("ix_soundtracks_account_id_server_updated_at"), table_name="soundtracks")
+    op.drop_table("soundtracks")
     op.drop_index(op.f("ix_proposals_status_expires_at"), table_name="proposals")
     op.drop_index(op.f("ix_proposals_account_id_server_updated_at"), table_name="proposals")
     op.drop_table("proposals")

@@ -53,6 +53,89 @@ export interface AccountPublic {
    */
   ownerUserId: string;
 }
+/** CapturePublic */
+export interface CapturePublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /** Sessionid */
+  sessionId?: string | null;
+  /** Mode */
+  mode:
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen";
+  /**
+   * Guesttoken
+   * @format uuid
+   */
+  guestToken: string;
+  /**
+   * Approved
+   * @default true
+   */
+  approved?: boolean;
+  /** Durations */
+  durationS?: number | null;
+  /** Framerate */
+  frameRate?: number | null;
+  renderSettings?: RenderSettings | null;
+  /** Isprivate */
+  isPrivate: boolean;
+  /** Renderstatus */
+  renderStatus: "queued" | "rendering" | "done" | "failed" | null;
+  /** Renderprogress */
+  renderProgress: number;
+  /** Rendererror */
+  renderError: "damaged_recording" | "server_error" | null;
+  /** Renderedat */
+  renderedAt: string | null;
+  /** Remoteurl */
+  remoteUrl: string | null;
+  /** Thumbnailurl */
+  thumbnailUrl: string | null;
+  /** Mediatype */
+  mediaType: string | null;
+  /** Md5 */
+  md5: string | null;
+  /** Width */
+  width: number | null;
+  /** Height */
+  height: number | null;
+}
 /** Change */
 export interface Change {
   /** Entity */
@@ -69,6 +152,77 @@ export interface Change {
    * The entity's Public schema; for a delete, only serverUpdatedAt.
    */
   payload: Record<string, any>;
+}
+/**
+ * Composition
+ * A design exported for the server: background, then photos in slots, then overlay.
+ */
+export interface Composition {
+  /**
+   * Inputhash
+   * @maxLength 64
+   */
+  inputHash: string;
+  /**
+   * Width
+   * @min 1
+   * @max 1920
+   */
+  width: number;
+  /**
+   * Height
+   * @min 1
+   * @max 1920
+   */
+  height: number;
+  /**
+   * Backgroundassetid
+   * @format uuid
+   */
+  backgroundAssetId: string;
+  /**
+   * Overlayassetid
+   * @format uuid
+   */
+  overlayAssetId: string;
+  /**
+   * Slots
+   * @maxItems 4
+   * @minItems 1
+   */
+  slots: CompositionSlot[];
+}
+/** CompositionSlot */
+export interface CompositionSlot {
+  /** X */
+  x: number;
+  /** Y */
+  y: number;
+  /**
+   * W
+   * @exclusiveMin 0
+   */
+  w: number;
+  /**
+   * H
+   * @exclusiveMin 0
+   */
+  h: number;
+  /**
+   * Rotation
+   * @default 0
+   */
+  rotation?: number;
+  /**
+   * Shape
+   * @default "rectangle"
+   */
+  shape?: "rectangle" | "rounded" | "circle" | "arch";
+  /**
+   * Cornerradius
+   * @default 0
+   */
+  cornerRadius?: number;
 }
 /** DeviceCreate */
 export interface DeviceCreate {
@@ -292,6 +446,31 @@ export interface RegisterRequest {
    * @maxLength 80
    */
   name: string;
+}
+/**
+ * RenderRequest
+ * An omitted field keeps the capture's current value.
+ */
+export interface RenderRequest {
+  /** Templateid */
+  templateId?: string | null;
+  composition?: Composition | null;
+}
+/**
+ * RenderSettings
+ * The settings that the guest's review used, so that a later edit does not change the clip.
+ */
+export interface RenderSettings {
+  /** Templateid */
+  templateId?: string | null;
+  /** Soundtrackid */
+  soundtrackId?: string | null;
+  /**
+   * Isstabilized
+   * @default false
+   */
+  isStabilized?: boolean;
+  composition?: Composition | null;
 }
 /** ShareDelivery */
 export interface ShareDelivery {
@@ -592,6 +771,20 @@ export declare class Api<
       },
       params?: RequestParams,
     ) => Promise<AxiosResponse<UploadResult>>;
+    /**
+     * @description Render a clip again from its recording.
+     *
+     * @tags captures
+     * @name RenderCapture
+     * @summary Render Capture
+     * @request POST:/captures/{capture_id}/render
+     * @secure
+     */
+    renderCapture: (
+      captureId: string,
+      data: RenderRequest,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<CapturePublic>>;
   };
   account: {
     /**

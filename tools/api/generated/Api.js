@@ -284,6 +284,25 @@ export class Api extends HttpClient {
         format: "json",
         ...params,
       }),
+    /**
+     * @description Render a clip again from its recording.
+     *
+     * @tags captures
+     * @name RenderCapture
+     * @summary Render Capture
+     * @request POST:/captures/{capture_id}/render
+     * @secure
+     */
+    renderCapture: (captureId, data, params = {}) =>
+      this.request({
+        path: `/captures/${captureId}/render`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
   };
   account = {
     /**

@@ -56,6 +56,28 @@
   object-fit: cover;
 }
 
+.render-progress {
+  width: 100%;
+  height: 8px;
+  overflow: hidden;
+  border: 0;
+  border-radius: 4px;
+  background: var(--border);
+  appearance: none;
+}
+
+.render-progress::-webkit-progress-bar {
+  background: var(--border);
+}
+
+.render-progress::-webkit-progress-value {
+  background: var(--accent);
+}
+
+.render-progress::-moz-progress-bar {
+  background: var(--accent);
+}
+
 @media (min-width: 800px) {
   .capture {
     grid-template-columns: auto 400px;

@@ -7,16 +7,19 @@ const scheduleRefresh = () => {
   }
 };
 
+// Only the data-refreshed element, if there is one, is replaced, so a video beside it plays on.
+const findContent = (page) => page.querySelector('[data-refreshed]') ?? page.querySelector('main');
+
 const refreshPage = async () => {
   try {
     const response = await fetch(location.href);
     const page = new DOMParser().parseFromString(await response.text(), 'text/html');
-    const content = page.querySelector('main');
+    const content = findContent(page);
     if (content.querySelector('h1').textContent !== document.querySelector('h1').textContent) {
       // Another heading is another state, with its own branding in the document head.
       location.reload();
-    } else if (content.innerHTML !== document.querySelector('main').innerHTML) {
-      document.querySelector('main').replaceWith(content);
+    } else if (content.innerHTML !== findContent(document).innerHTML) {
+      findContent(document).replaceWith(content);
     }
   } catch {
     // The guest's connection failed; the next poll tries again.

@@ -1,0 +1,301 @@
+from datetime import UTC, datetime, timedelta
+from uuid import UUID
+
+import numpy as np
+import pytest
+from PIL import Image
+
+from boothlight.captures.models import Capture
+from boothlight.core.database import open_transaction
+from boothlight.core.storage import resolve_media_path
+from boothlight.videos import rendering
+from boothlight.videos.built_ins import get_soundtrack_path
+from boothlight.videos.tasks import enqueue_due_renders
+from tests.support.clips import (
+    build_tone,
+    decode_frame_numbers,
+    decode_samples,
+    encode_music,
+    encode_numbered_clip,
+    find_pitch,
+)
+from tests.support.images import encode_image
+
+LOCATION = "+48.8584+002.2945/"
+LAYER_IMAGE = encode_image(Image.new("RGBA", (160, 64)), "PNG")
+
+
+def create_composition(owner, is_uploaded=True):
+    asset = owner.create_record("asset", kind="composition")
+    if is_uploaded:
+        owner.upload_file("assets", asset, LAYER_IMAGE)
+    return {
+        "inputHash": "hash",
+        "width": 160,
+        "height": 64,
+        "backgroundAssetId": asset["id"],
+        "overlayAssetId": asset["id"],
+        "slots": [{"x": 0, "y": 8, "w": 160, "h": 48}],
+    }
+
+
+def upload_clip(owner, mode="video", content=None, composition=None, settings=(), **fields):
+    composition = composition or create_composition(owner)
+    event = owner.create_event(
+        singlePhotoComposition=composition,
+        videoComposition=composition,
+        videoSettings=dict(settings),
+    )
+    capture = owner.create_capture(event, mode=mode, **fields)
+    response = owner.upload_file("captures", capture, content or encode_numbered_clip(2))
+    assert response.status_code == 200, response.text
+    return capture
+
+
+def load_capture(capture):
+    with open_transaction() as session:
+        return session.get_one(Capture, UUID(capture["id"]))
+
+
+def download_media(client, capture):
+    return client.get(f"/c/{capture['guestToken']}/media").content
+
+
+def get_page_text(client, capture):
+    return client.get(f"/c/{capture['guestToken']}").text
+
+
+def correlate_with_soundtrack(content, soundtrack_id):
+    soundtrack = decode_samples(get_soundtrack_path(soundtrack_id).read_bytes())
+    return np.corrcoef(decode_samples(content)[:40000], soundtrack[:40000])[0, 1]
+
+
+@pytest.fixture
+def run_tasks_after(run_tasks, monkeypatch):
+    """Advance the workers' clock, then run the periodic task and every render that is due."""
+    elapsed = timedelta()
+
+    def run_due_tasks(**duration):
+        nonlocal elapsed
+        elapsed += timedelta(**duration)
+        for module in ("rendering", "tasks"):
+            target = f"boothlight.videos.{module}.get_current_time"
+            monkeypatch.setattr(target, lambda: datetime.now(UTC) + elapsed)
+        enqueue_due_renders()
+        run_tasks()
+
+    return run_due_tasks
+
+
+def test_recording_is_not_served_before_its_render(client, owner):
+    capture = upload_clip(owner)
+
+    assert client.get(f"/c/{capture['guestToken']}/media").status_code == 404
+
+
+def test_guest_page_shows_render_progress(client, owner):
+    capture = upload_clip(owner)
+
+    rendering.create_progress_reporter(rendering.claim_capture(UUID(capture["id"])))(0.42)
+
+    assert "Finishing your video: 42%" in get_page_text(client, capture)
+
+
+def test_guest_page_plays_the_rendered_clip(client, owner, run_tasks):
+    capture = upload_clip(owner)
+
+    run_tasks()
+
+    assert "<video" in get_page_text(client, capture)
+
+
+def test_render_stores_the_measured_duration_and_frame_rate(owner, run_tasks):
+    upload_clip(owner, "slowmo", encode_numbered_clip(1, 60), durationS=4, frameRate=120)
+
+    run_tasks()
+
+    [capture] = owner.list_records("capture")
+    assert (capture["renderStatus"], capture["durationS"], capture["frameRate"]) == ("done", 1, 60)
+
+
+def test_boomerang_plays_one_and_a_half_seconds_forward_then_reversed(client, owner, run_tasks):
+    capture = upload_clip(owner, "boomerang")
+
+    run_tasks()
+
+    assert decode_frame_numbers(download_media(client, capture)) == [*range(45), *range(44, -1, -1)]
+
+
+def test_video_mode_keeps_its_sound(client, owner, run_tasks):
+    capture = upload_clip(owner, "video", encode_numbered_clip(audio=build_tone(700, 1)))
+
+    run_tasks()
+
+    assert find_pitch(download_media(client, capture)) == 700
+
+
+def test_recovered_recording_uses_the_events_template(client, owner, run_tasks):
+    capture = upload_clip(owner, "v360", settings={"spinTemplateId": "builtin:rewind"})
+
+    run_tasks()
+
+    assert correlate_with_soundtrack(download_media(client, capture), "builtin:neon-drive") > 0.95
+
+
+def test_owners_template_sets_the_ramps_and_music(client, owner, run_tasks):
+    asset = owner.create_record("asset", kind="music")
+    owner.upload_file("assets", asset, encode_music(build_tone(300, 4)))
+    soundtrack = owner.create_record("soundtrack", title="Our song", assetId=asset["id"])
+    template = owner.create_record(
+        "videoTemplate",
+        name="Back",
+        soundtrackId=soundtrack["id"],
+        speedRamps=[{"start": 1, "end": 0}],
+    )
+    capture = upload_clip(owner, "v360", renderSettings={"templateId": template["id"]})
+
+    run_tasks()
+
+    output = download_media(client, capture)
+    assert (decode_frame_numbers(output)[:3], find_pitch(output)) == ([59, 58, 57], 300)
+
+
+def test_location_is_removed_from_the_recording_and_the_render(client, owner, run_tasks):
+    content = encode_numbered_clip(container_format="mov", metadata={"location": LOCATION})
+    capture = upload_clip(owner, "video", content)
+
+    run_tasks()
+
+    recording = resolve_media_path(load_capture(capture).upload_path).read_bytes()
+    files = (content, recording, download_media(client, capture))
+    assert [LOCATION.encode() in file for file in files] == [True, False, False]
+
+
+def test_recording_over_120_s_is_refused(owner):
+    capture = owner.create_capture(owner.create_event(), mode="video")
+
+    response = owner.upload_file("captures", capture, encode_numbered_clip(125, frame_rate=1))
+
+    assert response.status_code == 422
+    assert "120 s" in response.json()["error"]["message"]
+
+
+def test_render_waits_for_the_design_to_be_uploaded(owner, run_tasks, run_tasks_after):
+    composition = create_composition(owner, is_uploaded=False)
+    capture = upload_clip(owner, composition=composition)
+    run_tasks()
+
+    owner.upload_file("assets", {"id": composition["overlayAssetId"]}, LAYER_IMAGE)
+    run_tasks_after(seconds=5)
+
+    assert load_capture(capture).height == 64
+
+
+def test_render_goes_without_a_design_that_never_arrives(owner, run_tasks, run_tasks_after):
+    capture = upload_clip(owner, composition=create_composition(owner, is_uploaded=False))
+    run_tasks()
+
+    run_tasks_after(minutes=2)
+
+    assert (load_capture(capture).render_status, load_capture(capture).height) == ("done", 48)
+
+
+def test_corrupt_recording_fails_with_a_reason(owner, run_tasks):
+    upload_clip(owner, content=b"not a video")
+
+    run_tasks()
+
+    [capture] = owner.list_records("capture")
+    assert (capture["renderStatus"], capture["renderError"]) == ("failed", "damaged_recording")
+
+
+def test_corrupt_recording_is_kept(owner, run_tasks):
+    capture = upload_clip(owner, content=b"not a video")
+
+    run_tasks()
+
+    assert resolve_media_path(load_capture(capture).upload_path).read_bytes() == b"not a video"
+
+
+def test_render_of_a_dead_worker_runs_again_after_its_lease(owner, run_tasks, run_tasks_after):
+    capture = upload_clip(owner)
+    rendering.claim_capture(UUID(capture["id"]))
+    run_tasks()
+    assert load_capture(capture).media_path is None
+
+    run_tasks_after(minutes=3)
+
+    assert load_capture(capture).render_status == "done"
+
+
+def test_server_error_fails_the_render_after_10_attempts(owner, run_tasks_after, monkeypatch):
+    capture = upload_clip(owner)
+    attempted_ids = []
+
+    def fail_render(claim):
+        attempted_ids.append(str(claim.id))
+        raise OSError("No space left on device")
+
+    monkeypatch.setattr(rendering, "render_claimed_capture", fail_render)
+
+    for _ in range(12):
+        run_tasks_after(minutes=6)
+
+    assert attempted_ids.count(capture["id"]) == 10
+    assert load_capture(capture).render_error == "server_error"
+
+
+def test_owner_renders_again_with_another_template(client, owner, run_tasks):
+    capture = upload_clip(owner, "v360")
+    run_tasks()
+
+    owner.post(f"/captures/{capture['id']}/render", json={"templateId": "builtin:whiplash"})
+    run_tasks()
+
+    assert correlate_with_soundtrack(download_media(client, capture), "builtin:afterglow") > 0.95
+
+
+def test_second_render_removes_the_files_of_the_first(owner, run_tasks):
+    capture = upload_clip(owner)
+    run_tasks()
+
+    owner.post(f"/captures/{capture['id']}/render", json={})
+    run_tasks()
+
+    directory = resolve_media_path(load_capture(capture).media_directory)
+    assert sorted(path.name[:6] for path in directory.iterdir()) == ["poster", "render", "upload"]
+
+
+def test_new_request_stops_the_render_in_progress(owner):
+    capture = upload_clip(owner)
+    claim = rendering.claim_capture(UUID(capture["id"]))
+
+    owner.post(f"/captures/{capture['id']}/render", json={})
+
+    with pytest.raises(rendering.RenderSupersededError):
+        rendering.render_claimed_capture(claim)
+
+
+def test_only_the_accounts_owner_may_request_a_render(client, owner, operator, other_owner):
+    path = f"/captures/{upload_clip(owner)['id']}/render"
+
+    responses = [caller.post(path, json={}) for caller in (client, operator, other_owner)]
+
+    assert [response.status_code for response in responses] == [401, 403, 404]
+
+
+def test_render_cannot_use_another_accounts_composition(owner, other_owner):
+    capture = upload_clip(owner)
+
+    response = owner.post(
+        f"/captures/{capture['id']}/render", json={"composition": create_composition(other_owner)}
+    )
+
+    assert response.status_code == 404
+
+
+@pytest.mark.parametrize(("mode", "expected_status"), [("photo", 422), ("video", 409)])
+def test_render_needs_an_uploaded_recording(owner, mode, expected_status):
+    capture = owner.create_capture(owner.create_event(), mode=mode)
+
+    assert owner.post(f"/captures/{capture['id']}/render", json={}).status_code == expected_status
