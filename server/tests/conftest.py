@@ -3,7 +3,7 @@ import tempfile
 
 import pytest
 
-from tests.support.ports import find_free_port
+from dev.ports import allocate_port
 
 media_directory = tempfile.TemporaryDirectory(prefix="boothlight-test-")
 
@@ -11,7 +11,7 @@ media_directory = tempfile.TemporaryDirectory(prefix="boothlight-test-")
 os.environ.update(
     DATABASE_URL=os.environ.get("TEST_DATABASE_URL", "postgresql:///boothlight_test"),
     REDIS_URL=os.environ.get("TEST_REDIS_URL", "redis://127.0.0.1:6379/1"),
-    SMTP_URL=f"smtp://127.0.0.1:{find_free_port()}",
+    SMTP_URL=f"smtp://127.0.0.1:{allocate_port()}",
     MEDIA_ROOT=media_directory.name,
     PUBLIC_BASE_URL="http://testserver",
 )

@@ -1,7 +1,7 @@
 """Stops each process of a real deployment in the middle of work."""
 
 from concurrent.futures import ThreadPoolExecutor
-from contextlib import suppress
+from contextlib import closing, suppress
 
 import httpx
 import pytest
@@ -9,8 +9,8 @@ from websockets.sync.client import connect
 
 from boothlight.core.database import get_engine
 from dev.database import prepare_database
+from dev.deployment import Deployment, wait_until
 from tests.support.api_user import register_owner
-from tests.support.deployment import Deployment, wait_until
 from tests.support.images import build_jpeg
 from tests.support.inbox import Inbox, serve_smtp
 
@@ -20,7 +20,9 @@ def deployment(tmp_path_factory):
     # The scheduler would otherwise deliver the jobs that earlier tests left pending.
     get_engine().dispose()
     prepare_database(should_reset=True)
-    with Deployment(tmp_path_factory.mktemp("deployment")) as running_deployment:
+    with closing(Deployment(tmp_path_factory.mktemp("deployment"))) as running_deployment:
+        for name in ("redis", "api", "second_api", "worker", "scheduler"):
+            running_deployment.start_process(name)
         yield running_deployment
 
 
