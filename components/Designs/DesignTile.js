@@ -1,49 +1,57 @@
-import { StyleSheet } from 'react-native';
-import { DESIGN_SIZES } from '../../constants/designSizes';
+import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
-import { formatCount, joinDetails } from '../../tools/formatting';
+import { getBuiltInDesign } from '../../tools/designs/builtInDesigns';
 import AppText from '../Common/AppText';
-import MeasuredView from '../Common/MeasuredView';
+import Icon from '../Common/Icon';
 import Touchable from '../Common/Touchable';
-import DesignPreview from '../DesignCanvas/DesignPreview';
+import { describeDesign } from './describeDesign';
+import DesignSample from './DesignSample';
 
-export const describeDesign = ({ size, photoSlots }) =>
-  joinDetails(DESIGN_SIZES[size].label, formatCount(photoSlots, 'photo'));
+/** `entry` is an owner's design or a catalog entry, whose layers are built when it is shown. */
+const DesignTile = ({ entry, event, isLarge, isSelected, onSelect }) => {
+  const design = getBuiltInDesign(entry.id) ?? entry;
+  const labelParts = [
+    design.name,
+    describeDesign(design),
+    design.layoutName,
+    isSelected && 'selected',
+  ];
 
-const DesignTile = ({ design, event, isSelected, onPress }) => (
-  <Touchable
-    label={`${design.name}, ${describeDesign(design)}, ${design.orientation}`}
-    aria-selected={isSelected}
-    onPress={onPress}
-  >
-    <MeasuredView style={[styles.frame, isSelected && styles.selected]}>
-      {({ width, height }) => (
-        <DesignPreview
-          design={design}
-          event={event}
-          bounds={{ width: width - spacing.xl, height: height - spacing.xl }}
-        />
+  return (
+    <Touchable label={labelParts.filter(Boolean).join(', ')} onPress={() => onSelect(design)}>
+      <DesignSample
+        isTwoUp
+        design={design}
+        event={event}
+        isSelected={isSelected}
+        style={[styles.sample, isLarge && styles.largeSample]}
+      />
+      {isSelected && (
+        <View style={styles.checkmark}>
+          <Icon name="checkmark" size={16} />
+        </View>
       )}
-    </MeasuredView>
-    <AppText variant="bodyStrong" numberOfLines={1}>
-      {design.name}
-    </AppText>
-    <AppText variant="caption" tone="textMuted">
-      {describeDesign(design)}
-    </AppText>
-  </Touchable>
-);
+      <AppText variant="bodyStrong" numberOfLines={1}>
+        {design.name}
+      </AppText>
+      <AppText variant="caption" tone="textMuted">
+        {describeDesign(design)}
+      </AppText>
+    </Touchable>
+  );
+};
 
 const styles = StyleSheet.create({
-  frame: {
-    height: 208,
-    marginBottom: spacing.sm,
-    borderWidth: 1,
-    borderColor: colors.border,
-    borderRadius: radii.card,
-    backgroundColor: colors.surfaceRaised,
+  sample: { height: 208, marginBottom: spacing.sm },
+  largeSample: { height: 264 },
+  checkmark: {
+    position: 'absolute',
+    top: spacing.sm,
+    right: spacing.sm,
+    padding: spacing.xs,
+    borderRadius: radii.pill,
+    backgroundColor: colors.buttonFill,
   },
-  selected: { borderWidth: 3, borderColor: colors.accent },
 });
 
 export default DesignTile;

@@ -1,3 +1,4 @@
 import DesignEditor from '../DesignEditor';
+import DesignDetail from '../Designs/DesignDetail';
 
-export const DESIGN_SCREENS = { DesignEditor };
+export const DESIGN_SCREENS = { DesignDetail, DesignEditor };

@@ -1,6 +1,6 @@
 import memoize from 'lodash/memoize';
 import { FAMILIES } from './families';
-import { getDesignDimensions } from './geometry';
+import { buildLayers } from './familyLayers';
 import { LAYOUTS } from './layouts';
 
 export const getBuiltInDesignId = (familyId, layoutId) => `builtin:${familyId}:${layoutId}`;
@@ -12,8 +12,11 @@ export const BUILT_IN_CATALOG = FAMILIES.flatMap((family) =>
     isBuiltIn: true,
     familyId: family.id,
     layoutId: layout.id,
+    layoutName: layout.name,
     name: family.name,
     category: family.category,
+    keywords: family.keywords,
+    isFeatured: layout.id === family.featuredLayoutId,
     sampleTitle: family.sampleTitle,
     accentColor: family.accentColor,
     size: layout.size,
@@ -22,28 +25,7 @@ export const BUILT_IN_CATALOG = FAMILIES.flatMap((family) =>
   })),
 );
 
-export const buildLayers = (family, layout) => {
-  const frame = { ...layout, ...getDesignDimensions(layout), isStrip: layout.size === '2x6' };
-  const layers = [
-    {
-      type: 'background',
-      x: 0,
-      y: 0,
-      w: frame.width,
-      h: frame.height,
-      color: family.backgroundColor,
-    },
-    ...(family.buildLayersBelowPhotos?.(frame) ?? []),
-    ...layout.slots.map((slot, slotIndex) => ({
-      type: 'photo',
-      slotIndex,
-      ...slot,
-      ...family.photoStyle,
-    })),
-    ...family.buildLayersAbovePhotos(frame),
-  ];
-  return layers.map((layer, index) => ({ ...layer, id: `layer-${index}` }));
-};
+export { buildLayers };
 
 /** Returns undefined when `designId` is not a built-in design's id. */
 export const getBuiltInDesign = memoize((designId) => {

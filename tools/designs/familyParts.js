@@ -1,16 +1,15 @@
 import { DATE_FIELD, TITLE_FIELD } from './designText';
 
-/** `svg` is markup in the coordinates of a `width` by `height` canvas. */
-export const buildArtworkLayer = (name, { width, height }, svg) => ({
-  type: 'artwork',
-  name,
-  x: 0,
-  y: 0,
-  w: width,
-  h: height,
-  viewBox: `0 0 ${width} ${height}`,
-  svg,
-});
+export const DATE_STYLES = {
+  serif: { font: 'cormorant', fontSize: 40, letterSpacing: 0.16, isUppercase: true },
+  roman: { font: 'cinzel', fontSize: 36, letterSpacing: 0.12 },
+  sans: { font: 'jakarta', fontSize: 34, letterSpacing: 0.14, isUppercase: true },
+  plain: { font: 'jakarta', fontSize: 38 },
+  mono: { font: 'spaceMono', fontSize: 38, letterSpacing: 0.08, isUppercase: true },
+  rounded: { font: 'fredoka', fontSize: 44 },
+  handwritten: { font: 'caveat', fontSize: 50 },
+  condensed: { font: 'bebasNeue', fontSize: 46, letterSpacing: 0.14 },
+};
 
 export const insetBox = ({ x, y, w, h }, { left = 0, right = left, top = 0, bottom = top }) => ({
   x: x + left,
@@ -33,5 +32,18 @@ export const buildCaptionLayers = (box, { title, date }) => {
   ];
 };
 
-export const repeatMarkup = (count, buildMarkup) =>
-  Array.from({ length: count }, (_, index) => buildMarkup(index)).join('');
+/** Returns a `getPhotoStyle` that tilts the photos alternately, like loose prints. */
+export const createTiltedStyle = (borderColor) => (slot, index) => {
+  const longEdge = Math.max(slot.w, slot.h);
+  return {
+    ...insetBox(slot, { left: 6, top: 4 }),
+    shape: 'rectangle',
+    rotation: (index % 2 ? 1 : -1) * (longEdge > 1000 ? 1.2 : 2),
+    borderColor,
+    borderWidth: longEdge > 800 ? 22 : 13,
+  };
+};
+
+/** A `getPhotoStyle` for arches. A wide photo is only rounded, since an arch would crop faces. */
+export const getArchStyle = ({ w, h }) =>
+  w / h < 1.36 ? { shape: 'arch' } : { shape: 'rounded', cornerRadius: Math.round(h / 7) };

@@ -15,6 +15,7 @@ const buildGrid = ({ x, y, w, h, columnCount = 1, rowCount = 1, gap = 24 }) => {
 export const LAYOUTS = [
   {
     id: 'strip-3',
+    name: 'Strip',
     size: '2x6',
     orientation: 'portrait',
     slots: buildGrid({ x: 56, y: 64, w: 488, h: 1185, rowCount: 3 }),
@@ -22,6 +23,7 @@ export const LAYOUTS = [
   },
   {
     id: 'strip-4',
+    name: 'Strip',
     size: '2x6',
     orientation: 'portrait',
     slots: buildGrid({ x: 56, y: 64, w: 488, h: 1364, rowCount: 4 }),
@@ -29,6 +31,7 @@ export const LAYOUTS = [
   },
   {
     id: 'portrait-1',
+    name: 'Portrait',
     size: '4x6',
     orientation: 'portrait',
     slots: buildGrid({ x: 90, y: 90, w: 1020, h: 1240 }),
@@ -36,6 +39,7 @@ export const LAYOUTS = [
   },
   {
     id: 'portrait-2',
+    name: 'Portrait',
     size: '4x6',
     orientation: 'portrait',
     slots: buildGrid({ x: 110, y: 90, w: 980, h: 1250, rowCount: 2, gap: 30 }),
@@ -43,6 +47,7 @@ export const LAYOUTS = [
   },
   {
     id: 'portrait-4',
+    name: 'Portrait',
     size: '4x6',
     orientation: 'portrait',
     slots: buildGrid({ x: 90, y: 90, w: 1020, h: 1240, columnCount: 2, rowCount: 2 }),
@@ -50,6 +55,7 @@ export const LAYOUTS = [
   },
   {
     id: 'landscape-1',
+    name: 'Landscape',
     size: '4x6',
     orientation: 'landscape',
     slots: buildGrid({ x: 80, y: 72, w: 1640, h: 810 }),
@@ -57,6 +63,7 @@ export const LAYOUTS = [
   },
   {
     id: 'landscape-3',
+    name: 'Landscape',
     size: '4x6',
     orientation: 'landscape',
     slots: buildGrid({ x: 81, y: 80, w: 1638, h: 720, columnCount: 3 }),
@@ -64,6 +71,7 @@ export const LAYOUTS = [
   },
   {
     id: 'collage-3',
+    name: 'Collage',
     size: '4x6',
     orientation: 'landscape',
     slots: [
@@ -74,6 +82,7 @@ export const LAYOUTS = [
   },
   {
     id: 'square-1',
+    name: 'Square',
     size: 'square',
     orientation: 'portrait',
     slots: buildGrid({ x: 72, y: 72, w: 1056, h: 792 }),
@@ -81,6 +90,7 @@ export const LAYOUTS = [
   },
   {
     id: 'story-1',
+    name: 'Story',
     size: 'story',
     orientation: 'portrait',
     slots: buildGrid({ x: 72, y: 96, w: 936, h: 1344 }),

@@ -1,19 +1,16 @@
 import { useEventDesigns } from '../../../tools/contexts/useEventDesigns';
-import { BUILT_IN_CATALOG, getBuiltInDesign } from '../../../tools/designs/builtInDesigns';
-import { matchesPrintSize } from '../../../tools/designs/eventDesigns';
 import { joinDetails } from '../../../tools/formatting';
 import { MAX_NAME_LENGTH } from '../../../tools/formRules';
 import FormTextField from '../../Common/FormTextField';
-import Grid from '../../Common/Grid';
-import DesignTile, { describeDesign } from '../../Designs/DesignTile';
+import Skeleton from '../../Common/Skeleton';
+import { describeDesign } from '../../Designs/describeDesign';
+import MainDesignField from './MainDesignField';
 import PrintSizeChips from './PrintSizeChips';
+import SinglePhotoDesignField from './SinglePhotoDesignField';
 import { useEditorDesign } from './useEditorDesign';
 
 const DesignFields = () => {
-  const { values, design, selectDesign } = useEditorDesign();
-  const designs = BUILT_IN_CATALOG.filter((entry) => matchesPrintSize(entry, values.printSize)).map(
-    ({ id }) => getBuiltInDesign(id),
-  );
+  const { values, design, singlePhotoDesign, selectDesign } = useEditorDesign();
 
   return (
     <>
@@ -25,17 +22,14 @@ const DesignFields = () => {
         maxLength={MAX_NAME_LENGTH}
       />
       <PrintSizeChips />
-      <Grid columnCount={2}>
-        {designs.map((item) => (
-          <DesignTile
-            key={item.id}
-            design={item}
-            event={{ ...values, name: values.name || item.sampleTitle }}
-            isSelected={item.id === design?.id}
-            onPress={() => selectDesign(item)}
-          />
-        ))}
-      </Grid>
+      {design ? (
+        <>
+          <MainDesignField event={values} design={design} onSelect={selectDesign} />
+          <SinglePhotoDesignField event={values} design={singlePhotoDesign} />
+        </>
+      ) : (
+        <Skeleton />
+      )}
     </>
   );
 };

@@ -11,7 +11,12 @@ export const useEditorDesign = () => {
 
   const setFields = (fields) =>
     Object.entries(fields).forEach(([name, value]) => setValue(name, value, { shouldDirty: true }));
-  const selectDesign = (nextDesign) => setFields(getDesignFields(nextDesign));
+  const selectDesign = (nextDesign) => {
+    // Another layout of the same family keeps the chosen single-photo design.
+    const isSameFamily =
+      (nextDesign.familyId ?? nextDesign.id) === (design?.familyId ?? design?.id);
+    setFields(isSameFamily ? { designId: nextDesign.id } : getDesignFields(nextDesign));
+  };
   const selectPrintSize = (printSize) => {
     setFields({ printSize });
     if (!design || !matchesPrintSize(design, printSize)) {

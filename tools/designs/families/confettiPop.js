@@ -1,51 +1,37 @@
-import alea from 'seedrandom/lib/alea';
-import { buildArtworkLayer, buildCaptionLayers, insetBox, repeatMarkup } from '../familyParts';
+import { drawAlternating, drawAt, fillCircle, fillPath, strokePath } from '../artwork/drawing';
+import { traceBox, traceStar } from '../artwork/paths';
+import { scatterPoses } from '../artwork/placement';
+import { DATE_STYLES } from '../familyParts';
 
 const PALETTE = ['#FF5C8A', '#FFC145', '#2EC4B6', '#7559F2', '#3FA7FF'];
-const PIECES = ['M-12 0h24', 'M-20 0q10-18 20 0t20 0', 'M0-4a4 4 0 1 0 .1 0'];
-const CELL_SIZE = 75;
-const MAX_CARD_WIDTH = 1000;
 
-const drawConfetti = ({ width, height }) => {
-  const getRandom = alea('confetti');
-  const columnCount = Math.ceil(width / CELL_SIZE);
-  const pieces = repeatMarkup(columnCount * Math.ceil(height / CELL_SIZE), (index) => {
-    const x = Math.round(((index % columnCount) + 0.15 + getRandom() * 0.7) * CELL_SIZE);
-    const y = Math.round((Math.floor(index / columnCount) + 0.15 + getRandom() * 0.7) * CELL_SIZE);
-    const [path, color] = [PIECES, PALETTE].map(
-      (items) => items[Math.floor(getRandom() * items.length)],
-    );
-    return `<path d="${path}" stroke="${color}" transform="translate(${x} ${y}) rotate(${Math.round(getRandom() * 180)})"/>`;
-  });
-  return `<g fill="none" stroke-width="9" stroke-linecap="round">${pieces}</g>`;
-};
+const drawPieces = () =>
+  PALETTE.flatMap((color) => [
+    strokePath('M-13 0h26', color, 12),
+    strokePath('M-27 0q9-20 18 0t18 0t18 0', color, 8),
+    fillCircle(0, 0, 11, color),
+    fillPath(traceStar(5, 21, 10), color),
+  ]);
 
 export default {
   id: 'confetti-pop',
   name: 'Confetti Pop',
   category: 'birthday',
+  keywords: 'colourful colorful party streamers',
+  featuredLayoutId: 'strip-4',
   sampleTitle: 'Mia is 30',
   backgroundColor: '#FFF0F4',
   accentColor: '#D6286B',
+  margins: { text: 170 },
+  textPadding: { left: 22, top: 14, bottom: 18 },
   photoStyle: { shape: 'rounded', cornerRadius: 40 },
-  buildLayersBelowPhotos: (frame) => [buildArtworkLayer('Confetti', frame, drawConfetti(frame))],
-  buildLayersAbovePhotos: (frame) => {
-    const card = insetBox(frame.caption, {
-      left: Math.max(0, (frame.caption.w - MAX_CARD_WIDTH) / 2),
-    });
-    return [
-      buildArtworkLayer(
-        'Card',
-        frame,
-        `<rect x="${card.x}" y="${card.y}" width="${card.w}" height="${card.h}" rx="44" fill="#FFFFFF"/>`,
-      ),
-      ...buildCaptionLayers(
-        insetBox(card, { left: 32, top: card.h * 0.1, bottom: card.h * 0.13 }),
-        {
-          title: { font: 'fredoka', fontSize: frame.isStrip ? 96 : 128, color: '#E5306F' },
-          date: { font: 'fredoka', fontSize: 38, color: '#5B3FE0' },
-        },
-      ),
-    ];
-  },
+  title: { font: 'fredoka', fontSize: 136, color: '#D6286B' },
+  date: { ...DATE_STYLES.rounded, color: '#5B3FE0' },
+  drawBackdrop: (frame) => [
+    drawAlternating(scatterPoses(frame, { spacing: 62, radius: 4 }), drawPieces()),
+    [
+      drawAt([0, 10], fillPath(traceBox(frame.textBox, 56), '#FFC2D4')),
+      fillPath(traceBox(frame.textBox, 56), '#FFFFFF'),
+    ],
+  ],
 };

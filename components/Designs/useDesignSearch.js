@@ -1,0 +1,19 @@
+import { usePagedRecords } from '../../tools/contexts/useLiveQuery';
+import { searchCatalog } from '../../tools/designs/designCatalog';
+
+/** Returns a query for `PagedList`. A search covers every collection, the owner's own first. */
+export const useDesignSearch = ({ collection, search, where }) => {
+  const ownQuery = usePagedRecords('design', { where, search });
+  if (search) {
+    return { ...ownQuery, data: [...(ownQuery.data ?? []), ...searchCatalog({ where, search })] };
+  }
+  if (collection === 'mine') {
+    return ownQuery;
+  }
+  return {
+    data:
+      collection === 'featured'
+        ? searchCatalog({ where, isOnePerFamily: true })
+        : searchCatalog({ where: { ...where, category: collection } }),
+  };
+};
