@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from boothlight.events.models import EventRow
 
-PrintStatus = Literal["queued", "printing", "done", "unconfirmed", "failed"]
+PrintStatus = Literal["queued", "printing", "done", "unconfirmed", "failed", "cancelled"]
 
 
 class PrintJob(EventRow):

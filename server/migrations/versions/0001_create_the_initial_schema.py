@@ -499,6 +499,54 @@ def upgrade() -> None:
         op.f("ix_booth_sessions_event_id"), "booth_sessions", ["event_id"], unique=False
     )
     op.create_table(
+        "booth_statuses",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("device_id", sa.Uuid(), nullable=False),
+        sa.Column("device_label", sa.Text(), nullable=False),
+        sa.Column("last_seen_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("activity", sa.Text(), nullable=False),
+        sa.Column("battery_percent", sa.Integer(), nullable=True),
+        sa.Column("is_charging", sa.Boolean(), nullable=False),
+        sa.Column("free_bytes", sa.BigInteger(), nullable=False),
+        sa.Column("printer_state", sa.Text(), nullable=True),
+        sa.Column("sheets_left", sa.Integer(), nullable=True),
+        sa.Column("unsent_count", sa.Integer(), nullable=False),
+        sa.Column("active_alerts", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_booth_statuses_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_booth_statuses_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_booth_statuses")),
+    )
+    op.create_index(
+        op.f("ix_booth_statuses_account_id_server_updated_at"),
+        "booth_statuses",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_index(
+        op.f("ix_booth_statuses_event_id"), "booth_statuses", ["event_id"], unique=False
+    )
+    op.create_index(
+        op.f("ix_booth_statuses_last_seen_at"), "booth_statuses", ["last_seen_at"], unique=False
+    )
+    op.create_table(
         "captures",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("session_id", sa.Uuid(), nullable=True),
@@ -936,6 +984,12 @@ def downgrade() -> None:
     op.drop_index(op.f("ix_captures_event_id"), table_name="captures")
     op.drop_index(op.f("ix_captures_account_id_server_updated_at"), table_name="captures")
     op.drop_table("captures")
+    op.drop_index(op.f("ix_booth_statuses_last_seen_at"), table_name="booth_statuses")
+    op.drop_index(op.f("ix_booth_statuses_event_id"), table_name="booth_statuses")
+    op.drop_index(
+        op.f("ix_booth_statuses_account_id_server_updated_at"), table_name="booth_statuses"
+    )
+    op.drop_table("booth_statuses")
     op.drop_index(op.f("ix_booth_sessions_event_id"), table_name="booth_sessions")
     op.drop_index(
         op.f("ix_booth_sessions_account_id_server_updated_at"), table_name="booth_sessions"

@@ -53,6 +53,121 @@ export interface AccountPublic {
    */
   ownerUserId: string;
 }
+/** BoothReport */
+export interface BoothReport {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /** Activity */
+  activity:
+    | "open"
+    | "paused"
+    | "outside_hours"
+    | "finished"
+    | "storage_full"
+    | "camera_unavailable";
+  /** Batterypercent */
+  batteryPercent: number | null;
+  /** Ischarging */
+  isCharging: boolean;
+  /**
+   * Freebytes
+   * @min 0
+   * @max 9007199254740992
+   */
+  freeBytes: number;
+  /** Printerstate */
+  printerState:
+    | "ready"
+    | "paper_out"
+    | "paper_jam"
+    | "ink_out"
+    | "cover_open"
+    | "printer_unavailable"
+    | null;
+  /** Sheetsleft */
+  sheetsLeft: number | null;
+  /**
+   * Unsentcount
+   * @min 0
+   * @max 1000000000
+   */
+  unsentCount: number;
+}
+/** BoothStatusPublic */
+export interface BoothStatusPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /** Activity */
+  activity:
+    | "open"
+    | "paused"
+    | "outside_hours"
+    | "finished"
+    | "storage_full"
+    | "camera_unavailable";
+  /** Batterypercent */
+  batteryPercent: number | null;
+  /** Ischarging */
+  isCharging: boolean;
+  /**
+   * Freebytes
+   * @min 0
+   * @max 9007199254740992
+   */
+  freeBytes: number;
+  /** Printerstate */
+  printerState:
+    | "ready"
+    | "paper_out"
+    | "paper_jam"
+    | "ink_out"
+    | "cover_open"
+    | "printer_unavailable"
+    | null;
+  /** Sheetsleft */
+  sheetsLeft: number | null;
+  /**
+   * Unsentcount
+   * @min 0
+   * @max 1000000000
+   */
+  unsentCount: number;
+  /** Devicelabel */
+  deviceLabel: string;
+  /**
+   * Lastseenat
+   * @format date-time
+   */
+  lastSeenAt: string;
+}
 /** CapturePublic */
 export interface CapturePublic {
   /**
@@ -751,6 +866,22 @@ export declare class Api<
      * @secure
      */
     getProfile: (params?: RequestParams) => Promise<AxiosResponse<Profile>>;
+  };
+  booths: {
+    /**
+     * No description
+     *
+     * @tags booths
+     * @name ReportBoothStatus
+     * @summary Report Booth Status
+     * @request PUT:/booths/{booth_id}
+     * @secure
+     */
+    reportBoothStatus: (
+      boothId: string,
+      data: BoothReport,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<BoothStatusPublic>>;
   };
   captures: {
     /**

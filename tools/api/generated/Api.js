@@ -264,6 +264,27 @@ export class Api extends HttpClient {
         ...params,
       }),
   };
+  booths = {
+    /**
+     * No description
+     *
+     * @tags booths
+     * @name ReportBoothStatus
+     * @summary Report Booth Status
+     * @request PUT:/booths/{booth_id}
+     * @secure
+     */
+    reportBoothStatus: (boothId, data, params = {}) =>
+      this.request({
+        path: `/booths/${boothId}`,
+        method: "PUT",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+  };
   captures = {
     /**
      * No description
