@@ -1,57 +1,35 @@
+import { useState } from 'react';
 import { useAction } from '../tools/contexts/FeedbackContext';
-import { usePrintQueue } from '../tools/contexts/PrintQueueContext';
-import { useServices } from '../tools/contexts/ServicesContext';
-import { useRecords } from '../tools/contexts/useLiveQuery';
 import { useDeviceSetting, useWorkspace } from '../tools/contexts/WorkspaceContext';
-import { formatAge } from '../tools/dates';
-import { PRINTER_SETTING, PRINTER_UNAVAILABLE } from '../tools/printing/printQueue';
-import Button from './Common/Button';
-import ListCard from './Common/ListCard';
-import ListRow from './Common/ListRow';
+import { PRINTER_SETTING, selectPrinter } from '../tools/printing/printerSettings';
 import Screen from './Common/Screen';
-import Section from './Common/Section';
+import PrinterDetails from './Printer/PrinterDetails';
+import PrinterPicker from './Printer/PrinterPicker';
 
 const Printer = ({ navigation }) => {
-  const { printer } = useServices();
-  const { installationId } = useWorkspace();
-  const [selectedPrinter, setSelectedPrinter] = useDeviceSetting(PRINTER_SETTING);
-  const { data: failedJobs = [] } = useRecords('printJob', {
-    where: { status: 'failed', installationId },
-    limit: 50,
+  const { settings } = useWorkspace();
+  const [printer] = useDeviceSetting(PRINTER_SETTING);
+  const [isChanging, setIsChanging] = useState(false);
+  const [choosePrinter] = useAction(async (chosenPrinter) => {
+    await selectPrinter(settings, chosenPrinter);
+    setIsChanging(false);
   });
-  const [retryJob] = useAction(usePrintQueue().retryJob);
-  const [choosePrinter] = useAction(async () =>
-    setSelectedPrinter((await printer.selectPrinter()) ?? selectedPrinter),
-  );
 
-  return (
+  return printer && !isChanging ? (
+    <Screen title="Printer" onBack={navigation.goBack}>
+      <PrinterDetails
+        printer={printer}
+        navigation={navigation}
+        onChangePrinter={() => setIsChanging(true)}
+        onRemovePrinter={() => choosePrinter(null)}
+      />
+    </Screen>
+  ) : (
     <Screen
-      isNarrow
-      title="Printer"
-      onBack={navigation.goBack}
-      footer={<Button title="Choose printer" onPress={choosePrinter} />}
+      title="Choose a printer"
+      onBack={isChanging ? () => setIsChanging(false) : navigation.goBack}
     >
-      <ListCard>
-        <ListRow
-          icon="print-outline"
-          title={selectedPrinter?.name ?? 'No printer yet'}
-          subtitle="Load 4×6 paper. Strips print two to a sheet."
-        />
-      </ListCard>
-      {failedJobs.length > 0 && (
-        <Section title="Didn’t print">
-          <ListCard>
-            {failedJobs.map((job) => (
-              <ListRow
-                key={job.id}
-                title={job.error === PRINTER_UNAVAILABLE ? 'Printer unavailable' : job.error}
-                subtitle={formatAge(job.createdAt)}
-                trailing={<Button variant="plain" title="Retry" onPress={() => retryJob(job)} />}
-              />
-            ))}
-          </ListCard>
-        </Section>
-      )}
+      <PrinterPicker onChoose={choosePrinter} />
     </Screen>
   );
 };

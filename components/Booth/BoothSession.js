@@ -1,18 +1,24 @@
+import { useEffect, useEffectEvent } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getCameraFeatures } from '../../tools/booth/cameraFeatures';
+import { useTimeout } from '../../tools/contexts/useTimeout';
 import ShareScreen from '../Guest/ShareScreen';
 import SurveyScreen from '../Guest/SurveyScreen';
-import LockButton from '../Pin/LockButton';
 import Attract from './Attract';
 import CameraStage from './CameraStage';
 import Countdown from './Countdown';
 import Problem from './Problem';
 import Processing from './Processing';
 import Review from './Review';
+import Standby from './Standby';
 import { useBoothSession } from './useBoothSession';
 import { useBoothSounds } from './useBoothSounds';
 
-const BoothSession = ({ hasMicrophone, onUnlock }) => {
+// An interrupted camera may never answer. This is longer than any recording.
+const TASK_TIMEOUT_MS = 150000;
+
+/** `onVisitChange(hasGuest)` is called when a guest's visit begins and when it ends. */
+const BoothSession = ({ hasMicrophone, cameraRecovery, onVisitChange }) => {
   const {
     state,
     dispatch,
@@ -26,6 +32,26 @@ const BoothSession = ({ hasMicrophone, onUnlock }) => {
   } = useBoothSession();
   const { step, draft, result } = state;
   useBoothSounds(state, mode);
+
+  const hasGuest = step !== 'attract';
+  const reportVisit = useEffectEvent(onVisitChange);
+  useEffect(() => {
+    reportVisit(hasGuest);
+  }, [hasGuest]);
+
+  const isRunningTask = step === 'capturing' || step === 'processing';
+  useTimeout(
+    () => dispatch({ type: 'captureFailed' }),
+    isRunningTask ? TASK_TIMEOUT_MS : null,
+    step,
+  );
+
+  const { restartCamera } = cameraRecovery;
+  useEffect(() => {
+    if (step === 'problem') {
+      restartCamera();
+    }
+  }, [step, restartCamera]);
 
   const modeProps = { state, dispatch, context };
   const resultProps = {
@@ -43,11 +69,15 @@ const BoothSession = ({ hasMicrophone, onUnlock }) => {
     <View style={styles.booth} onStartShouldSetResponderCapture={reportInteraction}>
       <CameraStage
         cameraRef={cameraRef}
+        recovery={cameraRecovery}
         features={getCameraFeatures(context.event, { hasMicrophone })}
         aspectRatio={mode?.getAspectRatio(context, state.shotIndex)}
         cameraProps={mode?.getCameraProps(context)}
       />
-      {step === 'attract' && <Attract hasMicrophone={hasMicrophone} onSelectMode={selectMode} />}
+      {step === 'attract' && cameraRecovery.hasFailed && <Standby reason="camera_unavailable" />}
+      {step === 'attract' && !cameraRecovery.hasFailed && (
+        <Attract hasMicrophone={hasMicrophone} onSelectMode={selectMode} />
+      )}
       {step === 'setup' && <mode.Setup {...modeProps} />}
       {(step === 'countdown' || (step === 'capturing' && !mode.Capturing)) && (
         <Countdown state={state} onCancel={endSession} />
@@ -75,7 +105,6 @@ const BoothSession = ({ hasMicrophone, onUnlock }) => {
         />
       )}
       {step === 'survey' && <SurveyScreen onInteraction={reportInteraction} onDone={endSession} />}
-      {step === 'attract' && <LockButton onUnlock={onUnlock} />}
     </View>
   );
 };

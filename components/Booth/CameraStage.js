@@ -1,18 +1,16 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useServices } from '../../tools/contexts/ServicesContext';
-import { useDeviceSetting } from '../../tools/contexts/WorkspaceContext';
 import { fitSize, useScreenSize } from '../../tools/screenSize';
-
-export const CAMERA_FACING_SETTING = 'cameraFacing';
+import { useCameraFacing } from './useCameraFacing';
 
 /**
  * Keeps one camera preview mounted for the whole booth. The preview and the design both crop from
  * the centre, so at the slot's `aspectRatio` the guest sees exactly what will be printed.
  */
-const CameraStage = ({ cameraRef, features, aspectRatio, cameraProps }) => {
+const CameraStage = ({ cameraRef, recovery, features, aspectRatio, cameraProps }) => {
   const { camera } = useServices();
-  const [facing] = useDeviceSetting(CAMERA_FACING_SETTING);
+  const { facing } = useCameraFacing();
   const { width, height, isTablet } = useScreenSize();
   const margin = isTablet ? 2 * spacing.xl : spacing.lg;
   const frameStyle = aspectRatio
@@ -23,8 +21,11 @@ const CameraStage = ({ cameraRef, features, aspectRatio, cameraProps }) => {
     <View style={styles.stage}>
       <View style={frameStyle}>
         <camera.Preview
+          key={recovery.restartCount}
           ref={cameraRef}
-          facing={facing ?? 'front'}
+          facing={facing}
+          onReady={recovery.onReady}
+          onError={recovery.onError}
           features={features}
           {...cameraProps}
         />

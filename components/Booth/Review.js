@@ -1,6 +1,8 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
+import { listGuestChannels } from '../../tools/booth/guestChannels';
 import { getEventTitle } from '../../tools/designs/designText';
+import { getResultPrintUri } from '../../tools/printing/printImage';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
 import Touchable from '../Common/Touchable';
@@ -9,6 +11,8 @@ import { useGuest } from '../Guest/GuestContext';
 import GuestScreen from '../Guest/GuestScreen';
 import PrintButton from '../Guest/PrintButton';
 import ReviewResult from './ReviewResult';
+import TestPrintButton from './TestPrintButton';
+import { useAutoPrint } from './useAutoPrint';
 
 const Review = ({
   capture,
@@ -20,8 +24,10 @@ const Review = ({
   onRetake,
   onDone,
 }) => {
-  const { event, theme, translate } = useGuest();
+  const { event, isTestMode, theme, translate } = useGuest();
   const { isTablet, isLandscape } = useScreenSize();
+  const printUri = event.printSize === 'none' ? null : getResultPrintUri(result);
+  useAutoPrint(capture.id, saveCapture);
 
   return (
     <GuestScreen style={[styles.screen, isLandscape && styles.row]}>
@@ -43,11 +49,12 @@ const Review = ({
         <AppText role="heading" variant={isTablet ? 'display' : 'title'} isCentered={!isLandscape}>
           {translate('booth.reviewTitle')}
         </AppText>
-        {event.shareChannels.length > 0 && (
+        {listGuestChannels({ event, isTestMode }).length > 0 && (
           <GuestButton icon="share-outline" title={translate('booth.share')} onPress={onShare} />
         )}
         <View style={isTablet ? styles.tabletActions : styles.buttonRow}>
-          {event.printSize !== 'none' && (
+          {printUri && isTestMode && <TestPrintButton imageUri={printUri} style={styles.button} />}
+          {printUri && !isTestMode && (
             <PrintButton capture={capture} saveCapture={saveCapture} style={styles.button} />
           )}
           <GuestButton

@@ -3,6 +3,8 @@ import { AppState } from 'react-native';
 import { CAPTURE_MODES } from '../../constants/captureModes';
 import { useServices } from '../../tools/contexts/ServicesContext';
 
+export const hasVideoMode = ({ modes }) => modes.some((modeId) => CAPTURE_MODES[modeId].isVideo);
+
 const acquirePermission = async (camera, name) => {
   const status = await camera.getPermission(name);
   return (status === 'undetermined' ? await camera.requestPermission(name) : status) === 'granted';
@@ -12,7 +14,7 @@ const acquirePermission = async (camera, name) => {
 export const useBoothPermissions = (event) => {
   const { camera } = useServices();
   const [permissions, setPermissions] = useState(null);
-  const needsMicrophone = event.modes.some((modeId) => CAPTURE_MODES[modeId].isVideo);
+  const needsMicrophone = hasVideoMode(event);
 
   useEffect(() => {
     const checkPermissions = async () => {

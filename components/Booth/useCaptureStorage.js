@@ -8,8 +8,11 @@ const TEST_MODE_STORAGE = {
   commitDraft: async () => {},
 };
 
-/** Returns the booth's writes, and commits `draft` as soon as the booth moves on from it. */
-export const useCaptureStorage = (draft) => {
+/**
+ * Returns the booth's writes, and commits `draft` once the booth has moved on from it and
+ * `waitForStepTask()` has resolved.
+ */
+export const useCaptureStorage = (draft, waitForStepTask) => {
   const { drafts, store } = useWorkspace();
   const { isTestMode } = useGuest();
 
@@ -28,12 +31,12 @@ export const useCaptureStorage = (draft) => {
     () => () => {
       if (id) {
         // After a failure the marker remains, and the next start-up recovers it.
-        storage
-          .commitDraft({ id, eventId })
+        Promise.resolve(waitForStepTask?.())
+          .then(() => storage.commitDraft({ id, eventId }))
           .catch((error) => console.warn(`Commit of draft id=${id} failed.`, error));
       }
     },
-    [storage, id, eventId],
+    [storage, id, eventId, waitForStepTask],
   );
 
   return storage;

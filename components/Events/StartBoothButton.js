@@ -1,18 +1,14 @@
-import { useAction } from '../../tools/contexts/FeedbackContext';
-import { useKiosk } from '../../tools/contexts/useKiosk';
+import { useNavigation } from '@react-navigation/native';
 import Button from '../Common/Button';
-import { usePinRequirement } from '../Pin/usePinRequirement';
 
 const StartBoothButton = ({ event }) => {
-  const { openKiosk } = useKiosk();
-  const [openBooth] = useAction(() => openKiosk({ screenName: 'Booth', event }));
-  const [startBooth, pinSheet] = usePinRequirement(openBooth);
-
+  const navigation = useNavigation();
   return (
-    <>
-      <Button icon="camera" title="Start Booth" onPress={startBooth} />
-      {pinSheet}
-    </>
+    <Button
+      icon="camera"
+      title="Start Booth"
+      onPress={() => navigation.navigate('ReadyCheck', { eventId: event.id })}
+    />
   );
 };
 

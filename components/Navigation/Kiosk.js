@@ -1,10 +1,12 @@
 import { useKeepAwake } from 'expo-keep-awake';
 import { StatusBar } from 'expo-status-bar';
+import { ErrorBoundary } from 'react-error-boundary';
 import { useEventDesigns } from '../../tools/contexts/useEventDesigns';
 import { useKiosk } from '../../tools/contexts/useKiosk';
 import { useRecord } from '../../tools/contexts/useLiveQuery';
 import { useBackHandler } from '../Common/useBackHandler';
 import Splash from '../Main/Splash';
+import KioskRecovery from './KioskRecovery';
 import { KIOSK_SCREENS } from './screens';
 
 /** Renders the open kiosk's screen with `event`, its designs and the kiosk's other options. */
@@ -20,7 +22,9 @@ const Kiosk = () => {
   return (
     <>
       <StatusBar hidden />
-      {designs.design ? <KioskScreen event={event} {...designs} {...options} /> : <Splash />}
+      <ErrorBoundary FallbackComponent={KioskRecovery}>
+        {designs.design ? <KioskScreen event={event} {...designs} {...options} /> : <Splash />}
+      </ErrorBoundary>
     </>
   );
 };

@@ -5,19 +5,25 @@ import IconButton from '../Common/IconButton';
 import UnlockSheet from './UnlockSheet';
 
 /** The padlock in the corner of a guest screen. It calls `onUnlock` after the correct PIN. */
-const LockButton = ({ onUnlock }) => {
+const LockButton = ({ onUnlock, onOpenChange }) => {
   const { top, right } = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
+
+  const toggleSheet = (shouldOpen) => {
+    setIsOpen(shouldOpen);
+    onOpenChange?.(shouldOpen);
+  };
+
   return (
     <>
       <IconButton
         icon="lock-closed"
         tone="textMuted"
         label="Staff only"
-        onPress={() => setIsOpen(true)}
+        onPress={() => toggleSheet(true)}
         style={[styles.button, { top, right }]}
       />
-      {isOpen && <UnlockSheet onUnlock={onUnlock} onClose={() => setIsOpen(false)} />}
+      {isOpen && <UnlockSheet onUnlock={onUnlock} onClose={() => toggleSheet(false)} />}
     </>
   );
 };

@@ -1,1 +1,7 @@
-export const createBattery = () => ({});
+export const createBattery = () => {
+  const battery = {
+    status: { batteryPercent: 86, isCharging: true },
+    getStatus: async () => battery.status,
+  };
+  return battery;
+};

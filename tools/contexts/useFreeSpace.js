@@ -1,17 +1,13 @@
-import { useEffect, useState } from 'react';
+import { useState } from 'react';
+import { LOW_SPACE_BYTES } from '../booth/deviceChecks';
 import { useServices } from './ServicesContext';
+import { useInterval } from './useInterval';
 
-const LOW_SPACE_BYTES = 1e9;
 const POLL_INTERVAL_MS = 5000;
 
 export const useFreeSpace = () => {
   const { fileSystem } = useServices();
   const [freeBytes, setFreeBytes] = useState(fileSystem.getFreeBytes);
-
-  useEffect(() => {
-    const timer = setInterval(() => setFreeBytes(fileSystem.getFreeBytes()), POLL_INTERVAL_MS);
-    return () => clearInterval(timer);
-  }, [fileSystem]);
-
+  useInterval(() => setFreeBytes(fileSystem.getFreeBytes()), POLL_INTERVAL_MS);
   return { freeBytes, isLow: freeBytes < LOW_SPACE_BYTES };
 };

@@ -1,91 +1,79 @@
-import { getRecord, listRecords } from '../database/records';
-import { coalesceCalls } from '../sync/coalesceCalls';
-import { buildSheetDesign, buildSheetHtml, PAGE_SIZE } from './printSheet';
+import { Mutex } from 'async-mutex';
+import { ACTIVE_PRINT_STATUSES } from '../../constants/printing';
+import { countRecords, getRecord, listRecords } from '../database/records';
+import { getAllowedCopies } from './printLimits';
+import { createPrintWorker } from './printWorker';
 
-export const PRINTER_SETTING = 'printer';
-export const PRINTER_UNAVAILABLE = 'printer_unavailable';
+// Behind a printer that cannot print, any further job fails at once and can be retried later.
+const MAX_WAITING_JOB_COUNT = 5;
 
-/** Prints this device's PrintJobs one at a time, oldest first. */
-export const createPrintQueue = ({ workspace, printer, renderDesign }) => {
-  const { database, files, fileSystem, installationId, settings, store } = workspace;
+const getEventFields = ({ id, printSize }) => ({
+  eventId: id,
+  size: printSize === 'none' ? '4x6' : printSize,
+});
 
-  const listJobs = (status) =>
-    listRecords(database, 'printJob', { where: { status, installationId }, orderBy: 'createdAt' });
+/** Adds, retries and cancels this device's PrintJobs. `connection` is its printer connection. */
+export const createPrintQueue = ({ workspace, connection }) => {
+  const { database, installationId, store } = workspace;
+  const worker = createPrintWorker({ workspace, connection });
+  const mutex = new Mutex();
 
-  const setStatus = (job, status, error = null) =>
-    store.updateRecord('printJob', job.id, { status, error });
-
-  // A GIF or a clip has its print layout as a separate asset.
-  const getPrintImageUri = async (captureId) => {
-    const [asset] = await listRecords(database, 'asset', { where: { captureId, kind: 'print' } });
-    return asset
-      ? files.ensureLocalFile('asset', asset)
-      : files.ensureLocalFile('capture', await getRecord(database, 'capture', captureId));
+  // Commands run in turn, so repeated taps see the job that the first one created.
+  const defineCommand = (command) => async (parameters) => {
+    await mutex.runExclusive(() => command(parameters));
+    worker.printQueuedJobs();
   };
 
-  const renderSheet = async (job) => {
-    const imageUri = await getPrintImageUri(job.captureId);
-    const { width, height } = await fileSystem.getImageSize(imageUri);
-    const design = buildSheetDesign({ size: job.size, isLandscape: width > height });
-    const sheetUri = await renderDesign({ design, photoUris: [imageUri] });
-    const jpegBase64 = await fileSystem.readBase64(sheetUri);
-    await fileSystem.deleteFile(sheetUri);
-    return jpegBase64;
+  const getInitialStatus = async () => {
+    const printerState = connection.getState() ?? 'ready';
+    const waitingCount = await countRecords(database, 'printJob', {
+      where: { status: ACTIVE_PRINT_STATUSES, installationId },
+    });
+    return printerState !== 'ready' && waitingCount >= MAX_WAITING_JOB_COUNT
+      ? { status: 'failed', error: printerState }
+      : { status: 'queued', error: null };
   };
 
-  const printJob = async (job) => {
-    const selectedPrinter = settings.getValue(PRINTER_SETTING);
-    if (!selectedPrinter) {
-      return setStatus(job, 'failed', PRINTER_UNAVAILABLE);
+  const queueCapture = async ({ eventId, size, captureId, copies }) => {
+    const jobs = await listRecords(database, 'printJob', { where: { captureId, installationId } });
+    if (copies === 0 || jobs.some(({ status }) => ACTIVE_PRINT_STATUSES.includes(status))) {
+      return;
     }
-    await setStatus(job, 'printing');
-    try {
-      const html = buildSheetHtml(await renderSheet(job), job.copies);
-      const outcome = await printer.printDocument({
-        html,
-        ...PAGE_SIZE,
-        printerUrl: selectedPrinter.url,
-      });
-      return outcome === 'unavailable'
-        ? setStatus(job, 'failed', PRINTER_UNAVAILABLE)
-        : setStatus(job, outcome);
-    } catch (error) {
-      return setStatus(job, 'failed', error.message);
-    }
+    const [latestJob] = jobs;
+    const fields = { copies, ...(await getInitialStatus()) };
+    await (latestJob?.status === 'failed'
+      ? store.updateRecord('printJob', latestJob.id, fields)
+      : store.createRecord('printJob', { eventId, captureId, installationId, size, ...fields }));
   };
 
-  const printQueuedJobs = coalesceCalls(async () => {
-    for (const job of await listJobs('queued')) {
-      await printJob(job);
-    }
-  });
+  const getJobStatus = async (job) => (await getRecord(database, 'printJob', job.id))?.status;
 
   return {
-    /** Resolves to the job's id as soon as it is queued. */
-    addJob: async ({ event, captureId }) => {
-      const jobId = await store.createRecord('printJob', {
-        eventId: event.id,
+    start: worker.start,
+    stop: worker.stop,
+
+    /** A guest's print. It does nothing past the event's limits. */
+    addJob: defineCommand(async ({ event, captureId }) =>
+      queueCapture({
+        ...getEventFields(event),
         captureId,
-        installationId,
-        size: event.printSize,
-        copies: event.printCopies,
-        status: 'queued',
-      });
-      printQueuedJobs();
-      return jobId;
-    },
+        copies: await getAllowedCopies(database, event, captureId),
+      }),
+    ),
 
-    retryJob: async (job) => {
-      await setStatus(job, 'queued');
-      printQueuedJobs();
-    },
+    /** One more sheet, at the request of staff, to whom the limits do not apply. */
+    addReprint: defineCommand(({ event, captureId }) =>
+      queueCapture({ ...getEventFields(event), captureId, copies: 1 }),
+    ),
 
-    /** A job that was printing when the app stopped may have printed, so it is not repeated. */
-    resumeJobs: async () => {
-      for (const job of await listJobs('printing')) {
-        await setStatus(job, 'unconfirmed');
+    reprintJob: defineCommand((job) => queueCapture({ ...job, copies: 1 })),
+
+    retryJob: defineCommand(async (job) => {
+      if ((await getJobStatus(job)) === 'failed') {
+        await store.updateRecord('printJob', job.id, await getInitialStatus());
       }
-      await printQueuedJobs();
-    },
+    }),
+
+    cancelJob: defineCommand(worker.cancelJob),
   };
 };

@@ -1,32 +1,73 @@
+import range from 'lodash/range';
 import { DESIGN_SIZES } from '../../constants/designSizes';
+import { colors } from '../../constants/theme';
 
-const SHEET = DESIGN_SIZES['4x6'];
-const STRIP = DESIGN_SIZES['2x6'];
+export const SHEET = DESIGN_SIZES['4x6'];
+export const PIXELS_PER_MM = 300 / 25.4;
 
-const placeImage = (id, box) => ({ id, type: 'photo', slotIndex: 0, shape: 'rectangle', ...box });
+const MAX_STRIP_ASPECT_RATIO = 0.4;
 
-const layOutSheet = (size, isLandscape) => {
-  if (size === '2x6') {
-    const strip = { y: 0, w: STRIP.width, h: STRIP.height };
-    return [
-      placeImage('left', { ...strip, x: 0 }),
-      placeImage('right', { ...strip, x: STRIP.width }),
-    ];
-  }
-  if (isLandscape) {
-    const offset = (SHEET.height - SHEET.width) / 2;
-    return [
-      placeImage('print', { x: -offset, y: offset, w: SHEET.height, h: SHEET.width, rotation: 90 }),
-    ];
-  }
-  return [placeImage('print', { x: 0, y: 0, w: SHEET.width, h: SHEET.height })];
+// Scaling about the sheet's centre keeps the cut between the strips.
+const alignLayer = (layer, { scalePercent, offsetXMm, offsetYMm }) => {
+  const scale = scalePercent / 100;
+  const alignAxis = (position, length, offsetMm) =>
+    length / 2 + (position - length / 2) * scale + offsetMm * PIXELS_PER_MM;
+  return {
+    ...layer,
+    x: alignAxis(layer.x, SHEET.width, offsetXMm),
+    y: alignAxis(layer.y, SHEET.height, offsetYMm),
+    w: layer.w * scale,
+    h: layer.h * scale,
+  };
 };
 
-/** Returns a design for one portrait 4x6 sheet, whose only photo is the rendered capture. */
-export const buildSheetDesign = ({ size, isLandscape }) => ({
+/** Returns a design for one portrait 4x6 sheet of `layers`, with a printer's `alignment`. */
+export const buildSheetDesign = (layers, alignment) => ({
   size: '4x6',
   orientation: 'portrait',
-  layers: layOutSheet(size, isLandscape),
+  layers: [
+    {
+      id: 'paper',
+      type: 'background',
+      color: colors.white,
+      x: 0,
+      y: 0,
+      w: SHEET.width,
+      h: SHEET.height,
+    },
+    ...layers.map((layer) => alignLayer(layer, alignment)),
+  ],
+});
+
+/**
+ * Returns `{layers, isStrip}` for an image. Its own shape decides the layout, so a strip still
+ * prints two-up after the event's print size has changed.
+ */
+export const layOutImage = ({ width, height }) => {
+  const isLandscape = width > height;
+  const [shortEdge, longEdge] = isLandscape ? [height, width] : [width, height];
+  const isStrip = shortEdge / longEdge < MAX_STRIP_ASPECT_RATIO;
+  const columnCount = isStrip ? 2 : 1;
+  const columnWidth = SHEET.width / columnCount;
+  const scale = Math.min(columnWidth / shortEdge, SHEET.height / longEdge);
+  const layers = range(columnCount).map((index) => ({
+    id: `print-${index}`,
+    type: 'photo',
+    slotIndex: 0,
+    shape: 'rectangle',
+    x: index * columnWidth + (columnWidth - width * scale) / 2,
+    y: (SHEET.height - height * scale) / 2,
+    w: width * scale,
+    h: height * scale,
+    rotation: isLandscape ? 90 : 0,
+  }));
+  return { layers, isStrip };
+};
+
+/** Resolves to a sheet, `{layers, isStrip, photoUris}`, that prints the image at `imageUri`. */
+export const loadImageSheet = async (fileSystem, imageUri) => ({
+  ...layOutImage(await fileSystem.getImageSize(imageUri)),
+  photoUris: [imageUri],
 });
 
 // 4x6 inches in points.

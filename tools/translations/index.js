@@ -10,7 +10,7 @@ import video from './video';
 export const LANGUAGES = { en: 'English', es: 'Español', fr: 'Français', de: 'Deutsch' };
 
 // Each topic has an entry for every language. A key is `<topic>.<name>`.
-const TOPICS = { booth, effects, share, station, survey, video };
+export const TOPICS = { booth, effects, share, station, survey, video };
 
 const i18n = createInstance();
 i18n.init({

@@ -7,12 +7,20 @@ import AppText from '../../Common/AppText';
 import Card from '../../Common/Card';
 import QrCode from '../../Common/QrCode';
 import { useGuest } from '../GuestContext';
+import PanelMessage from './PanelMessage';
 
 const QrPanel = ({ capture, style }) => {
-  const { translate } = useGuest();
+  const { isTestMode, translate } = useGuest();
   const { isWide } = useScreenSize();
   const url = `${getCapturePageUrl(useSession().profile.publicBaseUrl, capture)}?via=qr`;
 
+  if (isTestMode) {
+    return (
+      <Card style={style}>
+        <PanelMessage icon="qr-code-outline" message={translate('share.testModeCode')} />
+      </Card>
+    );
+  }
   return (
     <Card style={[styles.panel, !isWide && styles.row, style]}>
       <QrCode url={url} size={isWide ? 252 : 154} label={translate('share.qrCode')} />

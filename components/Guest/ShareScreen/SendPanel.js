@@ -1,7 +1,9 @@
+import intersection from 'lodash/intersection';
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SHARE_CHANNELS } from '../../../constants/events';
 import { colors, radii, spacing } from '../../../constants/theme';
+import { listGuestChannels } from '../../../tools/booth/guestChannels';
 import AppText from '../../Common/AppText';
 import Card from '../../Common/Card';
 import Icon from '../../Common/Icon';
@@ -13,8 +15,8 @@ import RecipientForm from './RecipientForm';
 const SEND_CHANNELS = ['email', 'sms', 'nearby'];
 
 const SendPanel = ({ capture, onInteraction, style }) => {
-  const { event, translate } = useGuest();
-  const channels = SEND_CHANNELS.filter((channel) => event.shareChannels.includes(channel));
+  const { event, isTestMode, translate } = useGuest();
+  const channels = intersection(SEND_CHANNELS, listGuestChannels({ event, isTestMode }));
   const [selectedChannel, setSelectedChannel] = useState(channels[0]);
   if (channels.length === 0) {
     return null;

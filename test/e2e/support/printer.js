@@ -1,10 +1,15 @@
 import { Jimp } from 'jimp';
 
-/** Chooses the preview's printer, and returns to Home. */
-export const connectPrinter = async (device) => {
+export const openPrinterScreen = async (device) => {
   await device.openTab('More');
   await device.pressButton('Printer');
-  await device.pressButton('Choose printer');
+};
+
+/** Chooses the preview's printer, and returns to Home. */
+export const connectPrinter = async (device) => {
+  await openPrinterScreen(device);
+  await device.getText('Photo printer').click();
+  await device.expectText('Ready');
   await device.pressButton('Back');
   await device.openTab('Home');
 };

@@ -1,0 +1,77 @@
+import { useAction } from '../../../tools/contexts/FeedbackContext';
+import { useKiosk } from '../../../tools/contexts/useKiosk';
+import { useRecordCount } from '../../../tools/contexts/useLiveQuery';
+import { formatCount } from '../../../tools/formatting';
+import Button from '../../Common/Button';
+import Columns from '../../Common/Columns';
+import ListCard from '../../Common/ListCard';
+import ListRow from '../../Common/ListRow';
+import OfflineBanner from '../../Common/OfflineBanner';
+import Screen from '../../Common/Screen';
+import SwitchRow from '../../Common/SwitchRow';
+import { useGuest } from '../../Guest/GuestContext';
+import PrintQueueRow from '../../Printer/PrintQueueRow';
+import {
+  BatteryRow,
+  CameraRow,
+  PrinterRow,
+  StorageRow,
+  SyncRow,
+} from '../../ReadyCheck/DeviceRows';
+import FooterButtons from '../../ReadyCheck/FooterButtons';
+import { useExitBooth } from '../useExitBooth';
+
+const Overview = ({ navigation }) => {
+  const { event } = useGuest();
+  const { kiosk, openKiosk } = useKiosk();
+  const exitBooth = useExitBooth();
+  const [setIsPaused] = useAction((isPaused) => openKiosk({ ...kiosk, isPaused }));
+  const { data: captureCount = 0 } = useRecordCount('capture', { where: { eventId: event.id } });
+  const hasPrints = event.printSize !== 'none';
+
+  return (
+    <Screen
+      overline="Attendant menu"
+      title={event.name}
+      footer={
+        <FooterButtons
+          secondary={<Button variant="danger" title="Exit booth" onPress={exitBooth} />}
+          primary={<Button icon="lock-closed" title="Back to booth" onPress={navigation.goBack} />}
+        />
+      }
+    >
+      <OfflineBanner />
+      <Columns
+        first={
+          <ListCard>
+            <SwitchRow
+              icon="pause-outline"
+              title="Pause booth"
+              subtitle="Guests see a short break"
+              value={Boolean(kiosk?.isPaused)}
+              onChange={setIsPaused}
+            />
+            <ListRow
+              icon="images-outline"
+              title="Recent captures"
+              subtitle={formatCount(captureCount, 'capture')}
+              onPress={() => navigation.navigate('RecentCaptures')}
+            />
+            {hasPrints && <PrintQueueRow navigation={navigation} />}
+          </ListCard>
+        }
+        second={
+          <ListCard>
+            {hasPrints && <PrinterRow navigation={navigation} />}
+            <SyncRow />
+            <CameraRow />
+            <BatteryRow />
+            <StorageRow />
+          </ListCard>
+        }
+      />
+    </Screen>
+  );
+};
+
+export default Overview;

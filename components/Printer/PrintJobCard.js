@@ -1,0 +1,70 @@
+import { StyleSheet, View } from 'react-native';
+import { DESIGN_SIZES } from '../../constants/designSizes';
+import { ACTIVE_PRINT_STATUSES, PRINT_STATUSES } from '../../constants/printing';
+import { spacing } from '../../constants/theme';
+import { useAction } from '../../tools/contexts/FeedbackContext';
+import { usePrintQueue } from '../../tools/contexts/PrintQueueContext';
+import { useRecord } from '../../tools/contexts/useLiveQuery';
+import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
+import { formatAge } from '../../tools/dates';
+import { formatCount, joinDetails } from '../../tools/formatting';
+import { describePrintError } from '../../tools/printing/describePrinting';
+import AppText from '../Common/AppText';
+import Button from '../Common/Button';
+import CaptureThumbnail from '../Common/CaptureThumbnail';
+import Card from '../Common/Card';
+
+/** Returns `{title, runCommand}`, or null. Only the device that runs a job cancels or retries it. */
+const getJobAction = (printQueue, job, isLocal) => {
+  if (ACTIVE_PRINT_STATUSES.includes(job.status)) {
+    return isLocal ? { title: 'Cancel', runCommand: printQueue.cancelJob } : null;
+  }
+  return isLocal && job.status === 'failed'
+    ? { title: 'Retry', runCommand: printQueue.retryJob }
+    : { title: 'Reprint', runCommand: printQueue.reprintJob };
+};
+
+const describeOutcome = ({ status, error }) =>
+  status === 'unconfirmed' ? 'Check whether it came out' : describePrintError(error);
+
+const PrintJobCard = ({ job }) => {
+  const isLocal = job.installationId === useWorkspace().installationId;
+  const capture = useRecord('capture', job.captureId).data;
+  const action = getJobAction(usePrintQueue(), job, isLocal);
+  const [runAction] = useAction(() => action.runCommand(job));
+  const { label, tone } = PRINT_STATUSES[job.status];
+  const outcome = describeOutcome(job);
+
+  return (
+    <Card style={styles.card}>
+      <View style={styles.thumbnail}>{capture && <CaptureThumbnail capture={capture} />}</View>
+      <View style={styles.text}>
+        <AppText variant="bodyStrong" tone={tone}>
+          {label}
+        </AppText>
+        {Boolean(outcome) && (
+          <AppText variant="caption" tone="textSecondary" numberOfLines={3}>
+            {outcome}
+          </AppText>
+        )}
+        <AppText variant="caption" tone="textMuted">
+          {joinDetails(
+            DESIGN_SIZES[job.size].label,
+            job.copies > 1 && formatCount(job.copies, 'copy', 'copies'),
+            formatAge(job.createdAt),
+            !isLocal && 'another device',
+          )}
+        </AppText>
+      </View>
+      {action && <Button variant="secondary" title={action.title} onPress={runAction} />}
+    </Card>
+  );
+};
+
+const styles = StyleSheet.create({
+  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.md },
+  thumbnail: { width: 64, height: 64 },
+  text: { flex: 1 },
+});
+
+export default PrintJobCard;

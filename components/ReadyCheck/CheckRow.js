@@ -1,0 +1,27 @@
+import { View } from 'react-native';
+import Button from '../Common/Button';
+import Icon from '../Common/Icon';
+import ListRow from '../Common/ListRow';
+
+/** A row with a tick or a warning, and an optional `action`: a Button's props. */
+const CheckRow = ({ icon, title, detail, isPassed, action }) => (
+  <ListRow
+    icon={icon}
+    title={title}
+    subtitle={detail}
+    trailing={
+      <>
+        {action && <Button variant="plain" {...action} />}
+        <View accessible role="img" aria-label={`${title}: ${isPassed ? 'OK' : 'warning'}`}>
+          <Icon
+            name={isPassed ? 'checkmark-circle' : 'alert-circle'}
+            tone={isPassed ? 'success' : 'warning'}
+            size={24}
+          />
+        </View>
+      </>
+    }
+  />
+);
+
+export default CheckRow;

@@ -1,0 +1,82 @@
+import { randomUUID } from 'expo-crypto';
+import { useAction } from '../../tools/contexts/FeedbackContext';
+import { useKiosk } from '../../tools/contexts/useKiosk';
+import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
+import CameraAccessNeeded from '../Booth/CameraAccessNeeded';
+import { useBoothPermissions } from '../Booth/useBoothPermissions';
+import Button from '../Common/Button';
+import Columns from '../Common/Columns';
+import ListCard from '../Common/ListCard';
+import OfflineBanner from '../Common/OfflineBanner';
+import Screen from '../Common/Screen';
+import Skeleton from '../Common/Skeleton';
+import { GuestProvider } from '../Guest/GuestContext';
+import { usePinRequirement } from '../Pin/usePinRequirement';
+import AppPinningRow from './AppPinningRow';
+import { describeOfflineDelays } from './describeOfflineDelays';
+import { BatteryRow, CameraRow, PrinterRow, StorageRow } from './DeviceRows';
+import { AssetsRow, MicrophoneRow, OpeningHoursRow, PinRow } from './EventRows';
+import EventSummary from './EventSummary';
+import FooterButtons from './FooterButtons';
+
+const Checklist = ({ event, designs, navigation, onStartTest }) => {
+  const { store } = useWorkspace();
+  const { openKiosk } = useKiosk();
+  const permissions = useBoothPermissions(event);
+  const [openBooth] = useAction(async () => {
+    await store.updateRecord('event', event.id, { status: 'live' });
+    await openKiosk({ screenName: 'Booth', event, boothId: randomUUID() });
+  });
+  const [startBooth, pinSheet] = usePinRequirement(openBooth);
+
+  if (permissions?.hasCamera === false) {
+    // The owner reads this one, so it is in the app's language rather than the guests'.
+    return (
+      <GuestProvider event={{ ...event, language: 'en' }} {...designs} source="booth">
+        <CameraAccessNeeded>
+          <Button variant="plain" title="Not now" onPress={navigation.goBack} />
+        </CameraAccessNeeded>
+      </GuestProvider>
+    );
+  }
+
+  return (
+    <Screen
+      title="Ready check"
+      onBack={navigation.goBack}
+      footer={
+        permissions && (
+          <FooterButtons
+            secondary={<Button variant="secondary" title="Test shot" onPress={onStartTest} />}
+            primary={<Button title="Start Booth" onPress={startBooth} />}
+          />
+        )
+      }
+    >
+      <OfflineBanner message={describeOfflineDelays(event)} />
+      <Columns
+        first={<EventSummary event={event} design={designs.singlePhotoDesign} />}
+        second={
+          permissions ? (
+            <ListCard>
+              <CameraRow />
+              <MicrophoneRow event={event} hasMicrophone={permissions.hasMicrophone} />
+              {event.printSize !== 'none' && <PrinterRow navigation={navigation} />}
+              <AssetsRow event={event} designs={designs} />
+              <StorageRow />
+              <BatteryRow />
+              {event.openingHours && <OpeningHoursRow event={event} />}
+              <PinRow event={event} />
+              <AppPinningRow />
+            </ListCard>
+          ) : (
+            <Skeleton />
+          )
+        }
+      />
+      {pinSheet}
+    </Screen>
+  );
+};
+
+export default Checklist;

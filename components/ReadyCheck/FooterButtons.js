@@ -1,0 +1,16 @@
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
+
+const FooterButtons = ({ secondary, primary }) => (
+  <View style={styles.row}>
+    {secondary}
+    <View style={styles.primary}>{primary}</View>
+  </View>
+);
+
+const styles = StyleSheet.create({
+  row: { flexDirection: 'row', gap: spacing.md },
+  primary: { flex: 1 },
+});
+
+export default FooterButtons;
