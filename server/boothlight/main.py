@@ -10,15 +10,13 @@ from boothlight.core.errors import ErrorResponse
 from boothlight.core.settings import Settings, get_settings
 from boothlight.payments.gateway import PaymentGateway, load_payment_gateway
 from boothlight.public_pages.responses import STATIC_DIRECTORY
-from boothlight.sync.openapi import add_entity_schemas
 
 
 def create_app(settings: Settings, payment_gateway: PaymentGateway | None) -> FastAPI:
     app = FastAPI(
         title="Boothlight",
         version="1.0.0",
-        docs_url=None,
-        redoc_url=None,
+        openapi_url=None,
         responses={"4XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )
@@ -30,7 +28,6 @@ def create_app(settings: Settings, payment_gateway: PaymentGateway | None) -> Fa
     for module in import_domain_modules("router"):
         app.include_router(module.router)
     app.mount("/static", StaticFiles(directory=STATIC_DIRECTORY))
-    add_entity_schemas(app.openapi())
     return app
 
 

@@ -1,11 +1,3 @@
-/** AccountDeletion */
-export interface AccountDeletion {
-  /**
-   * Password
-   * @maxLength 200
-   */
-  password: string;
-}
 /** AccountPublic */
 export interface AccountPublic {
   /**
@@ -53,48 +45,153 @@ export interface AccountPublic {
    */
   ownerUserId: string;
 }
-/** BoothReport */
-export interface BoothReport {
+/** AccountUpdate */
+export interface AccountUpdate {
+  /**
+   * Businessname
+   * @default null
+   */
+  businessName?: string | null;
+  /**
+   * Logoassetid
+   * @default null
+   */
+  logoAssetId?: string | null;
+  /**
+   * Country
+   * @pattern ^[A-Z]{2}$
+   */
+  country: string;
+  /** Currency */
+  currency: string;
+  /** Timezone */
+  timeZone: string;
+  /**
+   * Exitpin
+   * @default null
+   */
+  exitPin?: string | null;
+  /**
+   * Paymentinstructions
+   * @default null
+   */
+  paymentInstructions?: string | null;
+}
+/** AssetCreate */
+export interface AssetCreate {
+  /** Kind */
+  kind: "original" | "print" | "logo" | "designImage" | "composition" | "music";
+  /**
+   * Eventid
+   * @default null
+   */
+  eventId?: string | null;
+  /**
+   * Captureid
+   * @default null
+   */
+  captureId?: string | null;
+  /**
+   * Shotindex
+   * @default null
+   */
+  shotIndex?: number | null;
+}
+/** AssetPublic */
+export interface AssetPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /** Kind */
+  kind: "original" | "print" | "logo" | "designImage" | "composition" | "music";
+  /**
+   * Eventid
+   * @default null
+   */
+  eventId?: string | null;
+  /**
+   * Captureid
+   * @default null
+   */
+  captureId?: string | null;
+  /**
+   * Shotindex
+   * @default null
+   */
+  shotIndex?: number | null;
+  /** Remoteurl */
+  remoteUrl: string | null;
+  /** Contenttype */
+  contentType: string | null;
+  /** Md5 */
+  md5: string | null;
+}
+/** BoothSessionCreate */
+export interface BoothSessionCreate {
   /**
    * Eventid
    * @format uuid
    */
   eventId: string;
-  /** Activity */
-  activity:
-    | "open"
-    | "paused"
-    | "outside_hours"
-    | "finished"
-    | "storage_full"
-    | "camera_unavailable";
-  /** Batterypercent */
-  batteryPercent: number | null;
-  /** Ischarging */
-  isCharging: boolean;
   /**
-   * Freebytes
-   * @min 0
-   * @max 9007199254740992
+   * Source
+   * @default "booth"
    */
-  freeBytes: number;
-  /** Printerstate */
-  printerState:
-    | "ready"
-    | "paper_out"
-    | "paper_jam"
-    | "ink_out"
-    | "cover_open"
-    | "printer_unavailable"
-    | null;
-  /** Sheetsleft */
-  sheetsLeft: number | null;
+  source?: "booth" | "virtual" | "station";
+}
+/** BoothSessionPublic */
+export interface BoothSessionPublic {
   /**
-   * Unsentcount
-   * @min 0
-   * @max 1000000000
+   * Id
+   * @format uuid
    */
-  unsentCount: number;
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
 }
 /** BoothStatusPublic */
 export interface BoothStatusPublic {
@@ -168,6 +265,8 @@ export interface BoothStatusPublic {
    */
   lastSeenAt: string;
 }
+/** CamelModel */
+export type CamelModel = object;
 /** CapturePublic */
 export interface CapturePublic {
   /**
@@ -251,22 +350,54 @@ export interface CapturePublic {
   /** Height */
   height: number | null;
 }
-/** Change */
-export interface Change {
-  /** Entity */
-  entity: string;
+/** CaptureUpdate */
+export interface CaptureUpdate {
   /**
-   * Entityid
+   * Eventid
    * @format uuid
    */
-  entityId: string;
-  /** Op */
-  op: "upsert" | "delete";
+  eventId: string;
   /**
-   * Payload
-   * The entity's Public schema; for a delete, only serverUpdatedAt.
+   * Sessionid
+   * @default null
    */
-  payload: Record<string, any>;
+  sessionId?: string | null;
+  /** Mode */
+  mode:
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen";
+  /**
+   * Guesttoken
+   * @format uuid
+   */
+  guestToken: string;
+  /**
+   * Approved
+   * @default true
+   */
+  approved?: boolean;
+  /**
+   * Durations
+   * @default null
+   */
+  durationS?: number | null;
+  /**
+   * Framerate
+   * @default null
+   */
+  frameRate?: number | null;
+  /** @default null */
+  renderSettings?: RenderSettings | null;
 }
 /**
  * Composition
@@ -338,6 +469,1909 @@ export interface CompositionSlot {
    * @default 0
    */
   cornerRadius?: number;
+}
+/** ContactCreate */
+export interface ContactCreate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Email
+   * @default null
+   */
+  email?: string | null;
+  /**
+   * Phone
+   * @default null
+   */
+  phone?: string | null;
+  /**
+   * Consentat
+   * @format date-time
+   */
+  consentAt: string;
+  /**
+   * Consenttext
+   * @maxLength 20000
+   */
+  consentText: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+}
+/** ContactPublic */
+export interface ContactPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Email
+   * @default null
+   */
+  email?: string | null;
+  /**
+   * Phone
+   * @default null
+   */
+  phone?: string | null;
+  /**
+   * Consentat
+   * @format date-time
+   */
+  consentAt: string;
+  /**
+   * Consenttext
+   * @maxLength 20000
+   */
+  consentText: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+}
+/** DesignPublic */
+export interface DesignPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /** Size */
+  size: "2x6" | "4x6" | "square" | "story";
+  /** Orientation */
+  orientation: "portrait" | "landscape";
+  /**
+   * Accentcolor
+   * @pattern ^#[0-9A-Fa-f]{6}$
+   */
+  accentColor: string;
+  /**
+   * Layers
+   * @maxItems 100
+   */
+  layers: Layer[];
+  /**
+   * Photoslots
+   * @min 1
+   * @max 4
+   */
+  photoSlots: number;
+  /**
+   * Isbuiltin
+   * @default false
+   */
+  isBuiltIn?: boolean;
+}
+/** DesignUpdate */
+export interface DesignUpdate {
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /** Size */
+  size: "2x6" | "4x6" | "square" | "story";
+  /** Orientation */
+  orientation: "portrait" | "landscape";
+  /**
+   * Accentcolor
+   * @pattern ^#[0-9A-Fa-f]{6}$
+   */
+  accentColor: string;
+  /**
+   * Layers
+   * @maxItems 100
+   */
+  layers: Layer[];
+  /**
+   * Photoslots
+   * @min 1
+   * @max 4
+   */
+  photoSlots: number;
+}
+/** DevicePublic */
+export interface DevicePublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Label
+   * @minLength 1
+   * @maxLength 80
+   */
+  label: string;
+  /**
+   * Userid
+   * @format uuid
+   */
+  userId: string;
+  /** Kind */
+  kind: "phone" | "tablet";
+  /** Lastsyncat */
+  lastSyncAt: string | null;
+}
+/** DeviceUpdate */
+export interface DeviceUpdate {
+  /**
+   * Label
+   * @minLength 1
+   * @maxLength 80
+   */
+  label: string;
+}
+/** EventPublic */
+export interface EventPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /**
+   * Printedtitle
+   * @default null
+   */
+  printedTitle?: string | null;
+  /**
+   * Date
+   * @default null
+   */
+  date?: string | null;
+  /**
+   * Lastdate
+   * @default null
+   */
+  lastDate?: string | null;
+  /**
+   * Venue
+   * @default null
+   */
+  venue?: string | null;
+  /**
+   * Notes
+   * @default null
+   */
+  notes?: string | null;
+  /**
+   * Clientemail
+   * @default null
+   */
+  clientEmail?: string | null;
+  /**
+   * Status
+   * @default "draft"
+   */
+  status?: "draft" | "scheduled" | "live" | "ended" | "archived";
+  /**
+   * Modes
+   * @maxItems 12
+   * @minItems 1
+   * @default ["photo"]
+   */
+  modes?: (
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen"
+  )[];
+  /**
+   * Defaultmode
+   * @default "photo"
+   */
+  defaultMode?:
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen";
+  /**
+   * Countdowns
+   * @min 3
+   * @max 10
+   * @default 3
+   */
+  countdownS?: number;
+  /** An event's settings for the still capture modes. */
+  stillSettings?: StillSettings;
+  /** An event's settings for the video capture modes. `spin` fields are for 360. */
+  videoSettings?: VideoSettings;
+  /**
+   * Designid
+   * @default null
+   */
+  designId?: string | null;
+  /**
+   * Singlephotodesignid
+   * @default null
+   */
+  singlePhotoDesignId?: string | null;
+  /**
+   * Accentcolor
+   * @default null
+   */
+  accentColor?: string | null;
+  /**
+   * Logoassetid
+   * @default null
+   */
+  logoAssetId?: string | null;
+  /** @default null */
+  printComposition?: Composition | null;
+  /** @default null */
+  singlePhotoComposition?: Composition | null;
+  /** @default null */
+  videoComposition?: Composition | null;
+  /**
+   * Printsize
+   * @default "2x6"
+   */
+  printSize?: "2x6" | "4x6" | "none";
+  /**
+   * Printcopies
+   * @min 1
+   * @max 4
+   * @default 1
+   */
+  printCopies?: number;
+  /** An event's print automation and limits. */
+  printSettings?: PrintSettings;
+  /**
+   * Sharechannels
+   * @maxItems 5
+   * @default ["qr","email","sms","nearby"]
+   */
+  shareChannels?: ("email" | "sms" | "qr" | "nearby" | "station")[];
+  /**
+   * Consenttext
+   * Empty selects the standard wording.
+   * @maxLength 20000
+   * @default ""
+   */
+  consentText?: string;
+  /**
+   * Emailsubject
+   * @default null
+   */
+  emailSubject?: string | null;
+  /**
+   * Emailmessage
+   * @default null
+   */
+  emailMessage?: string | null;
+  /**
+   * Surveyid
+   * @default null
+   */
+  surveyId?: string | null;
+  /**
+   * Dropofflock
+   * @default false
+   */
+  dropOffLock?: boolean;
+  /**
+   * Language
+   * @default "en"
+   */
+  language?: "en" | "es" | "fr" | "de";
+  /** @default null */
+  openingHours?: OpeningHours | null;
+  /**
+   * Autoapprove
+   * @default true
+   */
+  autoApprove?: boolean;
+  /**
+   * Galleryenabled
+   * @default true
+   */
+  galleryEnabled?: boolean;
+  /**
+   * Virtualenabled
+   * @default false
+   */
+  virtualEnabled?: boolean;
+  /**
+   * Operatorids
+   * @maxItems 100
+   * @default []
+   */
+  operatorIds?: string[];
+  /** Gallerytoken */
+  galleryToken: string;
+  /** Virtualslug */
+  virtualSlug: string;
+}
+/** EventUpdate */
+export interface EventUpdate {
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /**
+   * Printedtitle
+   * @default null
+   */
+  printedTitle?: string | null;
+  /**
+   * Date
+   * @default null
+   */
+  date?: string | null;
+  /**
+   * Lastdate
+   * @default null
+   */
+  lastDate?: string | null;
+  /**
+   * Venue
+   * @default null
+   */
+  venue?: string | null;
+  /**
+   * Notes
+   * @default null
+   */
+  notes?: string | null;
+  /**
+   * Clientemail
+   * @default null
+   */
+  clientEmail?: string | null;
+  /**
+   * Status
+   * @default "draft"
+   */
+  status?: "draft" | "scheduled" | "live" | "ended" | "archived";
+  /**
+   * Modes
+   * @maxItems 12
+   * @minItems 1
+   * @default ["photo"]
+   */
+  modes?: (
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen"
+  )[];
+  /**
+   * Defaultmode
+   * @default "photo"
+   */
+  defaultMode?:
+    | "photo"
+    | "gif"
+    | "boomerang"
+    | "slowmo"
+    | "video"
+    | "v360"
+    | "group"
+    | "multi"
+    | "ar"
+    | "mask"
+    | "glam"
+    | "greenscreen";
+  /**
+   * Countdowns
+   * @min 3
+   * @max 10
+   * @default 3
+   */
+  countdownS?: number;
+  /** An event's settings for the still capture modes. */
+  stillSettings?: StillSettings;
+  /** An event's settings for the video capture modes. `spin` fields are for 360. */
+  videoSettings?: VideoSettings;
+  /**
+   * Designid
+   * @default null
+   */
+  designId?: string | null;
+  /**
+   * Singlephotodesignid
+   * @default null
+   */
+  singlePhotoDesignId?: string | null;
+  /**
+   * Accentcolor
+   * @default null
+   */
+  accentColor?: string | null;
+  /**
+   * Logoassetid
+   * @default null
+   */
+  logoAssetId?: string | null;
+  /** @default null */
+  printComposition?: Composition | null;
+  /** @default null */
+  singlePhotoComposition?: Composition | null;
+  /** @default null */
+  videoComposition?: Composition | null;
+  /**
+   * Printsize
+   * @default "2x6"
+   */
+  printSize?: "2x6" | "4x6" | "none";
+  /**
+   * Printcopies
+   * @min 1
+   * @max 4
+   * @default 1
+   */
+  printCopies?: number;
+  /** An event's print automation and limits. */
+  printSettings?: PrintSettings;
+  /**
+   * Sharechannels
+   * @maxItems 5
+   * @default ["qr","email","sms","nearby"]
+   */
+  shareChannels?: ("email" | "sms" | "qr" | "nearby" | "station")[];
+  /**
+   * Consenttext
+   * Empty selects the standard wording.
+   * @maxLength 20000
+   * @default ""
+   */
+  consentText?: string;
+  /**
+   * Emailsubject
+   * @default null
+   */
+  emailSubject?: string | null;
+  /**
+   * Emailmessage
+   * @default null
+   */
+  emailMessage?: string | null;
+  /**
+   * Surveyid
+   * @default null
+   */
+  surveyId?: string | null;
+  /**
+   * Dropofflock
+   * @default false
+   */
+  dropOffLock?: boolean;
+  /**
+   * Language
+   * @default "en"
+   */
+  language?: "en" | "es" | "fr" | "de";
+  /** @default null */
+  openingHours?: OpeningHours | null;
+  /**
+   * Autoapprove
+   * @default true
+   */
+  autoApprove?: boolean;
+  /**
+   * Galleryenabled
+   * @default true
+   */
+  galleryEnabled?: boolean;
+  /**
+   * Virtualenabled
+   * @default false
+   */
+  virtualEnabled?: boolean;
+  /**
+   * Operatorids
+   * @maxItems 100
+   * @default []
+   */
+  operatorIds?: string[];
+}
+/** InquiryPublic */
+export interface InquiryPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /** Status */
+  status: "new" | "proposed" | "dismissed";
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /**
+   * Email
+   * @maxLength 254
+   * @pattern ^[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*@[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*\.[^\s@<>()\[\],;:"\\.\x00-\x1f]{2,}$
+   */
+  email: string;
+  /**
+   * Eventdate
+   * @default null
+   */
+  eventDate?: string | null;
+  /**
+   * Venue
+   * @default null
+   */
+  venue?: string | null;
+  /**
+   * Message
+   * @default null
+   */
+  message?: string | null;
+}
+/** InquiryUpdate */
+export interface InquiryUpdate {
+  /** Status */
+  status: "new" | "proposed" | "dismissed";
+}
+/**
+ * Layer
+ * Only the app draws layers, so their other properties are stored as given.
+ */
+export interface Layer {
+  /** X */
+  x: number;
+  /** Y */
+  y: number;
+  /**
+   * W
+   * @exclusiveMin 0
+   */
+  w: number;
+  /**
+   * H
+   * @exclusiveMin 0
+   */
+  h: number;
+  /** Type */
+  type: "background" | "artwork" | "photo" | "text" | "image" | "logo";
+  [key: string]: any;
+}
+/** LineItem */
+export interface LineItem {
+  /**
+   * Kind
+   * @default "item"
+   */
+  kind?: "item" | "discount" | "tax";
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /**
+   * Qty
+   * @min 1
+   * @max 9999
+   * @default 1
+   */
+  qty?: number;
+  /**
+   * Unitprice
+   * Minor units. Computed for a discount or a tax.
+   * @min -100000000000
+   * @max 100000000000
+   * @default 0
+   */
+  unitPrice?: number;
+  /**
+   * Rateppm
+   * Parts per million: 10% is 100000.
+   * @default null
+   */
+  ratePpm?: number | null;
+  /**
+   * Fixedamount
+   * @default null
+   */
+  fixedAmount?: number | null;
+}
+/** OpeningHours */
+export interface OpeningHours {
+  /**
+   * Opensat
+   * @pattern ^([01][0-9]|2[0-3]):[0-5][0-9]$
+   */
+  opensAt: string;
+  /**
+   * Closesat
+   * @pattern ^([01][0-9]|2[0-3]):[0-5][0-9]$
+   */
+  closesAt: string;
+}
+/** PortfolioPublic */
+export interface PortfolioPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Theme
+   * @default "editorial"
+   */
+  theme?: "editorial" | "midnight" | "confetti";
+  /**
+   * Headline
+   * @minLength 1
+   * @maxLength 120
+   * @default "Photo booths for weddings, parties and brands"
+   */
+  headline?: string;
+  /**
+   * About
+   * @maxLength 4000
+   * @default ""
+   */
+  about?: string;
+  /**
+   * Services
+   * The first line of each is its title.
+   * @maxItems 12
+   * @default []
+   */
+  services?: string[];
+  /**
+   * Featuredcaptureids
+   * @maxItems 24
+   * @default []
+   */
+  featuredCaptureIds?: string[];
+  /**
+   * Servicearea
+   * @default null
+   */
+  serviceArea?: string | null;
+  /**
+   * Contactemail
+   * @default null
+   */
+  contactEmail?: string | null;
+  /**
+   * Contactphone
+   * @default null
+   */
+  contactPhone?: string | null;
+  /**
+   * Contactformenabled
+   * @default true
+   */
+  contactFormEnabled?: boolean;
+  /** Slug */
+  slug: string;
+  /** Published */
+  published: boolean;
+  /** Pageurl */
+  pageUrl: string;
+  /** Previewurl */
+  previewUrl: string;
+}
+/** PortfolioUpdate */
+export interface PortfolioUpdate {
+  /**
+   * Theme
+   * @default "editorial"
+   */
+  theme?: "editorial" | "midnight" | "confetti";
+  /**
+   * Headline
+   * @minLength 1
+   * @maxLength 120
+   * @default "Photo booths for weddings, parties and brands"
+   */
+  headline?: string;
+  /**
+   * About
+   * @maxLength 4000
+   * @default ""
+   */
+  about?: string;
+  /**
+   * Services
+   * The first line of each is its title.
+   * @maxItems 12
+   * @default []
+   */
+  services?: string[];
+  /**
+   * Featuredcaptureids
+   * @maxItems 24
+   * @default []
+   */
+  featuredCaptureIds?: string[];
+  /**
+   * Servicearea
+   * @default null
+   */
+  serviceArea?: string | null;
+  /**
+   * Contactemail
+   * @default null
+   */
+  contactEmail?: string | null;
+  /**
+   * Contactphone
+   * @default null
+   */
+  contactPhone?: string | null;
+  /**
+   * Contactformenabled
+   * @default true
+   */
+  contactFormEnabled?: boolean;
+}
+/** PrintJobPublic */
+export interface PrintJobPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Captureid
+   * @format uuid
+   */
+  captureId: string;
+  /**
+   * Installationid
+   * @format uuid
+   */
+  installationId: string;
+  /** Size */
+  size: "2x6" | "4x6";
+  /**
+   * Copies
+   * @min 1
+   * @max 4
+   */
+  copies: number;
+  /**
+   * Status
+   * @default "queued"
+   */
+  status?:
+    | "queued"
+    | "printing"
+    | "done"
+    | "unconfirmed"
+    | "failed"
+    | "cancelled";
+  /**
+   * Error
+   * @default null
+   */
+  error?: string | null;
+}
+/** PrintJobUpdate */
+export interface PrintJobUpdate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Captureid
+   * @format uuid
+   */
+  captureId: string;
+  /**
+   * Installationid
+   * @format uuid
+   */
+  installationId: string;
+  /** Size */
+  size: "2x6" | "4x6";
+  /**
+   * Copies
+   * @min 1
+   * @max 4
+   */
+  copies: number;
+  /**
+   * Status
+   * @default "queued"
+   */
+  status?:
+    | "queued"
+    | "printing"
+    | "done"
+    | "unconfirmed"
+    | "failed"
+    | "cancelled";
+  /**
+   * Error
+   * @default null
+   */
+  error?: string | null;
+}
+/**
+ * PrintSettings
+ * An event's print automation and limits.
+ */
+export interface PrintSettings {
+  /**
+   * Autoprint
+   * @default false
+   */
+  autoPrint?: boolean;
+  /**
+   * Maxprintspercapture
+   * @min 1
+   * @max 10
+   * @default 2
+   */
+  maxPrintsPerCapture?: number;
+  /**
+   * Maxsheetsperevent
+   * @default null
+   */
+  maxSheetsPerEvent?: number | null;
+}
+/** ProposalPublic */
+export interface ProposalPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Clientname
+   * @minLength 1
+   * @maxLength 80
+   */
+  clientName: string;
+  /**
+   * Clientemail
+   * @default null
+   */
+  clientEmail?: string | null;
+  /**
+   * Eventname
+   * @default null
+   */
+  eventName?: string | null;
+  /**
+   * Eventdate
+   * @default null
+   */
+  eventDate?: string | null;
+  /**
+   * Venue
+   * @default null
+   */
+  venue?: string | null;
+  /**
+   * Message
+   * @default null
+   */
+  message?: string | null;
+  /**
+   * Terms
+   * @default null
+   */
+  terms?: string | null;
+  /**
+   * Currency
+   * Fixed at creation. The default is the account's currency.
+   * @default null
+   */
+  currency?: string | null;
+  /**
+   * Items
+   * @maxItems 100
+   * @default []
+   */
+  items?: LineItem[];
+  /**
+   * Depositpct
+   * @min 0
+   * @max 100
+   * @default 25
+   */
+  depositPct?: number;
+  /** Totalcents */
+  totalCents: number;
+  /** Depositcents */
+  depositCents: number;
+  /** Status */
+  status:
+    | "draft"
+    | "sent"
+    | "viewed"
+    | "accepted"
+    | "paid"
+    | "declined"
+    | "expired";
+  /** Publictoken */
+  publicToken: string;
+  /** Pageurl */
+  pageUrl: string;
+  /** Previewurl */
+  previewUrl: string;
+  /** Sentat */
+  sentAt: string | null;
+  /** Emailedat */
+  emailedAt: string | null;
+  /** Expiresat */
+  expiresAt: string | null;
+  /** Viewedat */
+  viewedAt: string | null;
+  /** Acceptedat */
+  acceptedAt: string | null;
+  /** Acceptedname */
+  acceptedName: string | null;
+  /** Acceptedterms */
+  acceptedTerms: string | null;
+  /** Declinedat */
+  declinedAt: string | null;
+  /** Declinereason */
+  declineReason: string | null;
+  /** Paidat */
+  paidAt: string | null;
+  /** Paymentref */
+  paymentRef: string | null;
+  /** Cardpaidcents */
+  cardPaidCents: number;
+  /** Bookedat */
+  bookedAt: string | null;
+  /** Bookedeventid */
+  bookedEventId: string | null;
+}
+/** ProposalUpdate */
+export interface ProposalUpdate {
+  /**
+   * Clientname
+   * @minLength 1
+   * @maxLength 80
+   */
+  clientName: string;
+  /**
+   * Clientemail
+   * @default null
+   */
+  clientEmail?: string | null;
+  /**
+   * Eventname
+   * @default null
+   */
+  eventName?: string | null;
+  /**
+   * Eventdate
+   * @default null
+   */
+  eventDate?: string | null;
+  /**
+   * Venue
+   * @default null
+   */
+  venue?: string | null;
+  /**
+   * Message
+   * @default null
+   */
+  message?: string | null;
+  /**
+   * Terms
+   * @default null
+   */
+  terms?: string | null;
+  /**
+   * Currency
+   * Fixed at creation. The default is the account's currency.
+   * @default null
+   */
+  currency?: string | null;
+  /**
+   * Items
+   * @maxItems 100
+   * @default []
+   */
+  items?: LineItem[];
+  /**
+   * Depositpct
+   * @min 0
+   * @max 100
+   * @default 25
+   */
+  depositPct?: number;
+}
+/** RecordedPaymentCreate */
+export interface RecordedPaymentCreate {
+  /**
+   * Proposalid
+   * @format uuid
+   */
+  proposalId: string;
+  /**
+   * Amountcents
+   * @exclusiveMin 0
+   * @max 100000000000
+   */
+  amountCents: number;
+  /** Method */
+  method: "cash" | "transfer" | "check" | "other";
+  /**
+   * Receivedon
+   * @format date
+   */
+  receivedOn: string;
+  /**
+   * Note
+   * @default null
+   */
+  note?: string | null;
+}
+/** RecordedPaymentPublic */
+export interface RecordedPaymentPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Proposalid
+   * @format uuid
+   */
+  proposalId: string;
+  /**
+   * Amountcents
+   * @exclusiveMin 0
+   * @max 100000000000
+   */
+  amountCents: number;
+  /** Method */
+  method: "cash" | "transfer" | "check" | "other";
+  /**
+   * Receivedon
+   * @format date
+   */
+  receivedOn: string;
+  /**
+   * Note
+   * @default null
+   */
+  note?: string | null;
+}
+/**
+ * RenderSettings
+ * The settings that the guest's review used, so that a later edit does not change the clip.
+ */
+export interface RenderSettings {
+  /** Templateid */
+  templateId?: string | null;
+  /** Soundtrackid */
+  soundtrackId?: string | null;
+  /**
+   * Isstabilized
+   * @default false
+   */
+  isStabilized?: boolean;
+  composition?: Composition | null;
+}
+/** SharePublic */
+export interface SharePublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Captureid
+   * @format uuid
+   */
+  captureId: string;
+  /** Channel */
+  channel: "email" | "sms" | "qr" | "nearby" | "station";
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+  /**
+   * Recipient
+   * @default null
+   */
+  recipient?: string | null;
+  /**
+   * Hasconsent
+   * @default false
+   */
+  hasConsent?: boolean;
+  /**
+   * Status
+   * @default "queued"
+   */
+  status?: "queued" | "sent" | "failed";
+  /** Error */
+  error: string | null;
+}
+/** ShareUpdate */
+export interface ShareUpdate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Captureid
+   * @format uuid
+   */
+  captureId: string;
+  /** Channel */
+  channel: "email" | "sms" | "qr" | "nearby" | "station";
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+  /**
+   * Recipient
+   * @default null
+   */
+  recipient?: string | null;
+  /**
+   * Hasconsent
+   * @default false
+   */
+  hasConsent?: boolean;
+  /**
+   * Status
+   * @default "queued"
+   */
+  status?: "queued" | "sent" | "failed";
+}
+/** SoundtrackPublic */
+export interface SoundtrackPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Title
+   * @minLength 1
+   * @maxLength 80
+   */
+  title: string;
+  /**
+   * Assetid
+   * @format uuid
+   */
+  assetId: string;
+  /** Url */
+  url: string | null;
+  /** Durations */
+  durationS: number | null;
+  /** Beatsperminute */
+  beatsPerMinute: number | null;
+  /** Firstbeats */
+  firstBeatS: number;
+}
+/** SoundtrackUpdate */
+export interface SoundtrackUpdate {
+  /**
+   * Title
+   * @minLength 1
+   * @maxLength 80
+   */
+  title: string;
+  /**
+   * Assetid
+   * @format uuid
+   */
+  assetId: string;
+}
+/**
+ * SpeedRampFields
+ * `start` and `end` are fractions of the recording; if they are equal, the frame freezes.
+ */
+export interface SpeedRampFields {
+  /**
+   * Start
+   * @min 0
+   * @max 1
+   */
+  start: number;
+  /**
+   * End
+   * @min 0
+   * @max 1
+   */
+  end: number;
+  /**
+   * Speed
+   * @min 0.25
+   * @max 4
+   * @default 1
+   */
+  speed?: number;
+  /**
+   * Holds
+   * @min 0.1
+   * @max 3
+   * @default 0.5
+   */
+  holdS?: number;
+  /**
+   * Hasflash
+   * @default false
+   */
+  hasFlash?: boolean;
+  /**
+   * Startzoom
+   * @min 1
+   * @max 2
+   * @default 1
+   */
+  startZoom?: number;
+  /**
+   * Endzoom
+   * @min 1
+   * @max 2
+   * @default 1
+   */
+  endZoom?: number;
+}
+/**
+ * StillSettings
+ * An event's settings for the still capture modes.
+ */
+export type StillSettings = object;
+/**
+ * SurveyAnswer
+ * It carries the question as it was asked, so it stays readable after an edit.
+ */
+export interface SurveyAnswer {
+  /**
+   * Questionid
+   * @format uuid
+   */
+  questionId: string;
+  /**
+   * Questiontext
+   * @maxLength 200
+   */
+  questionText: string;
+  /** Type */
+  type: "rating" | "choice" | "text";
+  /** Value */
+  value: number | string;
+}
+/** SurveyPublic */
+export interface SurveyPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Questions
+   * @maxItems 10
+   */
+  questions: SurveyQuestion[];
+}
+/** SurveyQuestion */
+export interface SurveyQuestion {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Text
+   * @minLength 1
+   * @maxLength 200
+   */
+  text: string;
+  /** Type */
+  type: "rating" | "choice" | "text";
+  /**
+   * Options
+   * @maxItems 8
+   * @default []
+   */
+  options?: string[];
+}
+/** SurveyResponseCreate */
+export interface SurveyResponseCreate {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Surveyid
+   * @format uuid
+   */
+  surveyId: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+  /**
+   * Answers
+   * @maxItems 10
+   * @minItems 1
+   */
+  answers: SurveyAnswer[];
+}
+/** SurveyResponsePublic */
+export interface SurveyResponsePublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /**
+   * Surveyid
+   * @format uuid
+   */
+  surveyId: string;
+  /**
+   * Source
+   * @default "booth"
+   */
+  source?: "booth" | "virtual" | "station";
+  /**
+   * Answers
+   * @maxItems 10
+   * @minItems 1
+   */
+  answers: SurveyAnswer[];
+}
+/** SurveyUpdate */
+export interface SurveyUpdate {
+  /**
+   * Questions
+   * @maxItems 10
+   */
+  questions: SurveyQuestion[];
+}
+/** UserPublic */
+export interface UserPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /** Role */
+  role: "owner" | "operator";
+  /** Name */
+  name: string;
+  /** Email */
+  email: string | null;
+  /** Invitedemail */
+  invitedEmail: string | null;
+  /** Invitationexpiresat */
+  invitationExpiresAt: string | null;
+}
+/**
+ * VideoSettings
+ * An event's settings for the video capture modes. `spin` fields are for 360.
+ */
+export interface VideoSettings {
+  /**
+   * Videodurations
+   * @min 5
+   * @max 60
+   * @default 10
+   */
+  videoDurationS?: number;
+  /**
+   * Slowmodurations
+   * @min 3
+   * @max 10
+   * @default 4
+   */
+  slowmoDurationS?: number;
+  /**
+   * Slowmosoundtrackid
+   * @default "builtin:golden-hour"
+   */
+  slowmoSoundtrackId?: string | null;
+  /**
+   * Boomerangsoundtrackid
+   * @default null
+   */
+  boomerangSoundtrackId?: string | null;
+  /**
+   * Stabilizedmodes
+   * @maxItems 3
+   * @default []
+   */
+  stabilizedModes?: ("boomerang" | "slowmo" | "video")[];
+  /**
+   * Spindurations
+   * @min 5
+   * @max 20
+   * @default 10
+   */
+  spinDurationS?: number;
+  /**
+   * Spintrigger
+   * @default "delay"
+   */
+  spinTrigger?: "delay" | "tap" | "motion";
+  /**
+   * Spindelays
+   * @min 3
+   * @max 30
+   * @default 5
+   */
+  spinDelayS?: number;
+  /**
+   * Spintemplateid
+   * @default "builtin:classic-spin"
+   */
+  spinTemplateId?: string;
+  /**
+   * Isspincaptureonly
+   * @default false
+   */
+  isSpinCaptureOnly?: boolean;
+}
+/** VideoTemplatePublic */
+export interface VideoTemplatePublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /** Soundtrackid */
+  soundtrackId: string;
+  /**
+   * Speedramps
+   * @maxItems 16
+   * @minItems 1
+   */
+  speedRamps: SpeedRampFields[];
+  /**
+   * Overlaydesignid
+   * @default null
+   */
+  overlayDesignId?: string | null;
+}
+/** VideoTemplateUpdate */
+export interface VideoTemplateUpdate {
+  /**
+   * Name
+   * @minLength 1
+   * @maxLength 80
+   */
+  name: string;
+  /** Soundtrackid */
+  soundtrackId: string;
+  /**
+   * Speedramps
+   * @maxItems 16
+   * @minItems 1
+   */
+  speedRamps: SpeedRampFields[];
+  /**
+   * Overlaydesignid
+   * @default null
+   */
+  overlayDesignId?: string | null;
+}
+/** AccountDeletion */
+export interface AccountDeletion {
+  /**
+   * Password
+   * @maxLength 200
+   */
+  password: string;
+}
+/** BoothReport */
+export interface BoothReport {
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /** Activity */
+  activity:
+    | "open"
+    | "paused"
+    | "outside_hours"
+    | "finished"
+    | "storage_full"
+    | "camera_unavailable";
+  /** Batterypercent */
+  batteryPercent: number | null;
+  /** Ischarging */
+  isCharging: boolean;
+  /**
+   * Freebytes
+   * @min 0
+   * @max 9007199254740992
+   */
+  freeBytes: number;
+  /** Printerstate */
+  printerState:
+    | "ready"
+    | "paper_out"
+    | "paper_jam"
+    | "ink_out"
+    | "cover_open"
+    | "printer_unavailable"
+    | null;
+  /** Sheetsleft */
+  sheetsLeft: number | null;
+  /**
+   * Unsentcount
+   * @min 0
+   * @max 1000000000
+   */
+  unsentCount: number;
+}
+/** Change */
+export interface Change {
+  /** Entity */
+  entity: string;
+  /**
+   * Entityid
+   * @format uuid
+   */
+  entityId: string;
+  /** Op */
+  op: "upsert" | "delete";
+  /**
+   * Payload
+   * The entity's Public schema; for a delete, only serverUpdatedAt.
+   */
+  payload: Record<string, any>;
 }
 /** DeviceCreate */
 export interface DeviceCreate {
@@ -571,22 +2605,6 @@ export interface RenderRequest {
   templateId?: string | null;
   composition?: Composition | null;
 }
-/**
- * RenderSettings
- * The settings that the guest's review used, so that a later edit does not change the clip.
- */
-export interface RenderSettings {
-  /** Templateid */
-  templateId?: string | null;
-  /** Soundtrackid */
-  soundtrackId?: string | null;
-  /**
-   * Isstabilized
-   * @default false
-   */
-  isStabilized?: boolean;
-  composition?: Composition | null;
-}
 /** ShareDelivery */
 export interface ShareDelivery {
   /** Status */
@@ -636,41 +2654,6 @@ export interface UploadResult {
   thumbnailUrl: string | null;
   /** Md5 */
   md5: string;
-}
-/** UserPublic */
-export interface UserPublic {
-  /**
-   * Id
-   * @format uuid
-   */
-  id: string;
-  /**
-   * Accountid
-   * @format uuid
-   */
-  accountId: string;
-  /**
-   * Createdat
-   * @format date-time
-   */
-  createdAt: string;
-  /**
-   * Updatedat
-   * @format date-time
-   */
-  updatedAt: string;
-  /** Serverupdatedat */
-  serverUpdatedAt: string;
-  /** Role */
-  role: "owner" | "operator";
-  /** Name */
-  name: string;
-  /** Email */
-  email: string | null;
-  /** Invitedemail */
-  invitedEmail: string | null;
-  /** Invitationexpiresat */
-  invitationExpiresAt: string | null;
 }
 import type {
   AxiosInstance,
