@@ -1,0 +1,76 @@
+"""What the gallery, slideshow, recap and virtual booth routes have in common."""
+
+import json
+from functools import cache
+from pathlib import Path
+from typing import Any, Literal
+from uuid import UUID
+
+from babel.dates import format_date
+from fastapi import Response
+from sqlalchemy import ColumnElement
+from sqlalchemy.orm import Session
+
+from boothlight.accounts.branding import load_branding
+from boothlight.accounts.queries import select_public
+from boothlight.captures.models import Capture
+from boothlight.events.models import Event
+from boothlight.galleries.queries import select_published
+from boothlight.public_pages.responses import (
+    build_media_response,
+    render_not_found_page,
+    render_page,
+)
+
+MediaVariant = Literal["thumbnail", "media", "download"]
+
+TEXT_DIRECTORY = Path(__file__).parent / "guest_text"
+
+
+@cache
+def load_guest_text(language: str) -> dict[str, str]:
+    text: dict[str, str] = json.loads((TEXT_DIRECTORY / f"{language}.json").read_bytes())
+    return text
+
+
+def find_event(session: Session, condition: ColumnElement[bool]) -> Event | None:
+    return session.scalar(select_public(Event).where(condition))
+
+
+def render_event_page(
+    session: Session,
+    event: Event,
+    template_name: str,
+    context: dict[str, Any],
+    *,
+    status_code: int = 200,
+    language: str | None = None,
+) -> Response:
+    """Render a template that extends event.html, by default in the event's language."""
+    language = language or event.language
+    return render_page(
+        template_name,
+        load_branding(session, event.account_id, event),
+        status_code=status_code,
+        event=event,
+        event_date=event.date and format_date(event.date, "long", locale=language),
+        language=language,
+        text=load_guest_text(language),
+        **context,
+    )
+
+
+def render_closed_page(session: Session, event: Event, text_key: str) -> Response:
+    return render_event_page(session, event, "closed.html", {"text_key": text_key}, status_code=410)
+
+
+def serve_published_media(
+    session: Session, event_id: UUID, capture_id: UUID, variant: MediaVariant
+) -> Response:
+    capture = session.scalar(select_published(event_id).where(Capture.id == capture_id))
+    if capture is None:
+        return render_not_found_page()
+    if variant == "thumbnail" and capture.thumbnail_path:
+        return build_media_response(capture.thumbnail_path, "image/jpeg")
+    download_name = f"booth-{capture.id.hex[:8]}" if variant == "download" else None
+    return build_media_response(str(capture.media_path), capture.media_type, download_name)

@@ -1,0 +1,85 @@
+// Draws a Frame (galleries/frames.py) on a canvas: background, photos in their slots, overlay.
+const EMPTY_SLOT_COLOR = '#d9d4ca';
+const TITLE_FONT = '"Playfair Display"';
+
+export const loadImage = async (url) => {
+  const image = new Image();
+  image.src = url;
+  await image.decode();
+  return image;
+};
+
+/** Reads the frame in `element`'s data-frame attribute. If its images fail to load, it is plain. */
+export const loadFrame = async (element) => {
+  const frame = JSON.parse(element.dataset.frame);
+  const [background, overlay] = await Promise.all((frame.imageUrls || []).map(loadImage)).catch(
+    () => [],
+  );
+  await document.fonts.ready;
+  return { ...frame, background, overlay };
+};
+
+const traceSlot = (context, { w, h, shape, cornerRadius }) => {
+  const fullRadius = Math.min(w, h) / 2;
+  const radius = Math.min(cornerRadius, fullRadius);
+  const [topRadius, bottomRadius] = {
+    rectangle: [0, 0],
+    rounded: [radius, radius],
+    circle: [fullRadius, fullRadius],
+    arch: [fullRadius, 0],
+  }[shape];
+  // The browsers of many TVs have no roundRect().
+  context.beginPath();
+  context.moveTo(w / 2, 0);
+  context.arcTo(w, 0, w, h, topRadius);
+  context.arcTo(w, h, 0, h, bottomRadius);
+  context.arcTo(0, h, 0, 0, bottomRadius);
+  context.arcTo(0, 0, w, 0, topRadius);
+};
+
+const drawSlot = (context, slot, photo, slotColor) => {
+  context.save();
+  context.translate(slot.x + slot.w / 2, slot.y + slot.h / 2);
+  context.rotate((slot.rotation * Math.PI) / 180);
+  context.translate(-slot.w / 2, -slot.h / 2);
+  traceSlot(context, slot);
+  context.clip();
+  context.fillStyle = slotColor;
+  context.fill();
+  if (photo) {
+    const scale = Math.max(slot.w / photo.width, slot.h / photo.height);
+    const [width, height] = [photo.width * scale, photo.height * scale];
+    context.drawImage(photo, (slot.w - width) / 2, (slot.h - height) / 2, width, height);
+  }
+  context.restore();
+};
+
+const drawTitle = (context, { title, width, height, slots }) => {
+  const slotsBottom = Math.max(...slots.map(({ y, h }) => y + h));
+  const maxFontSize = (height - slotsBottom) * 0.42;
+  context.font = `${maxFontSize}px ${TITLE_FONT}`;
+  const scale = Math.min(1, (width * 0.84) / context.measureText(title).width);
+  context.font = `${maxFontSize * scale}px ${TITLE_FONT}`;
+  context.fillStyle = '#15181f';
+  context.textAlign = 'center';
+  context.textBaseline = 'middle';
+  context.fillText(title, width / 2, (slotsBottom + height) / 2);
+};
+
+/** `photos` has an image or a canvas for each filled slot. */
+export const drawFrame = (canvas, frame, { photos = [], slotColor = EMPTY_SLOT_COLOR } = {}) => {
+  const { width, height, background, overlay, slots } = frame;
+  const context = Object.assign(canvas, { width, height }).getContext('2d');
+  context.imageSmoothingQuality = 'high';
+  context.fillStyle = '#fff';
+  context.fillRect(0, 0, width, height);
+  if (background) {
+    context.drawImage(background, 0, 0, width, height);
+  }
+  slots.forEach((slot, index) => drawSlot(context, slot, photos[index], slotColor));
+  if (overlay) {
+    context.drawImage(overlay, 0, 0, width, height);
+  } else {
+    drawTitle(context, frame);
+  }
+};

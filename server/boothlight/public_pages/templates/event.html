@@ -1,0 +1,3 @@
+{% extends "base.html" %}
+{% block language %}{{ language }}{% endblock %}
+{% block title %}{{ event.title }}{% endblock %}
