@@ -1,7 +1,7 @@
 import { Image } from 'expo-image';
 import { StyleSheet, View } from 'react-native';
 import { CAPTURE_MODES } from '../../constants/captureModes';
-import { colors, radii } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import Icon from './Icon';
 
@@ -12,7 +12,8 @@ const CaptureThumbnail = ({ capture, style }) => {
 
   return (
     <View style={[styles.frame, style]}>
-      {uri ? (
+      <Icon name={`${icon}-outline`} size={28} tone="textMuted" />
+      {uri && (
         <Image
           source={uri}
           alt={label}
@@ -20,8 +21,11 @@ const CaptureThumbnail = ({ capture, style }) => {
           contentFit="contain"
           style={StyleSheet.absoluteFill}
         />
-      ) : (
-        <Icon name={`${icon}-outline`} size={28} tone="textMuted" />
+      )}
+      {uri && (isVideo || capture.mode === 'gif') && (
+        <View style={styles.modeBadge}>
+          <Icon name={isVideo ? 'play' : icon} size={14} tone="text" />
+        </View>
       )}
     </View>
   );
@@ -35,6 +39,14 @@ const styles = StyleSheet.create({
     borderRadius: radii.control,
     backgroundColor: colors.surfaceRaised,
     overflow: 'hidden',
+  },
+  modeBadge: {
+    position: 'absolute',
+    top: spacing.xs,
+    left: spacing.xs,
+    padding: spacing.sm,
+    borderRadius: radii.pill,
+    backgroundColor: colors.scrim,
   },
 });
 

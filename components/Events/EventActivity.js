@@ -1,13 +1,19 @@
+import { useNavigation } from '@react-navigation/native';
 import { spacing } from '../../constants/theme';
+import { useIsOwner } from '../../tools/contexts/AccountContext';
 import { useRecordCount, useRecords } from '../../tools/contexts/useLiveQuery';
 import CaptureThumbnail from '../Common/CaptureThumbnail';
 import Grid from '../Common/Grid';
 import Section from '../Common/Section';
 import StatTile from '../Common/StatTile';
+import CaptureTile from '../Moderation/CaptureTile';
 
 const RECENT_CAPTURE_COUNT = 6;
 
 const EventActivity = ({ event }) => {
+  const navigation = useNavigation();
+  const isOwner = useIsOwner();
+  const Tile = isOwner ? CaptureTile : CaptureThumbnail;
   const where = { eventId: event.id };
   const { data: captureCount = 0 } = useRecordCount('capture', { where });
   const { data: printCount = 0 } = useRecordCount('printJob', {
@@ -24,10 +30,10 @@ const EventActivity = ({ event }) => {
         <StatTile label="Shares" value={shareCount} tone="success" />
       </Grid>
       {captures.length > 0 && (
-        <Section title="Latest captures">
+        <Section title="Latest captures" actionTitle="Review all" onAction={isOwner && (() => navigation.navigate('Moderation', { event }))}>
           <Grid columnCount={3} gap={spacing.sm}>
             {captures.map((capture) => (
-              <CaptureThumbnail key={capture.id} capture={capture} />
+              <Tile key={capture.id} event={event} capture={capture} />
             ))}
           </Grid>
         </Section>

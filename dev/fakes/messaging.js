@@ -16,4 +16,12 @@ export const shareSheet = {
     showOutput({ caption: `Shared ${mimeType}`, imageUri: uri });
     return true;
   },
+  shareFiles: async (uris) => {
+    uris.forEach((uri) => showOutput({ caption: 'Shared file', imageUri: uri }));
+    return true;
+  },
+  shareLink: async (url) => {
+    showOutput({ caption: `Shared ${url}` });
+    return true;
+  },
 };

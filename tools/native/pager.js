@@ -1,1 +1,3 @@
-export const pager = {};
+import PagerView from 'react-native-pager-view';
+
+export const pager = { PagerView };

@@ -44,7 +44,9 @@ def find_asset_url(session: Session, asset_id: UUID) -> str | None:
     return asset.remote_url if asset and not asset.deleted_at else None
 
 
-def find_exported_frame(session: Session, title: str, stored: dict[str, Any] | None) -> Frame | None:
+def find_exported_frame(
+    session: Session, title: str, stored: dict[str, Any] | None
+) -> Frame | None:
     if stored is None:
         return None
     composition = Composition.model_validate(stored)

@@ -81,7 +81,9 @@ def get_slideshow_page(event: GalleryEvent, session: DatabaseSession) -> Respons
 
 
 @router.get("/slides")
-def list_slide_ids(event: OpenGalleryEvent, session: DatabaseSession, response: Response) -> list[UUID]:
+def list_slide_ids(
+    event: OpenGalleryEvent, session: DatabaseSession, response: Response
+) -> list[UUID]:
     response.headers["Cache-Control"] = "no-store"
     return [capture.id for capture in list_published(session, event.id, MAX_SLIDE_COUNT)]
 

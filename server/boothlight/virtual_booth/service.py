@@ -92,7 +92,9 @@ def email_photo(
     share_id = derive_row_id(event, visit_id, f"share/{recipient}")
     if session.get(Share, share_id):
         return
-    email_count = select(func.count()).where(Share.capture_id == capture.id, Share.source == "virtual")
+    email_count = select(func.count()).where(
+        Share.capture_id == capture.id, Share.source == "virtual"
+    )
     if session.scalars(email_count).one() >= MAX_EMAILS_PER_PHOTO:
         message = f"visit_id={visit_id} reached the limit of {MAX_EMAILS_PER_PHOTO} emails."
         raise RateLimitError(message, "email_limit")
@@ -110,7 +112,10 @@ def email_photo(
     session.add(share)
     if consent_text is not None:
         contact = Contact(
-            email=recipient, consent_at=get_current_time(), consent_text=consent_text, **common_fields
+            email=recipient,
+            consent_at=get_current_time(),
+            consent_text=consent_text,
+            **common_fields,
         )
         session.add(contact)
         merge_contact(session, contact)

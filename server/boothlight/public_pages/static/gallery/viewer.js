@@ -64,7 +64,10 @@ export const createViewer = (dialog, loadNextPage) => {
   for (const button of offsetButtons) {
     button.addEventListener('click', () => showNeighbor(button.dataset.offset));
   }
-  dialog.addEventListener('keydown', ({ key }) => key in KEY_OFFSETS && showNeighbor(KEY_OFFSETS[key]));
+  dialog.addEventListener(
+    'keydown',
+    ({ key }) => key in KEY_OFFSETS && showNeighbor(KEY_OFFSETS[key]),
+  );
   dialog.querySelector('.viewer-close').addEventListener('click', () => dialog.close());
   dialog.addEventListener('close', () => {
     stage.replaceChildren();

@@ -49,6 +49,7 @@ export const createMediaCache = (galleryUrl) => {
       return true;
     },
 
-    retainEntries: (ids) => [...entries.keys()].filter((id) => !ids.includes(id)).forEach(deleteEntry),
+    retainEntries: (ids) =>
+      [...entries.keys()].filter((id) => !ids.includes(id)).forEach(deleteEntry),
   };
 };

@@ -65,7 +65,10 @@ export const createPlayer = ({ container, emptyState, cache }) => {
     isPreloading = false;
     if (!isCached) {
       // It goes to the end, so that one broken file does not block the others.
-      queue = [...queue.filter((id) => id !== missingId), ...queue.filter((id) => id === missingId)];
+      queue = [
+        ...queue.filter((id) => id !== missingId),
+        ...queue.filter((id) => id === missingId),
+      ];
     } else if (currentId) {
       preloadSlides();
     } else {

@@ -7,7 +7,8 @@ const ERROR_TEXT_KEYS = {
 export const root = document.querySelector('.booth');
 export const text = JSON.parse(root.dataset.text);
 
-const clearNotices = () => root.querySelectorAll('.notice').forEach((item) => item.replaceChildren());
+const clearNotices = () =>
+  root.querySelectorAll('.notice').forEach((item) => item.replaceChildren());
 
 export const showNotice = (message, { id = 'notice', isSuccess = false } = {}) => {
   const notice = document.getElementById(id);

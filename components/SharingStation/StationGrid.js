@@ -1,0 +1,77 @@
+import clamp from 'lodash/clamp';
+import { StyleSheet, View } from 'react-native';
+import { sizes, spacing } from '../../constants/theme';
+import { usePagedRecords } from '../../tools/contexts/useLiveQuery';
+import { useSyncStatus } from '../../tools/contexts/WorkspaceContext';
+import { getDesignAspectRatio } from '../../tools/designs/geometry';
+import { buildApprovalFilter } from '../../tools/galleries/approval';
+import { hasMedia } from '../../tools/galleries/captureMedia';
+import { useScreenSize } from '../../tools/screenSize';
+import AppText from '../Common/AppText';
+import CaptureThumbnail from '../Common/CaptureThumbnail';
+import PagedList from '../Common/PagedList';
+import Touchable from '../Common/Touchable';
+import ComingSoon from '../Guest/ComingSoon';
+import EventTitle from '../Guest/EventTitle';
+import { useGuest } from '../Guest/GuestContext';
+import GuestScreen from '../Guest/GuestScreen';
+
+const TILE_EDGES = { phone: 170, tablet: 270 };
+
+const StationGrid = ({ listRef, onSelect }) => {
+  const { event, design, translate } = useGuest();
+  const { width, isTablet } = useScreenSize();
+  const { isOnline } = useSyncStatus();
+  const query = usePagedRecords('capture', { where: buildApprovalFilter(event, true) });
+  // A tile has the shape of the event's design, and the area of a square with that edge.
+  const aspectRatio = clamp(getDesignAspectRatio(design), 0.4, 1.5);
+  const tileWidth = TILE_EDGES[isTablet ? 'tablet' : 'phone'] * Math.sqrt(aspectRatio);
+
+  const renderTile = (capture) => (
+    <Touchable
+      label={translate(hasMedia(capture) ? `booth.modes.${capture.mode}` : 'station.arriving')}
+      disabled={!hasMedia(capture)}
+      onPress={() => onSelect(capture)}
+    >
+      <CaptureThumbnail capture={capture} style={{ aspectRatio }} />
+      {!hasMedia(capture) && (
+        <AppText variant="guestBody" isCentered style={styles.arriving}>
+          {translate('station.arriving')}
+        </AppText>
+      )}
+    </Touchable>
+  );
+
+  return (
+    <GuestScreen style={styles.screen}>
+      <View style={styles.header}>
+        <View style={styles.headings}>
+          <AppText role="heading" variant={isTablet ? 'display' : 'title'}>
+            {translate('station.title')}
+          </AppText>
+          <AppText variant="guestBody" tone="textSecondary">
+            {!isOnline && translate('station.offline')}
+            {isOnline && translate(query.data?.length ? 'station.hint' : 'station.comingSoonHint')}
+          </AppText>
+        </View>
+        {isTablet && <EventTitle width={width * 0.28} height={104} />}
+      </View>
+      <PagedList
+        ref={listRef}
+        query={query}
+        columnCount={Math.max(2, Math.floor(width / tileWidth))}
+        empty={<ComingSoon />}
+        renderItem={renderTile}
+      />
+    </GuestScreen>
+  );
+};
+
+const styles = StyleSheet.create({
+  screen: { gap: spacing.xl, paddingBottom: 0 },
+  header: { flexDirection: 'row', alignItems: 'center', paddingRight: sizes.target / 2 },
+  headings: { flex: 1 },
+  arriving: { position: 'absolute', top: '50%', width: '100%', marginTop: spacing.xl },
+});
+
+export default StationGrid;

@@ -1,0 +1,50 @@
+import { StyleSheet, View } from 'react-native';
+import { getDesignDimensions } from '../../tools/designs/geometry';
+import CaptureMedia from '../Common/CaptureMedia';
+import { useGuest } from '../Guest/GuestContext';
+import ShareScreen from '../Guest/ShareScreen';
+import SurveyScreen from '../Guest/SurveyScreen';
+import LockButton from '../Pin/LockButton';
+import StationGrid from './StationGrid';
+import StationPreview from './StationPreview';
+import { useStationSession } from './useStationSession';
+
+const CaptureResult = ({ result, size }) => <CaptureMedia capture={result} style={size} />;
+
+const StationSession = ({ onUnlock }) => {
+  const { event, design, singlePhotoDesign } = useGuest();
+  const { step, capture, listRef, reportInteraction, selectCapture, openStep, closeCapture } =
+    useStationSession();
+  // The server measures a capture, so one that is not uploaded yet takes its design's size.
+  const result = capture?.width
+    ? capture
+    : { ...capture, ...getDesignDimensions(capture?.mode === 'photo' ? design : singlePhotoDesign) };
+  const resultProps = { capture, result, Result: CaptureResult };
+
+  return (
+    <View style={styles.fill} onStartShouldSetResponderCapture={reportInteraction}>
+      <View aria-hidden={step !== 'grid'} style={styles.fill}>
+        <StationGrid listRef={listRef} onSelect={selectCapture} />
+        <LockButton onUnlock={onUnlock} />
+      </View>
+      {step === 'preview' && (
+        <StationPreview {...resultProps} onShare={() => openStep('share')} onBack={closeCapture} />
+      )}
+      {step === 'share' && (
+        <ShareScreen
+          {...resultProps}
+          onInteraction={reportInteraction}
+          onBack={() => openStep('preview')}
+          onDone={event.surveyId ? () => openStep('survey') : closeCapture}
+        />
+      )}
+      {step === 'survey' && <SurveyScreen onInteraction={reportInteraction} onDone={closeCapture} />}
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  fill: { flex: 1 },
+});
+
+export default StationSession;

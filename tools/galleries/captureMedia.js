@@ -1,0 +1,22 @@
+import { CAPTURE_MODES } from '../../constants/captureModes';
+
+export const isClip = (capture) => Boolean(CAPTURE_MODES[capture.mode].isVideo);
+
+/** Another device's capture has no media until its file is uploaded and, for a clip, rendered. */
+export const hasMedia = (capture) => Boolean(capture.localPath || capture.mediaType);
+
+/** A clip's local file is its unedited recording, so the server's render is preferred. */
+export const getClipSource = (files, capture, isOnline) =>
+  capture.mediaType && (isOnline || !capture.localPath)
+    ? {
+        // The player's cache is keyed by URI, and a new render keeps the same `remoteUrl`.
+        uri: `${capture.remoteUrl}?renderedAt=${Date.parse(capture.renderedAt)}`,
+        useCaching: true,
+      }
+    : { uri: files.getUri(capture) };
+
+/** Resolves to the local URI of the file that guests receive. */
+export const getShareableFile = ({ files, fileSystem }, capture) =>
+  isClip(capture) && capture.mediaType
+    ? fileSystem.downloadFile(capture.remoteUrl, { fileName: `${capture.id}.mp4` })
+    : files.ensureLocalFile('capture', capture);
