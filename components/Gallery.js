@@ -9,8 +9,16 @@ import LinkScreen from './Gallery/LinkScreen';
 
 // `value` is the page's path below the gallery's link.
 const PAGES = [
-  { value: '', label: 'For guests', description: 'Guests browse and download every approved capture.' },
-  { value: '/slideshow', label: 'For a TV', description: 'Open this in the browser of any TV or laptop to play the slideshow.' },
+  {
+    value: '',
+    label: 'For guests',
+    description: 'Guests browse and download every approved capture.',
+  },
+  {
+    value: '/slideshow',
+    label: 'For a TV',
+    description: 'Open this in the browser of any TV or laptop to play the slideshow.',
+  },
 ];
 
 const OFF_STATE = {
@@ -25,9 +33,17 @@ const Gallery = () => {
   const [path, setPath] = useState('');
 
   return (
-    <LinkScreen event={event} enabledField="galleryEnabled" offState={OFF_STATE} regenerateLink={api.events.regenerateGalleryToken}>
+    <LinkScreen
+      event={event}
+      enabledField="galleryEnabled"
+      offState={OFF_STATE}
+      regenerateLink={api.events.regenerateGalleryToken}
+    >
       <TopTabs options={PAGES} value={path} onChange={setPath} />
-      <LinkCard url={galleryUrl && galleryUrl + path} description={PAGES.find(({ value }) => value === path).description} />
+      <LinkCard
+        url={galleryUrl && galleryUrl + path}
+        description={PAGES.find(({ value }) => value === path).description}
+      />
     </LinkScreen>
   );
 };

@@ -21,7 +21,8 @@ import EventCard from './Events/EventCard';
 import { useRouteEvent } from './Events/useRouteEvent';
 import SentRecaps from './Handover/SentRecaps';
 
-const describePendingFiles = (count) => `${formatCount(count, 'file is', 'files are')} still uploading`;
+const describePendingFiles = (count) =>
+  `${formatCount(count, 'file is', 'files are')} still uploading`;
 
 const Handover = ({ navigation }) => {
   const event = useRouteEvent();
@@ -57,7 +58,11 @@ const Handover = ({ navigation }) => {
           <EventCard event={event} />
           <Grid columnCount={3} gap={spacing.sm}>
             <StatTile label="Included" value={readyCount} tone="success" />
-            <StatTile label="Uploading" value={pendingCount} tone={pendingCount ? 'warning' : 'text'} />
+            <StatTile
+              label="Uploading"
+              value={pendingCount}
+              tone={pendingCount ? 'warning' : 'text'}
+            />
             <StatTile label="Hidden" value={hiddenCount} />
           </Grid>
         </>
@@ -65,7 +70,10 @@ const Handover = ({ navigation }) => {
       second={
         <>
           {pendingCount > 0 && (
-            <Banner icon="cloud-upload-outline" message={`${describePendingFiles(pendingCount)}. Keep the booth’s app open and online.`} />
+            <Banner
+              icon="cloud-upload-outline"
+              message={`${describePendingFiles(pendingCount)}. Keep the booth’s app open and online.`}
+            />
           )}
           <FormProvider {...form}>
             <EmailField label="Client’s email" />
@@ -85,7 +93,12 @@ const Handover = ({ navigation }) => {
       onBack={navigation.goBack}
       footer={
         hasContent && (
-          <Button icon="paper-plane" title="Email the recap" isLoading={isSending} onPress={form.handleSubmit(sendRecap)} />
+          <Button
+            icon="paper-plane"
+            title="Email the recap"
+            isLoading={isSending}
+            onPress={form.handleSubmit(sendRecap)}
+          />
         )
       }
     >

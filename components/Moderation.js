@@ -75,7 +75,11 @@ const Moderation = ({ navigation }) => {
           />
         )
       }
-      footer={selectedIds && <CaptureActions event={event} captureIds={selectedIds} onDone={endSelection} />}
+      footer={
+        selectedIds && (
+          <CaptureActions event={event} captureIds={selectedIds} onDone={endSelection} />
+        )
+      }
     >
       <OfflineBanner message="Changes reach the other screens when you reconnect." />
       <TopTabs

@@ -9,7 +9,12 @@ const SharingStation = ({ event, design, singlePhotoDesign }) => {
   useCaptureFeed(event);
 
   return (
-    <GuestProvider event={event} design={design} singlePhotoDesign={singlePhotoDesign} source="station">
+    <GuestProvider
+      event={event}
+      design={design}
+      singlePhotoDesign={singlePhotoDesign}
+      source="station"
+    >
       <StationSession onUnlock={exitStation} />
     </GuestProvider>
   );

@@ -17,7 +17,12 @@ const VirtualBooth = () => {
   const url = getVirtualBoothUrl(useSession().profile.publicBaseUrl, event);
 
   return (
-    <LinkScreen event={event} enabledField="virtualEnabled" offState={OFF_STATE} regenerateLink={api.events.regenerateVirtualSlug}>
+    <LinkScreen
+      event={event}
+      enabledField="virtualEnabled"
+      offState={OFF_STATE}
+      regenerateLink={api.events.regenerateVirtualSlug}
+    >
       {!isVirtualBoothOpen(event) && (
         <Banner
           message={

@@ -43,7 +43,9 @@ const CaptureMedia = ({ capture, hasControls = false, onClipEnd, onError, style 
   const { files, sync } = useWorkspace();
   // The source is fixed at mount, so that a finished download does not restart playback.
   const [source] = useState(() =>
-    isClip(capture) ? getClipSource(files, capture, sync.getStatus().isOnline) : files.getUri(capture),
+    isClip(capture)
+      ? getClipSource(files, capture, sync.getStatus().isOnline)
+      : files.getUri(capture),
   );
   const [hasFailed, setHasFailed] = useState(false);
   const handleError = () => {

@@ -30,7 +30,11 @@ const EventActivity = ({ event }) => {
         <StatTile label="Shares" value={shareCount} tone="success" />
       </Grid>
       {captures.length > 0 && (
-        <Section title="Latest captures" actionTitle="Review all" onAction={isOwner && (() => navigation.navigate('Moderation', { event }))}>
+        <Section
+          title="Latest captures"
+          actionTitle="Review all"
+          onAction={isOwner && (() => navigation.navigate('Moderation', { event }))}
+        >
           <Grid columnCount={3} gap={spacing.sm}>
             {captures.map((capture) => (
               <Tile key={capture.id} event={event} capture={capture} />

@@ -17,10 +17,30 @@ const describeVirtualBooth = (event) => {
 };
 
 const listScreenRows = (event) => [
-  { screenName: 'Slideshow', icon: 'tv-outline', title: 'Slideshow', subtitle: 'Play it here, or mirror it to a TV' },
-  { screenName: 'Gallery', icon: 'images-outline', title: 'Online gallery', subtitle: event.galleryEnabled ? 'Links for guests and for any TV' : 'Off' },
-  { screenName: 'VirtualBooth', icon: 'globe-outline', title: 'Virtual booth', subtitle: describeVirtualBooth(event) },
-  { screenName: 'Handover', icon: 'gift-outline', title: 'Client handover', subtitle: 'Email a recap with every photo' },
+  {
+    screenName: 'Slideshow',
+    icon: 'tv-outline',
+    title: 'Slideshow',
+    subtitle: 'Play it here, or mirror it to a TV',
+  },
+  {
+    screenName: 'Gallery',
+    icon: 'images-outline',
+    title: 'Online gallery',
+    subtitle: event.galleryEnabled ? 'Links for guests and for any TV' : 'Off',
+  },
+  {
+    screenName: 'VirtualBooth',
+    icon: 'globe-outline',
+    title: 'Virtual booth',
+    subtitle: describeVirtualBooth(event),
+  },
+  {
+    screenName: 'Handover',
+    icon: 'gift-outline',
+    title: 'Client handover',
+    subtitle: 'Email a recap with every photo',
+  },
 ];
 
 const EventAudience = ({ event }) => {
@@ -36,14 +56,17 @@ const EventAudience = ({ event }) => {
         <ListRow
           icon="tablet-landscape-outline"
           title="Sharing station"
-          label="Sharing station"
           subtitle="Guests share and print on this device"
           onPress={startStation}
         />
         {listScreenRows(event)
           .filter(({ screenName }) => isScreenAllowed(screenName, role))
           .map(({ screenName, ...row }) => (
-            <ListRow key={screenName} {...row} label={row.title} onPress={() => navigation.navigate(screenName, { event })} />
+            <ListRow
+              key={screenName}
+              {...row}
+              onPress={() => navigation.navigate(screenName, { event })}
+            />
           ))}
       </ListCard>
       {pinSheet}

@@ -42,8 +42,20 @@ const LinkCard = ({ url, description }) => {
       </AppText>
       <Button icon="share-outline" title="Share link" onPress={shareLink} />
       <View style={styles.row}>
-        <Button variant="secondary" icon="copy-outline" title="Copy" onPress={copyLink} style={styles.fill} />
-        <Button variant="secondary" icon="open-outline" title="Open" onPress={openLink} style={styles.fill} />
+        <Button
+          variant="secondary"
+          icon="copy-outline"
+          title="Copy"
+          onPress={copyLink}
+          style={styles.fill}
+        />
+        <Button
+          variant="secondary"
+          icon="open-outline"
+          title="Open"
+          onPress={openLink}
+          style={styles.fill}
+        />
       </View>
     </Card>
   );

@@ -18,7 +18,9 @@ const LinkScreen = ({ event, enabledField, offState, regenerateLink, children })
   const { confirmAction, showToast } = useFeedback();
   const { icon, title } = EVENT_SWITCHES[enabledField];
 
-  const [setField] = useAction((field, value) => store.updateRecord('event', event.id, { [field]: value }));
+  const [setField] = useAction((field, value) =>
+    store.updateRecord('event', event.id, { [field]: value }),
+  );
 
   const [replaceLink, isReplacing] = useAction(async () => {
     const isConfirmed = await confirmAction({
@@ -44,19 +46,28 @@ const LinkScreen = ({ event, enabledField, offState, regenerateLink, children })
             children
           ) : (
             <Card>
-              <EmptyState {...offState} icon={icon} actionTitle="Turn on" onAction={() => setField(enabledField, true)} />
+              <EmptyState
+                {...offState}
+                icon={icon}
+                actionTitle="Turn on"
+                onAction={() => setField(enabledField, true)}
+              />
             </Card>
           )
         }
         second={
           <ListCard>
             {[enabledField, 'autoApprove'].map((field) => (
-              <SwitchRow key={field} {...EVENT_SWITCHES[field]} value={event[field]} onChange={(value) => setField(field, value)} />
+              <SwitchRow
+                key={field}
+                {...EVENT_SWITCHES[field]}
+                value={event[field]}
+                onChange={(value) => setField(field, value)}
+              />
             ))}
             <ListRow
               icon="refresh-outline"
               title="Make a new link"
-              label="Make a new link"
               subtitle="Use this if the link reached the wrong people."
               disabled={isReplacing}
               onPress={replaceLink}

@@ -16,7 +16,12 @@ const DesignSign = ({ bounds, children }) => {
   return (
     <View>
       <DesignPreview design={design} event={event} bounds={bounds} photos={NO_PHOTOS} />
-      <View style={[styles.slot, { left: x * scale, top: y * scale, width: w * scale, height: h * scale }]}>
+      <View
+        style={[
+          styles.slot,
+          { left: x * scale, top: y * scale, width: w * scale, height: h * scale },
+        ]}
+      >
         {children(Math.min(w, h) * scale)}
       </View>
     </View>

@@ -37,8 +37,18 @@ const SentRecaps = ({ event }) => {
               subtitle={formatAge(recap.sentAt)}
               trailing={
                 <View style={styles.actions}>
-                  <IconButton icon="open-outline" tone="link" label="Open recap" onPress={() => openRecap(recap)} />
-                  <IconButton icon="close-circle-outline" tone="danger" label="Withdraw recap" onPress={() => withdrawRecap(recap)} />
+                  <IconButton
+                    icon="open-outline"
+                    tone="link"
+                    label="Open recap"
+                    onPress={() => openRecap(recap)}
+                  />
+                  <IconButton
+                    icon="close-circle-outline"
+                    tone="danger"
+                    label="Withdraw recap"
+                    onPress={() => withdrawRecap(recap)}
+                  />
                 </View>
               }
             />

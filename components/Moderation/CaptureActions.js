@@ -22,7 +22,8 @@ const CaptureActions = ({ event, captureIds, omittedActions = [], onDone }) => {
     onDone,
   });
   const actions = ACTIONS.filter(
-    ({ name }) => !omittedActions.includes(name) && (name !== 'reprint' || event.printSize !== 'none'),
+    ({ name }) =>
+      !omittedActions.includes(name) && (name !== 'reprint' || event.printSize !== 'none'),
   );
 
   return (
@@ -42,7 +43,11 @@ const CaptureActions = ({ event, captureIds, omittedActions = [], onDone }) => {
         </Touchable>
       ))}
       {sharedCaptures && (
-        <ShareCapturesSheet captures={sharedCaptures} onShared={finishAction} onClose={closeSharing} />
+        <ShareCapturesSheet
+          captures={sharedCaptures}
+          onShared={finishAction}
+          onClose={closeSharing}
+        />
       )}
     </View>
   );
@@ -50,7 +55,13 @@ const CaptureActions = ({ event, captureIds, omittedActions = [], onDone }) => {
 
 const styles = StyleSheet.create({
   toolbar: { flexDirection: 'row', margin: -spacing.sm },
-  action: { flex: 1, minHeight: sizes.target + spacing.sm, alignItems: 'center', justifyContent: 'center', gap: 2 },
+  action: {
+    flex: 1,
+    minHeight: sizes.target + spacing.sm,
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: 2,
+  },
 });
 
 export default CaptureActions;

@@ -50,7 +50,11 @@ const CaptureDetail = ({ navigation, route }) => {
       onBack={navigation.goBack}
       footer={
         capture && (
-          <CaptureActions event={event} captureIds={[captureId]} omittedActions={listOmittedActions(capture, event)} />
+          <CaptureActions
+            event={event}
+            captureIds={[captureId]}
+            omittedActions={listOmittedActions(capture, event)}
+          />
         )
       }
     >
@@ -62,7 +66,14 @@ const CaptureDetail = ({ navigation, route }) => {
               first={
                 <Card style={[styles.mediaCard, { minHeight: height * (isWide ? 0.72 : 0.5) }]}>
                   {hasMedia(capture) ? (
-                    isFocused && <CaptureMedia key={capture.renderedAt} hasControls capture={capture} style={styles.media} />
+                    isFocused && (
+                      <CaptureMedia
+                        key={capture.renderedAt}
+                        hasControls
+                        capture={capture}
+                        style={styles.media}
+                      />
+                    )
                   ) : (
                     <EmptyState
                       icon="cloud-upload-outline"
@@ -79,7 +90,10 @@ const CaptureDetail = ({ navigation, route }) => {
                     <ListRow
                       icon={`${CAPTURE_MODES[capture.mode].icon}-outline`}
                       title={CAPTURE_MODES[capture.mode].label}
-                      subtitle={joinDetails(formatDateTime(capture.createdAt, timeZone), formatCount(shareCount, 'share'))}
+                      subtitle={joinDetails(
+                        formatDateTime(capture.createdAt, timeZone),
+                        formatCount(shareCount, 'share'),
+                      )}
                     />
                   </ListCard>
                   <RenderStatus capture={capture} />

@@ -25,7 +25,10 @@ const CaptureTile = ({ event, capture, isSelected, onToggle }) => {
       onPress={isSelectable ? onToggle : openCapture}
       onLongPress={onToggle}
     >
-      <CaptureThumbnail capture={capture} style={[isHidden && styles.dimmed, isSelected && styles.selected]} />
+      <CaptureThumbnail
+        capture={capture}
+        style={[isHidden && styles.dimmed, isSelected && styles.selected]}
+      />
       {isHidden && (
         <View style={[styles.badge, styles.visibility]}>
           <Icon name={icon} size={14} tone="warning" />
@@ -55,8 +58,20 @@ const styles = StyleSheet.create({
     borderRadius: radii.pill,
     backgroundColor: colors.scrim,
   },
-  visibility: { bottom: spacing.xs, left: spacing.xs, paddingHorizontal: spacing.sm, paddingVertical: 2 },
-  checkbox: { top: spacing.sm, right: spacing.sm, width: 26, height: 26, borderWidth: 2, borderColor: colors.white },
+  visibility: {
+    bottom: spacing.xs,
+    left: spacing.xs,
+    paddingHorizontal: spacing.sm,
+    paddingVertical: 2,
+  },
+  checkbox: {
+    top: spacing.sm,
+    right: spacing.sm,
+    width: 26,
+    height: 26,
+    borderWidth: 2,
+    borderColor: colors.white,
+  },
   checked: { backgroundColor: colors.buttonFill },
 });
 

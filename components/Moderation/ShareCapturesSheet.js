@@ -45,7 +45,12 @@ const ShareCapturesSheet = ({ captures, onShared, onClose }) => {
       <FormProvider {...form}>
         <EmailField hint="Each capture goes in its own email. No contact is saved." />
       </FormProvider>
-      <Button icon="mail-outline" title="Send by email" isLoading={isEmailing} onPress={form.handleSubmit(emailCaptures)} />
+      <Button
+        icon="mail-outline"
+        title="Send by email"
+        isLoading={isEmailing}
+        onPress={form.handleSubmit(emailCaptures)}
+      />
       <Button
         variant="secondary"
         icon="share-outline"

@@ -29,7 +29,10 @@ export const useCaptureActions = ({ event, captureIds, onDone }) => {
   const approveCaptures = async (captures) => {
     const privateCount = await setApproval(store, captures, true);
     if (privateCount > 0) {
-      finishAction(`Approved, except ${formatCount(privateCount, 'capture')} that guests kept private.`, 'warning');
+      finishAction(
+        `Approved, except ${formatCount(privateCount, 'capture')} that guests kept private.`,
+        'warning',
+      );
     } else {
       finishAction(`${countText} approved`);
     }
@@ -80,7 +83,8 @@ export const useCaptureActions = ({ event, captureIds, onDone }) => {
   const deleteCaptures = async (captures) => {
     const isConfirmed = await confirmAction({
       title: `Delete ${countText}?`,
-      message: 'This can’t be undone, and guests’ own links will stop working. Hiding keeps their links.',
+      message:
+        'This can’t be undone, and guests’ own links will stop working. Hiding keeps their links.',
       confirmLabel: 'Delete for everyone',
       isDestructive: true,
     });
@@ -104,5 +108,11 @@ export const useCaptureActions = ({ event, captureIds, onDone }) => {
     await actions[actionName](await listRecords(database, 'capture', { where }));
   });
 
-  return { runAction, isRunning, sharedCaptures, closeSharing: () => setSharedCaptures(null), finishAction };
+  return {
+    runAction,
+    isRunning,
+    sharedCaptures,
+    closeSharing: () => setSharedCaptures(null),
+    finishAction,
+  };
 };

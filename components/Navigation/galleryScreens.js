@@ -5,4 +5,11 @@ import CaptureDetail from '../Moderation/CaptureDetail';
 import Slideshow from '../Slideshow';
 import VirtualBooth from '../VirtualBooth';
 
-export const GALLERY_SCREENS = { CaptureDetail, Gallery, Handover, Moderation, Slideshow, VirtualBooth };
+export const GALLERY_SCREENS = {
+  CaptureDetail,
+  Gallery,
+  Handover,
+  Moderation,
+  Slideshow,
+  VirtualBooth,
+};

@@ -18,7 +18,10 @@ const StationSession = ({ onUnlock }) => {
   // The server measures a capture, so one that is not uploaded yet takes its design's size.
   const result = capture?.width
     ? capture
-    : { ...capture, ...getDesignDimensions(capture?.mode === 'photo' ? design : singlePhotoDesign) };
+    : {
+        ...capture,
+        ...getDesignDimensions(capture?.mode === 'photo' ? design : singlePhotoDesign),
+      };
   const resultProps = { capture, result, Result: CaptureResult };
 
   return (
@@ -38,7 +41,9 @@ const StationSession = ({ onUnlock }) => {
           onDone={event.surveyId ? () => openStep('survey') : closeCapture}
         />
       )}
-      {step === 'survey' && <SurveyScreen onInteraction={reportInteraction} onDone={closeCapture} />}
+      {step === 'survey' && (
+        <SurveyScreen onInteraction={reportInteraction} onDone={closeCapture} />
+      )}
     </View>
   );
 };

@@ -28,7 +28,11 @@ const GallerySign = () => {
       <DesignSign bounds={{ width: edge, height: edge }}>
         {(slotEdge) => <QrCode url={url} size={slotEdge * 0.9} label={translate('share.qrCode')} />}
       </DesignSign>
-      <AppText variant={isTablet ? 'title' : 'subtitle'} isCentered={isLandscape} style={styles.caption}>
+      <AppText
+        variant={isTablet ? 'title' : 'subtitle'}
+        isCentered={isLandscape}
+        style={styles.caption}
+      >
         {translate('station.scanForGallery')}
       </AppText>
     </View>

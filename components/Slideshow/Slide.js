@@ -19,7 +19,12 @@ const Slide = ({ capture, onEnd }) => {
   }, [durationMs]);
 
   return (
-    <CaptureMedia capture={capture} onClipEnd={onEnd} onError={() => setHasFailed(true)} style={styles.media} />
+    <CaptureMedia
+      capture={capture}
+      onClipEnd={onEnd}
+      onError={() => setHasFailed(true)}
+      style={styles.media}
+    />
   );
 };
 

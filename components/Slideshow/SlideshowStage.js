@@ -22,7 +22,11 @@ const SlideshowStage = () => {
       />
       <GuestScreen isTransparent style={[styles.screen, isLandscape && styles.row]}>
         <View style={styles.fill}>
-          {isEmpty ? <ComingSoon /> : <Carousel slideNumber={slideNumber} slides={slides} onSlideEnd={endSlide} />}
+          {isEmpty ? (
+            <ComingSoon />
+          ) : (
+            <Carousel slideNumber={slideNumber} slides={slides} onSlideEnd={endSlide} />
+          )}
         </View>
         <GallerySign />
       </GuestScreen>

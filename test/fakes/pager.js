@@ -5,7 +5,9 @@ import { View } from 'react-native';
 const PagerView = ({ ref, children }) => {
   const [pageIndex, setPage] = useState(0);
   useImperativeHandle(ref, () => ({ setPage, setPageWithoutAnimation: setPage }));
-  return Children.map(children, (page, index) => <View aria-hidden={index !== pageIndex}>{page}</View>);
+  return Children.map(children, (page, index) => (
+    <View aria-hidden={index !== pageIndex}>{page}</View>
+  ));
 };
 
 export const createPager = () => ({ PagerView });

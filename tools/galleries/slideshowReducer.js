@@ -22,7 +22,10 @@ const showNextSlide = ({ queue: [nextId, ...laterIds], slideNumber, currentId })
 export const slideshowReducer = (state, action) => {
   switch (action.type) {
     case 'capturesChanged': {
-      const queue = [...difference(action.ids, state.queue), ...intersection(state.queue, action.ids)];
+      const queue = [
+        ...difference(action.ids, state.queue),
+        ...intersection(state.queue, action.ids),
+      ];
       const nextState = { ...state, queue };
       return queue.includes(state.currentId) ? nextState : showNextSlide(nextState);
     }

@@ -40,7 +40,7 @@ const SponsorFields = () => {
 };
 
 export default {
-  title: 'Sponsor',
+  title: 'Sponsor branding',
   icon: 'ribbon-outline',
   useSummary: ({ logoAssetId, emailSubject, emailMessage }) =>
     joinDetails(logoAssetId && 'Own logo', (emailSubject || emailMessage) && 'Own email') ||
