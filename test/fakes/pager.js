@@ -1,13 +1,13 @@
-import { Children, useImperativeHandle, useState } from 'react';
-import { View } from 'react-native';
+import { Children, createElement, useImperativeHandle, useState } from 'react';
 
 /** Every page is mounted, and all but the selected one are hidden from queries. */
 const PagerView = ({ ref, children }) => {
   const [pageIndex, setPage] = useState(0);
   useImperativeHandle(ref, () => ({ setPage, setPageWithoutAnimation: setPage }));
-  return Children.map(children, (page, index) => (
-    <View aria-hidden={index !== pageIndex}>{page}</View>
-  ));
+  // The tools project loads this file too, and it cannot import react-native.
+  return Children.map(children, (page, index) =>
+    createElement('View', { 'aria-hidden': index !== pageIndex }, page),
+  );
 };
 
 export const createPager = () => ({ PagerView });
