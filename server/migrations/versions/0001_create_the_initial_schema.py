@@ -619,6 +619,13 @@ def upgrade() -> None:
         postgresql_where=sa.text("media_path IS NOT NULL AND thumbnail_path IS NULL"),
     )
     op.create_index(
+        "ix_captures_published",
+        "captures",
+        ["event_id", "created_at", "id"],
+        unique=False,
+        postgresql_where=sa.text("approved AND deleted_at IS NULL AND media_path IS NOT NULL"),
+    )
+    op.create_index(
         op.f("ix_captures_render_due_at"),
         "captures",
         ["render_due_at"],
@@ -713,6 +720,39 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_index(op.f("ix_devices_user_id"), "devices", ["user_id"], unique=False)
+    op.create_table(
+        "recaps",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("token", sa.Text(), nullable=False),
+        sa.Column("recipient", sa.Text(), nullable=True),
+        sa.Column("sent_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("event_id", sa.Uuid(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"], ["accounts.id"], name=op.f("fk_recaps_account_id"), ondelete="CASCADE"
+        ),
+        sa.ForeignKeyConstraint(
+            ["event_id"], ["events.id"], name=op.f("fk_recaps_event_id"), ondelete="CASCADE"
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_recaps")),
+        sa.UniqueConstraint("token", name=op.f("uq_recaps_token")),
+    )
+    op.create_index(
+        op.f("ix_recaps_account_id_server_updated_at"),
+        "recaps",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_index(op.f("ix_recaps_event_id"), "recaps", ["event_id"], unique=False)
     op.create_table(
         "recorded_payments",
         sa.Column("id", sa.Uuid(), nullable=False),
@@ -962,6 +1002,9 @@ def downgrade() -> None:
         op.f("ix_recorded_payments_account_id_server_updated_at"), table_name="recorded_payments"
     )
     op.drop_table("recorded_payments")
+    op.drop_index(op.f("ix_recaps_event_id"), table_name="recaps")
+    op.drop_index(op.f("ix_recaps_account_id_server_updated_at"), table_name="recaps")
+    op.drop_table("recaps")
     op.drop_index(op.f("ix_devices_user_id"), table_name="devices")
     op.drop_index(op.f("ix_devices_account_id_server_updated_at"), table_name="devices")
     op.drop_table("devices")
@@ -974,6 +1017,11 @@ def downgrade() -> None:
         op.f("ix_captures_render_due_at"),
         table_name="captures",
         postgresql_where=sa.text("render_due_at IS NOT NULL"),
+    )
+    op.drop_index(
+        "ix_captures_published",
+        table_name="captures",
+        postgresql_where=sa.text("approved AND deleted_at IS NULL AND media_path IS NOT NULL"),
     )
     op.drop_index(
         "ix_captures_missing_thumbnail",

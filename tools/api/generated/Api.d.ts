@@ -722,35 +722,17 @@ export interface EventPublic {
    * @maxLength 80
    */
   name: string;
-  /**
-   * Printedtitle
-   * @default null
-   */
+  /** Printedtitle */
   printedTitle?: string | null;
-  /**
-   * Date
-   * @default null
-   */
+  /** Date */
   date?: string | null;
-  /**
-   * Lastdate
-   * @default null
-   */
+  /** Lastdate */
   lastDate?: string | null;
-  /**
-   * Venue
-   * @default null
-   */
+  /** Venue */
   venue?: string | null;
-  /**
-   * Notes
-   * @default null
-   */
+  /** Notes */
   notes?: string | null;
-  /**
-   * Clientemail
-   * @default null
-   */
+  /** Clientemail */
   clientEmail?: string | null;
   /**
    * Status
@@ -805,31 +787,16 @@ export interface EventPublic {
   stillSettings?: StillSettings;
   /** An event's settings for the video capture modes. `spin` fields are for 360. */
   videoSettings?: VideoSettings;
-  /**
-   * Designid
-   * @default null
-   */
+  /** Designid */
   designId?: string | null;
-  /**
-   * Singlephotodesignid
-   * @default null
-   */
+  /** Singlephotodesignid */
   singlePhotoDesignId?: string | null;
-  /**
-   * Accentcolor
-   * @default null
-   */
+  /** Accentcolor */
   accentColor?: string | null;
-  /**
-   * Logoassetid
-   * @default null
-   */
+  /** Logoassetid */
   logoAssetId?: string | null;
-  /** @default null */
   printComposition?: Composition | null;
-  /** @default null */
   singlePhotoComposition?: Composition | null;
-  /** @default null */
   videoComposition?: Composition | null;
   /**
    * Printsize
@@ -858,20 +825,11 @@ export interface EventPublic {
    * @default ""
    */
   consentText?: string;
-  /**
-   * Emailsubject
-   * @default null
-   */
+  /** Emailsubject */
   emailSubject?: string | null;
-  /**
-   * Emailmessage
-   * @default null
-   */
+  /** Emailmessage */
   emailMessage?: string | null;
-  /**
-   * Surveyid
-   * @default null
-   */
+  /** Surveyid */
   surveyId?: string | null;
   /**
    * Dropofflock
@@ -883,7 +841,6 @@ export interface EventPublic {
    * @default "en"
    */
   language?: "en" | "es" | "fr" | "de";
-  /** @default null */
   openingHours?: OpeningHours | null;
   /**
    * Autoapprove
@@ -1500,10 +1457,7 @@ export interface PrintSettings {
    * @default 2
    */
   maxPrintsPerCapture?: number;
-  /**
-   * Maxsheetsperevent
-   * @default null
-   */
+  /** Maxsheetsperevent */
   maxSheetsPerEvent?: number | null;
 }
 /** ProposalPublic */
@@ -1690,6 +1644,49 @@ export interface ProposalUpdate {
    * @default 25
    */
   depositPct?: number;
+}
+/** RecapPublic */
+export interface RecapPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Recipient
+   * @maxLength 254
+   * @pattern ^[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*@[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*\.[^\s@<>()\[\],;:"\\.\x00-\x1f]{2,}$
+   */
+  recipient: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /** Pageurl */
+  pageUrl: string;
+  /**
+   * Sentat
+   * @format date-time
+   */
+  sentAt: string;
 }
 /** RecordedPaymentCreate */
 export interface RecordedPaymentCreate {
@@ -2198,10 +2195,7 @@ export interface VideoSettings {
    * @default "builtin:golden-hour"
    */
   slowmoSoundtrackId?: string | null;
-  /**
-   * Boomerangsoundtrackid
-   * @default null
-   */
+  /** Boomerangsoundtrackid */
   boomerangSoundtrackId?: string | null;
   /**
    * Stabilizedmodes
@@ -2566,6 +2560,15 @@ export interface PushResponse {
   /** Results */
   results: OperationResult[];
 }
+/** RecapCreate */
+export interface RecapCreate {
+  /**
+   * Recipient
+   * @maxLength 254
+   * @pattern ^[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*@[^\s@<>()\[\],;:"\\.\x00-\x1f]+(\.[^\s@<>()\[\],;:"\\.\x00-\x1f]+)*\.[^\s@<>()\[\],;:"\\.\x00-\x1f]{2,}$
+   */
+  recipient: string;
+}
 /** RefreshRequest */
 export interface RefreshRequest {
   /**
@@ -2914,6 +2917,48 @@ export declare class Api<
       data: AccountDeletion,
       params?: RequestParams,
     ) => Promise<AxiosResponse<void>>;
+  };
+  events: {
+    /**
+     * No description
+     *
+     * @tags events
+     * @name RegenerateGalleryToken
+     * @summary Regenerate Gallery Token
+     * @request POST:/events/{event_id}/gallery-token
+     * @secure
+     */
+    regenerateGalleryToken: (
+      eventId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<EventPublic>>;
+    /**
+     * No description
+     *
+     * @tags events
+     * @name RegenerateVirtualSlug
+     * @summary Regenerate Virtual Slug
+     * @request POST:/events/{event_id}/virtual-slug
+     * @secure
+     */
+    regenerateVirtualSlug: (
+      eventId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<EventPublic>>;
+    /**
+     * No description
+     *
+     * @tags events
+     * @name SendRecap
+     * @summary Send Recap
+     * @request POST:/events/{event_id}/recap
+     * @secure
+     */
+    sendRecap: (
+      eventId: string,
+      data: RecapCreate,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<RecapPublic>>;
   };
   operators: {
     /**

@@ -345,6 +345,61 @@ export class Api extends HttpClient {
         ...params,
       }),
   };
+  events = {
+    /**
+     * No description
+     *
+     * @tags events
+     * @name RegenerateGalleryToken
+     * @summary Regenerate Gallery Token
+     * @request POST:/events/{event_id}/gallery-token
+     * @secure
+     */
+    regenerateGalleryToken: (eventId, params = {}) =>
+      this.request({
+        path: `/events/${eventId}/gallery-token`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags events
+     * @name RegenerateVirtualSlug
+     * @summary Regenerate Virtual Slug
+     * @request POST:/events/{event_id}/virtual-slug
+     * @secure
+     */
+    regenerateVirtualSlug: (eventId, params = {}) =>
+      this.request({
+        path: `/events/${eventId}/virtual-slug`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags events
+     * @name SendRecap
+     * @summary Send Recap
+     * @request POST:/events/{event_id}/recap
+     * @secure
+     */
+    sendRecap: (eventId, data, params = {}) =>
+      this.request({
+        path: `/events/${eventId}/recap`,
+        method: "POST",
+        body: data,
+        secure: true,
+        type: ContentType.Json,
+        format: "json",
+        ...params,
+      }),
+  };
   operators = {
     /**
      * No description
