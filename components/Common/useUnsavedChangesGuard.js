@@ -3,7 +3,7 @@ import { useRef } from 'react';
 import { useFeedback } from '../../tools/contexts/FeedbackContext';
 
 /** Asks before leaving a screen with unsaved edits. Call the returned function after a save. */
-export const useUnsavedChangesGuard = (hasUnsavedChanges) => {
+export const useUnsavedChangesGuard = (hasUnsavedChanges, onDiscard) => {
   const navigation = useNavigation();
   const { confirmAction } = useFeedback();
   const isSavedRef = useRef(false);
@@ -16,7 +16,10 @@ export const useUnsavedChangesGuard = (hasUnsavedChanges) => {
       cancelLabel: 'Keep editing',
       isDestructive: true,
     };
-    if (isSavedRef.current || (await confirmAction(question))) {
+    if (isSavedRef.current) {
+      navigation.dispatch(data.action);
+    } else if (await confirmAction(question)) {
+      onDiscard?.();
       navigation.dispatch(data.action);
     }
   });

@@ -3,18 +3,16 @@ import pickBy from 'lodash/pickBy';
 import tinycolor from 'tinycolor2';
 import { getRecord, listRecords } from '../database/records';
 import {
-  buildLayers,
   BUILT_IN_CATALOG,
   getBuiltInDesign,
   getBuiltInDesignId,
   getDefaultDesign,
 } from './builtInDesigns';
 import { findTextLayer, TITLE_FIELD } from './designText';
-import { buildCaptionLayers, insetBox } from './familyParts';
+import { buildLayers } from './familyLayers';
 import { LAYOUTS } from './layouts';
 
 const SINGLE_PHOTO_LAYOUT_ID = 'square-1';
-const LOGO_WIDTH = 200;
 
 export const matchesPrintSize = (design, printSize) =>
   printSize === 'none' || design.size === printSize;
@@ -41,21 +39,10 @@ const buildPlainFamily = (design) => {
   const hasLogo = design.layers.some(({ type }) => type === 'logo');
   return {
     backgroundColor,
-    photoStyle: { shape: 'rectangle' },
-    buildLayersAbovePhotos: ({ caption }) => [
-      ...buildCaptionLayers(insetBox(caption, { right: hasLogo ? LOGO_WIDTH + 24 : 0, top: 16 }), {
-        title: { font, fontSize: 110, color, isUppercase },
-        date: { font: 'jakarta', fontSize: 32, color },
-      }),
-      ...(hasLogo
-        ? [
-            {
-              type: 'logo',
-              ...insetBox(caption, { left: caption.w - LOGO_WIDTH, right: 0, top: 24 }),
-            },
-          ]
-        : []),
-    ],
+    hasLogo,
+    margins: { text: 72, stripBottom: hasLogo ? 160 : 0 },
+    title: { font, fontSize: 110, color, isUppercase },
+    date: { font: 'jakarta', fontSize: 32, color },
   };
 };
 
