@@ -1,1 +1,4 @@
-export const VIDEO_SCREENS = {};
+import VideoTemplateEditor from '../VideoTemplateEditor';
+import VideoTemplates from '../VideoTemplates';
+
+export const VIDEO_SCREENS = { VideoTemplates, VideoTemplateEditor };
