@@ -1,3 +1,5 @@
+from typing import Any
+
 from sqlalchemy import ColumnElement
 from sqlalchemy.orm import Session
 
@@ -5,7 +7,7 @@ from boothlight.assets.models import Asset
 from boothlight.auth.models import User
 from boothlight.captures.models import Capture
 from boothlight.core.caller import Caller
-from boothlight.core.errors import ConflictError
+from boothlight.core.errors import ConflictError, ForbiddenError
 from boothlight.core.sync_entity import SyncEntity, WriteContext
 from boothlight.designs.models import Design
 from boothlight.events import service
@@ -40,6 +42,12 @@ class EventEntity(SyncEntity[Event]):
 
     def can_operator_write(self, session: Session, caller: Caller, row: Event) -> bool:
         return str(caller.user_id) in (row.authorized_operator_ids or [])
+
+    def select_target(self, context: WriteContext, row: Event, values: dict[str, Any]) -> Event:
+        status = values.get("status")
+        if context.caller.role == "operator" and status not in ("live", "ended"):
+            raise ForbiddenError(f"role=operator may not write status={status}.")
+        return row
 
     def finish_upsert(self, context: WriteContext, row: Event, is_new: bool) -> Event:
         service.normalize_event(row)

@@ -12,17 +12,27 @@ class Route:
     method: str
     path: str
     name: str
-    is_private: bool
+    takes_record_id: bool
 
     def __str__(self):
         return self.name
 
 
-ROUTES = [
-    Route(method, path, operation["operationId"], "security" in operation)
+def list_body_fields(operation):
+    content = operation.get("requestBody", {}).get("content", {}).get("application/json")
+    return SCHEMAS[content["schema"]["$ref"].split("/")[-1]]["properties"] if content else []
+
+
+ROUTES = {
+    operation["operationId"]: Route(
+        method,
+        path,
+        operation["operationId"],
+        "{" in path or "eventId" in list_body_fields(operation),
+    )
     for path, operations in DOCUMENT["paths"].items()
     for method, operation in operations.items()
-]
+}
 
 # Entity name to the payload keys that an owner may write.
 WRITABLE_FIELDS = {
