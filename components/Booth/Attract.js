@@ -10,6 +10,7 @@ import DesignPreview from '../DesignCanvas/DesignPreview';
 import EventTitle from '../Guest/EventTitle';
 import { useGuest } from '../Guest/GuestContext';
 import GuestScreen from '../Guest/GuestScreen';
+import { useArmTrigger } from '../Video/useArmTrigger';
 import ModeButton from './ModeButton';
 
 const SHADE_COLORS = [
@@ -29,6 +30,7 @@ const Attract = ({ hasMicrophone, onSelectMode }) => {
     (modeId) => hasMicrophone || !CAPTURE_MODES[modeId].isVideo,
   );
   const [firstModeId] = availableModeIds;
+  useArmTrigger({ mustStartAtRest: true, onTurn: () => hasMicrophone && onSelectMode('v360') });
   const previewEdge = Math.min(height * 0.38, width * 0.46);
 
   return (
