@@ -7,6 +7,7 @@ from sqlalchemy.orm import Session
 
 from boothlight.accounts.branding import load_branding
 from boothlight.core.database import open_transaction
+from boothlight.core.errors import ApiError
 from boothlight.core.rate_limits import enforce_rate_limit
 from boothlight.payments.gateway import PaymentGateway
 from boothlight.payments.models import Checkout, CheckoutStatus
@@ -18,8 +19,9 @@ logger = logging.getLogger(__name__)
 CHECKOUT_RATE_LIMIT = "20/hour"
 
 
-class GatewayError(Exception):
-    """The adapter failed to create a checkout."""
+class GatewayError(ApiError):
+    status_code = 502
+    default_code = "gateway_error"
 
 
 @dataclass(frozen=True)
@@ -59,8 +61,9 @@ def start_checkout(session: Session, gateway: PaymentGateway, proposal: Proposal
         link = gateway.create_checkout(proposal.id)
     except Exception as error:
         # An adapter raises its own provider's exception types.
-        logger.exception("create_checkout failed for proposal_id=%s", proposal.id)
-        raise GatewayError from error
+        message = f"create_checkout failed for proposal_id={proposal.id}."
+        logger.exception(message)
+        raise GatewayError(message) from error
     session.add(
         Checkout(reference=link.reference, proposal_id=proposal.id, amount_cents=deposit_due)
     )

@@ -47,11 +47,11 @@ def accept_proposal(
         queue_confirmation_email(session, proposal)
 
 
-def decline_proposal(session: Session, proposal: Proposal, reason: str) -> None:
+def decline_proposal(session: Session, proposal: Proposal, reason: str | None) -> None:
     if proposal.status not in OPEN_STATUSES:
         return
     mark_viewed(proposal)
     proposal.status = "declined"
     proposal.declined_at = get_current_time()
-    proposal.decline_reason = reason or None
+    proposal.decline_reason = reason
     queue_decline_notice(session, proposal)

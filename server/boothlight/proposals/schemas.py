@@ -67,6 +67,14 @@ class ProposalLink(CamelModel):
     page_url: str
 
 
+class ProposalAcceptance(CamelModel):
+    name: Name
+
+
+class ProposalDecline(CamelModel):
+    reason: ShortText | None = None
+
+
 class RecordedPaymentCreate(CamelModel):
     proposal_id: UUID
     amount_cents: int = Field(gt=0, le=MAX_AMOUNT, strict=True)
