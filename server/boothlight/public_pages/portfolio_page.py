@@ -41,7 +41,10 @@ def build_featured_media(portfolio: Portfolio, capture: Capture, query: str) -> 
 
 
 def format_phone_number(e164_number: str) -> str:
-    number = phonenumbers.parse(e164_number)
+    try:
+        number = phonenumbers.parse(e164_number)
+    except phonenumbers.NumberParseException:
+        return e164_number
     return phonenumbers.format_number(number, phonenumbers.PhoneNumberFormat.INTERNATIONAL)
 
 
