@@ -18,6 +18,10 @@ export const EMAIL_RULES = {
     Boolean(normalizeEmail(text ?? '')) || 'Enter an email like name@example.com.',
 };
 
+export const OPTIONAL_EMAIL_RULES = {
+  validate: (text) => !text?.trim() || EMAIL_RULES.validate(text),
+};
+
 export const NEW_PASSWORD_RULES = {
   ...limitLength(200),
   validate: (text) => text.length >= 8 || 'Use at least 8 characters.',

@@ -72,7 +72,12 @@ const InquiryCard = ({ inquiry, messageLineCount }) => {
         {inquiry.status === 'new' ? (
           <IconButton icon="close" tone="textMuted" label="Dismiss" onPress={dismissInquiry} />
         ) : (
-          <IconButton icon="trash-outline" tone="textMuted" label="Delete" onPress={deleteInquiry} />
+          <IconButton
+            icon="trash-outline"
+            tone="textMuted"
+            label="Delete"
+            onPress={deleteInquiry}
+          />
         )}
       </View>
     </Card>

@@ -59,7 +59,12 @@ const LineItemSheet = ({
         )}
         <Grid columnCount={kind === 'item' ? 2 : 1}>
           {kind === 'item' && (
-            <NumberField name="qty" label="Quantity" inputMode="numeric" parseText={parseQuantity} />
+            <NumberField
+              name="qty"
+              label="Quantity"
+              inputMode="numeric"
+              parseText={parseQuantity}
+            />
           )}
           <NumberField
             name="amount"

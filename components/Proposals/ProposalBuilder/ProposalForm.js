@@ -100,8 +100,20 @@ const ProposalForm = ({ title, reusableItems, ...options }) => {
                 <DepositField />
               </>
             }
-            second={<><Section overline="Details">{details}</Section>
-{options.draftId && (<ListCard><DeleteProposalRow proposalId={options.draftId} warning="The draft will be deleted on every device." onDeleted={actions.closeBuilder} /></ListCard>)}</>}
+            second={
+              <>
+                <Section overline="Details">{details}</Section>
+                {options.draftId && (
+                  <ListCard>
+                    <DeleteProposalRow
+                      proposalId={options.draftId}
+                      warning="The draft will be deleted on every device."
+                      onDeleted={actions.closeBuilder}
+                    />
+                  </ListCard>
+                )}
+              </>
+            }
           />
         </Screen>
       </SubScreen>

@@ -76,5 +76,13 @@ export const useProposalForm = ({ draftId, inquiryId, currency, initialFields })
     showToast(channel === 'link' ? 'Link copied' : `Sent to ${clientEmail}`);
   }, showServerError);
 
-  return { form, closeBuilder, saveAndClose, openPreview, isOpeningPreview, sendProposal, isSending };
+  return {
+    form,
+    closeBuilder,
+    saveAndClose,
+    openPreview,
+    isOpeningPreview,
+    sendProposal,
+    isSending,
+  };
 };

@@ -48,9 +48,11 @@ const ProposalActions = ({ proposal }) => {
       <ListRow icon="refresh-outline" title="Replace link" onPress={replaceLink} />
       <DeleteProposalRow
         proposalId={proposal.id}
-        warning={proposal.acceptedAt
-        ? 'You lose the signed terms and the payment history, and your client’s link stops working. No payment is refunded and no event is deleted.'
-        : 'Your client’s link will stop working.'}
+        warning={
+          proposal.acceptedAt
+            ? 'You lose the signed terms and the payment history, and your client’s link stops working. No payment is refunded and no event is deleted.'
+            : 'Your client’s link will stop working.'
+        }
         onDeleted={navigation.goBack}
       />
     </ListCard>

@@ -17,7 +17,12 @@ const ProposalSummary = ({ proposal, payments }) => {
         badge={PROPOSAL_STATUSES[proposal.status]}
       />
       <View>
-        <AmountLine label="Total" amount={proposal.totalCents} currency={currency} variant="title" />
+        <AmountLine
+          label="Total"
+          amount={proposal.totalCents}
+          currency={currency}
+          variant="title"
+        />
         <AmountLine
           label={`Deposit (${proposal.depositPct}%)`}
           amount={proposal.depositCents}

@@ -2,7 +2,7 @@
 
 from decimal import Decimal
 
-from babel.numbers import format_currency
+from babel.numbers import format_currency, get_currency_symbol
 
 MAX_AMOUNT = 100_000_000_000
 
@@ -25,6 +25,8 @@ def get_currency_exponent(currency: str) -> int:
 
 def format_money(amount: int, currency: str) -> str:
     exponent = get_currency_exponent(currency)
-    pattern = f"¤#,##0.{'0' * exponent}" if exponent else "¤#,##0"
+    # Like the app's Intl.NumberFormat, separate a symbol that ends in a letter from the digits.
+    gap = "\N{NO-BREAK SPACE}" if get_currency_symbol(currency, "en_US")[-1].isalpha() else ""
+    pattern = f"¤{gap}#,##0.{'0' * exponent}".removesuffix(".")
     value = Decimal(amount).scaleb(-exponent)
     return format_currency(value, currency, pattern, locale="en_US", currency_digits=False)
