@@ -13,7 +13,12 @@ export const usePortfolioForm = (portfolio) => {
   const { store } = useWorkspace();
   const { pushRecord, callAndPull } = useServerCalls();
   const { showToast } = useFeedback();
-  const form = useForm({ defaultValues: getPortfolioFields(portfolio, country) });
+  const storedFields = getPortfolioFields(portfolio, country);
+  const form = useForm({
+    defaultValues: storedFields,
+    values: storedFields,
+    resetOptions: { keepDirtyValues: true },
+  });
   const { defaultValues: savedValues, isDirty } = form.formState;
   useUnsavedChangesGuard(isDirty);
 
@@ -23,7 +28,7 @@ export const usePortfolioForm = (portfolio) => {
       savedFields: savedValues,
       fields,
     });
-    form.reset(fields);
+    form.reset(fields, { keepDirtyValues: false });
   };
 
   const pushValues = async (values) => {
