@@ -1,12 +1,13 @@
 import { setStringAsync } from 'expo-clipboard';
-import { Share } from 'react-native';
 import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
+import { useServices } from '../../tools/contexts/ServicesContext';
 import Button from './Button';
 import Grid from './Grid';
 
 const LinkButtons = ({ url }) => {
+  const { shareSheet } = useServices();
   const { showToast } = useFeedback();
-  const [shareLink] = useAction(() => Share.share({ message: url }));
+  const [shareLink] = useAction(() => shareSheet.shareLink(url));
   const [copyLink] = useAction(async () => {
     await setStringAsync(url);
     showToast('Link copied');

@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
 import { parseInteger } from '../../../tools/proposals/typedAmounts';
-import Button from '../../Common/Button';
 import ChipGroup from '../../Common/ChipGroup';
+import FormSheet from '../../Common/FormSheet';
 import Section from '../../Common/Section';
-import Sheet from '../../Common/Sheet';
 import { useFormValue } from '../../Common/useFormValue';
 import NumberField from '../NumberField';
 
@@ -12,29 +10,6 @@ const PRESETS = [0, 25, 50, 100].map((value) => ({ value, label: value ? `${valu
 const CUSTOM = 'custom';
 
 const parseDeposit = (text) => parseInteger(text, { min: 0, max: 100 });
-
-const DepositSheet = ({ depositPct, onChange, onClose }) => {
-  const form = useForm({ defaultValues: { percentage: String(depositPct) } });
-  const submitForm = form.handleSubmit(({ percentage }) => {
-    onChange(parseDeposit(percentage).value);
-    onClose();
-  });
-
-  return (
-    <Sheet title="Deposit" onClose={onClose}>
-      <FormProvider {...form}>
-        <NumberField
-          autoFocus
-          name="percentage"
-          label="Percent of the total"
-          inputMode="numeric"
-          parseText={parseDeposit}
-        />
-      </FormProvider>
-      <Button title="Set deposit" onPress={submitForm} />
-    </Sheet>
-  );
-};
 
 const DepositField = () => {
   const [depositPct, setDepositPct] = useFormValue('depositPct');
@@ -49,11 +24,22 @@ const DepositField = () => {
         onChange={(value) => (value === CUSTOM ? setIsSheetOpen(true) : setDepositPct(value))}
       />
       {isSheetOpen && (
-        <DepositSheet
-          depositPct={depositPct}
-          onChange={setDepositPct}
+        <FormSheet
+          title="Deposit"
+          submitTitle="Set deposit"
+          defaultValues={{ percentage: String(depositPct) }}
+          onSubmit={({ percentage }) => setDepositPct(parseDeposit(percentage).value)}
           onClose={() => setIsSheetOpen(false)}
-        />
+        >
+          <NumberField
+            autoFocus
+            name="percentage"
+            label="Percent of the total"
+            unit="%"
+            inputMode="numeric"
+            parseText={parseDeposit}
+          />
+        </FormSheet>
       )}
     </Section>
   );

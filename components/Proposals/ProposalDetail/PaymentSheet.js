@@ -1,19 +1,16 @@
-import { FormProvider, useForm } from 'react-hook-form';
 import { PAYMENT_METHODS } from '../../../constants/proposals';
-import { describeError } from '../../../tools/api/errors';
 import { useAccount } from '../../../tools/contexts/AccountContext';
-import { useAction } from '../../../tools/contexts/FeedbackContext';
 import { useWorkspace } from '../../../tools/contexts/WorkspaceContext';
 import { getToday } from '../../../tools/dates';
 import { MAX_SHORT_TEXT_LENGTH } from '../../../tools/formRules';
 import { formatMoney } from '../../../tools/money';
 import { getDecimalSeparator, parsePrice } from '../../../tools/proposals/typedAmounts';
-import Button from '../../Common/Button';
 import ChipGroup from '../../Common/ChipGroup';
 import DateRow from '../../Common/DateRow';
+import FormSheet from '../../Common/FormSheet';
 import FormTextField from '../../Common/FormTextField';
 import ListCard from '../../Common/ListCard';
-import Sheet from '../../Common/Sheet';
+import { useFormValue } from '../../Common/useFormValue';
 import NumberField from '../NumberField';
 
 const METHOD_OPTIONS = Object.entries(PAYMENT_METHODS).map(([value, { label }]) => ({
@@ -21,12 +18,22 @@ const METHOD_OPTIONS = Object.entries(PAYMENT_METHODS).map(([value, { label }]) 
   label,
 }));
 
+const MethodAndDateFields = () => {
+  const [method, setMethod] = useFormValue('method');
+  const [receivedOn, setReceivedOn] = useFormValue('receivedOn');
+  return (
+    <>
+      <ChipGroup options={METHOD_OPTIONS} value={method} onChange={setMethod} />
+      <ListCard>
+        <DateRow title="Received" value={receivedOn} onChange={setReceivedOn} />
+      </ListCard>
+    </>
+  );
+};
+
 const PaymentSheet = ({ proposal: { id: proposalId, currency }, balanceDue, onClose }) => {
   const { store } = useWorkspace();
   const today = getToday(useAccount().timeZone);
-  const form = useForm({
-    defaultValues: { amount: '', method: 'cash', receivedOn: today, note: '' },
-  });
   const balanceText = formatMoney(balanceDue, currency);
 
   const parseAmount = (text) => {
@@ -35,50 +42,37 @@ const PaymentSheet = ({ proposal: { id: proposalId, currency }, balanceDue, onCl
     return isOutOfRange ? { error: `Enter an amount above zero, up to ${balanceText}.` } : result;
   };
 
-  const [savePayment, isSaving] = useAction(
-    async ({ amount, note, ...fields }) => {
-      await store.createRecord('recordedPayment', {
-        ...fields,
-        proposalId,
-        amountCents: parseAmount(amount).value,
-        note: note.trim() || null,
-      });
-      onClose();
-    },
-    (error) => form.setError('amount', { message: describeError(error) }),
-  );
+  const savePayment = ({ amount, note, ...fields }) =>
+    store.createRecord('recordedPayment', {
+      ...fields,
+      proposalId,
+      amountCents: parseAmount(amount).value,
+      note: note.trim() || null,
+    });
 
   return (
-    <Sheet title="Record a payment" onClose={onClose}>
-      <FormProvider {...form}>
-        <NumberField
-          name="amount"
-          label="Amount"
-          unit={currency}
-          hint={`${balanceText} is still due.`}
-          parseText={parseAmount}
-        />
-        <ChipGroup
-          options={METHOD_OPTIONS}
-          value={form.watch('method')}
-          onChange={(method) => form.setValue('method', method)}
-        />
-        <ListCard>
-          <DateRow
-            title="Received"
-            value={form.watch('receivedOn')}
-            onChange={(date) => form.setValue('receivedOn', date)}
-          />
-        </ListCard>
-        <FormTextField
-          name="note"
-          label="Note"
-          placeholder="Only you see this"
-          maxLength={MAX_SHORT_TEXT_LENGTH}
-        />
-      </FormProvider>
-      <Button title="Save payment" isLoading={isSaving} onPress={form.handleSubmit(savePayment)} />
-    </Sheet>
+    <FormSheet
+      title="Record a payment"
+      submitTitle="Save payment"
+      defaultValues={{ amount: '', method: 'cash', receivedOn: today, note: '' }}
+      onSubmit={savePayment}
+      onClose={onClose}
+    >
+      <NumberField
+        name="amount"
+        label="Amount"
+        unit={currency}
+        hint={`${balanceText} is still due.`}
+        parseText={parseAmount}
+      />
+      <MethodAndDateFields />
+      <FormTextField
+        name="note"
+        label="Note"
+        placeholder="Only you see this"
+        maxLength={MAX_SHORT_TEXT_LENGTH}
+      />
+    </FormSheet>
   );
 };
 
