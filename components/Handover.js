@@ -40,7 +40,7 @@ const Handover = ({ navigation }) => {
       pendingCount === 0 ||
       (await confirmAction({
         title: describePendingFiles(pendingCount),
-        message: 'A download made now will miss them. They join the recap as soon as they arrive.',
+        message: 'A download made now will be incomplete. The recap updates as each file arrives.',
         confirmLabel: 'Send anyway',
         cancelLabel: 'Wait',
       }));

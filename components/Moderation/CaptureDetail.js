@@ -77,8 +77,8 @@ const CaptureDetail = ({ navigation, route }) => {
                   ) : (
                     <EmptyState
                       icon="cloud-upload-outline"
-                      title="On its way"
-                      message="It appears here when the booth has uploaded it."
+                      title="Not ready yet"
+                      message="It appears here once it has been uploaded and processed."
                     />
                   )}
                 </Card>

@@ -3,6 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import { CAPTURE_MODES } from '../../constants/captureModes';
 import { colors, radii, spacing } from '../../constants/theme';
 import { isApproved } from '../../tools/galleries/approval';
+import { hasMedia } from '../../tools/galleries/captureMedia';
 import AppText from '../Common/AppText';
 import CaptureThumbnail from '../Common/CaptureThumbnail';
 import Icon from '../Common/Icon';
@@ -13,7 +14,7 @@ import { describeVisibility } from './describeVisibility';
 const CaptureTile = ({ event, capture, isSelected, onToggle }) => {
   const navigation = useNavigation();
   const isSelectable = isSelected !== undefined;
-  const isHidden = !isApproved(capture, event);
+  const isHidden = !isApproved(capture, event) || !hasMedia(capture);
   const { icon, title } = describeVisibility(capture, event);
   const openCapture = () => navigation.navigate('CaptureDetail', { event, captureId: capture.id });
 

@@ -7,11 +7,14 @@ import { useAction } from '../../tools/contexts/FeedbackContext';
 import { useServices } from '../../tools/contexts/ServicesContext';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { formatCount } from '../../tools/formatting';
-import { getShareableFile, hasMedia } from '../../tools/galleries/captureMedia';
+import { hasMedia, isClip } from '../../tools/galleries/captureMedia';
+import { loadGuestFile } from '../../tools/video/guestFile';
 import Banner from '../Common/Banner';
 import Button from '../Common/Button';
 import EmailField from '../Common/EmailField';
 import Sheet from '../Common/Sheet';
+
+const hasGuestFile = (capture) => (isClip(capture) ? capture.mediaType : hasMedia(capture));
 
 const ShareCapturesSheet = ({ captures, onShared, onClose }) => {
   const workspace = useWorkspace();
@@ -33,7 +36,7 @@ const ShareCapturesSheet = ({ captures, onShared, onClose }) => {
   }, setError);
 
   const [shareFiles, isSharingFiles] = useAction(async () => {
-    const uris = await Promise.all(captures.map((capture) => getShareableFile(workspace, capture)));
+    const uris = await Promise.all(captures.map((capture) => loadGuestFile(workspace, capture)));
     if (await shareSheet.shareFiles(uris)) {
       finishSharing('Shared');
     }
@@ -55,7 +58,7 @@ const ShareCapturesSheet = ({ captures, onShared, onClose }) => {
         variant="secondary"
         icon="share-outline"
         title="Save or send with another app"
-        disabled={!captures.every(hasMedia)}
+        disabled={!captures.every(hasGuestFile)}
         isLoading={isSharingFiles}
         onPress={shareFiles}
       />

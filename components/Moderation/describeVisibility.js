@@ -1,4 +1,5 @@
 import { isApproved } from '../../tools/galleries/approval';
+import { hasMedia } from '../../tools/galleries/captureMedia';
 
 const PRIVATE = {
   icon: 'lock-closed-outline',
@@ -10,6 +11,11 @@ const APPROVED = {
   title: 'Approved',
   subtitle: 'Shown in the slideshow, the station and the gallery.',
 };
+const PENDING = {
+  icon: 'cloud-upload-outline',
+  title: 'On its way',
+  subtitle: 'Approved, and shown as soon as it is ready.',
+};
 const HIDDEN = {
   icon: 'eye-off-outline',
   title: 'Hidden',
@@ -20,5 +26,8 @@ export const describeVisibility = (capture, event) => {
   if (capture.isPrivate) {
     return PRIVATE;
   }
-  return isApproved(capture, event) ? APPROVED : HIDDEN;
+  if (!isApproved(capture, event)) {
+    return HIDDEN;
+  }
+  return hasMedia(capture) ? APPROVED : PENDING;
 };

@@ -7,7 +7,8 @@ import { listRecords } from '../../tools/database/records';
 import { formatCount } from '../../tools/formatting';
 import { setApproval } from '../../tools/galleries/approval';
 import { hasMedia } from '../../tools/galleries/captureMedia';
-import { PRINTER_SETTING } from '../../tools/printing/printQueue';
+import { PRINTER_SETTING } from '../../tools/printing/printerSettings';
+import { findPrintImage } from '../../tools/printing/printImage';
 
 const MAX_SHARE_COUNT = 20;
 
@@ -62,19 +63,26 @@ export const useCaptureActions = ({ event, captureIds, onDone }) => {
     }
   };
 
+  const isPrintable = async (capture) =>
+    hasMedia(capture) && Boolean(await findPrintImage(database, capture.id));
+
   const reprintCaptures = async (captures) => {
-    if (!captures.every(hasMedia)) {
-      showToast('The booth is still uploading. Try again in a moment.', 'warning');
+    const printableFlags = await Promise.all(captures.map(isPrintable));
+    const printableCaptures = captures.filter((_, index) => printableFlags[index]);
+    const skippedCount = captures.length - printableCaptures.length;
+    const skippedText = `${formatCount(skippedCount, 'capture has', 'captures have')} nothing to print yet.`;
+    if (printableCaptures.length === 0) {
+      showToast(skippedText, 'warning');
       return;
     }
     const isConfirmed = await confirmAction({
-      title: `Reprint ${countText}?`,
-      message: `This uses ${formatCount(captures.length * event.printCopies, 'sheet')} of paper.`,
+      title: `Reprint ${formatCount(printableCaptures.length, 'capture')}?`,
+      message: `Each uses one sheet of paper. ${skippedCount > 0 ? skippedText : ''}`,
       confirmLabel: 'Print',
     });
     if (isConfirmed) {
-      for (const capture of captures) {
-        await printQueue.addJob({ event, captureId: capture.id });
+      for (const capture of printableCaptures) {
+        await printQueue.addReprint({ event, captureId: capture.id });
       }
       finishAction('Added to the print queue');
     }

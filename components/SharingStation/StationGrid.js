@@ -1,4 +1,3 @@
-import clamp from 'lodash/clamp';
 import { StyleSheet, View } from 'react-native';
 import { sizes, spacing } from '../../constants/theme';
 import { usePagedRecords } from '../../tools/contexts/useLiveQuery';
@@ -19,12 +18,14 @@ import GuestScreen from '../Guest/GuestScreen';
 const TILE_EDGES = { phone: 170, tablet: 270 };
 
 const StationGrid = ({ listRef, onSelect }) => {
-  const { event, design, translate } = useGuest();
+  const { event, design, singlePhotoDesign, translate } = useGuest();
   const { width, isTablet } = useScreenSize();
   const { isOnline } = useSyncStatus();
   const query = usePagedRecords('capture', { where: buildApprovalFilter(event, true) });
   // A tile has the shape of the event's design, and the area of a square with that edge.
-  const aspectRatio = clamp(getDesignAspectRatio(design), 0.4, 1.5);
+  const aspectRatio = getDesignAspectRatio(
+    event.defaultMode === 'photo' ? design : singlePhotoDesign,
+  );
   const tileWidth = TILE_EDGES[isTablet ? 'tablet' : 'phone'] * Math.sqrt(aspectRatio);
 
   const renderTile = (capture) => (

@@ -1,6 +1,7 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { useTimeout } from '../../tools/contexts/useTimeout';
 import { isClip } from '../../tools/galleries/captureMedia';
 import CaptureMedia from '../Common/CaptureMedia';
 
@@ -11,12 +12,7 @@ const MAX_CLIP_DURATION_MS = 120000;
 const Slide = ({ capture, onEnd }) => {
   const [hasFailed, setHasFailed] = useState(false);
   const durationMs = isClip(capture) && !hasFailed ? MAX_CLIP_DURATION_MS : STILL_DURATION_MS;
-  const endSlide = useEffectEvent(onEnd);
-
-  useEffect(() => {
-    const timer = setTimeout(() => endSlide(), durationMs);
-    return () => clearTimeout(timer);
-  }, [durationMs]);
+  useTimeout(onEnd, durationMs);
 
   return (
     <CaptureMedia

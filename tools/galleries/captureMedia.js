@@ -14,9 +14,3 @@ export const getClipSource = (files, capture, isOnline) =>
         useCaching: true,
       }
     : { uri: files.getUri(capture) };
-
-/** Resolves to the local URI of the file that guests receive. */
-export const getShareableFile = ({ files, fileSystem }, capture) =>
-  isClip(capture) && capture.mediaType
-    ? fileSystem.downloadFile(capture.remoteUrl, { fileName: `${capture.id}.mp4` })
-    : files.ensureLocalFile('capture', capture);

@@ -1,5 +1,5 @@
-// Draws a Frame (galleries/frames.py) on a canvas: background, photos in their slots, overlay.
-const EMPTY_SLOT_COLOR = '#d9d4ca';
+// Draws a Frame (galleries/frames.py): background, photos in their slots, overlay.
+const JPEG_QUALITY = 0.92;
 const TITLE_FONT = '"Playfair Display"';
 
 export const loadImage = async (url) => {
@@ -37,19 +37,31 @@ const traceSlot = (context, { w, h, shape, cornerRadius }) => {
   context.arcTo(0, 0, w, 0, topRadius);
 };
 
-const drawSlot = (context, slot, photo, slotColor) => {
+const drawSilhouette = (context, { w, h }) => {
+  const radius = Math.min(w, h) * 0.17;
+  context.fillStyle = '#e4dfd5';
+  context.fill();
+  context.fillStyle = '#c6bfb1';
+  context.beginPath();
+  context.arc(w / 2, h - 3.3 * radius, radius, 0, 2 * Math.PI);
+  context.moveTo(w / 2, h);
+  context.arc(w / 2, h, 2 * radius, 0, 2 * Math.PI);
+  context.fill();
+};
+
+const drawSlot = (context, slot, photo) => {
   context.save();
   context.translate(slot.x + slot.w / 2, slot.y + slot.h / 2);
   context.rotate((slot.rotation * Math.PI) / 180);
   context.translate(-slot.w / 2, -slot.h / 2);
   traceSlot(context, slot);
   context.clip();
-  context.fillStyle = slotColor;
-  context.fill();
   if (photo) {
     const scale = Math.max(slot.w / photo.width, slot.h / photo.height);
     const [width, height] = [photo.width * scale, photo.height * scale];
     context.drawImage(photo, (slot.w - width) / 2, (slot.h - height) / 2, width, height);
+  } else {
+    drawSilhouette(context, slot);
   }
   context.restore();
 };
@@ -66,8 +78,12 @@ const drawTitle = (context, { title, width, height, slots }) => {
   context.fillText(title, width / 2, (slotsBottom + height) / 2);
 };
 
-/** `photos` has an image or a canvas for each filled slot. */
-export const drawFrame = (canvas, frame, { photos = [], slotColor = EMPTY_SLOT_COLOR } = {}) => {
+/**
+ * Draws the frame into `image`, and resolves to its JPEG blob. `photos` has an image or a canvas
+ * for each slot; a slot with none shows a silhouette. With null, no slot is drawn.
+ */
+export const drawFrame = async (image, frame, photos = []) => {
+  const canvas = document.createElement('canvas');
   const { width, height, background, overlay, slots } = frame;
   const context = Object.assign(canvas, { width, height }).getContext('2d');
   context.imageSmoothingQuality = 'high';
@@ -76,10 +92,16 @@ export const drawFrame = (canvas, frame, { photos = [], slotColor = EMPTY_SLOT_C
   if (background) {
     context.drawImage(background, 0, 0, width, height);
   }
-  slots.forEach((slot, index) => drawSlot(context, slot, photos[index], slotColor));
+  if (photos) {
+    slots.forEach((slot, index) => drawSlot(context, slot, photos[index]));
+  }
   if (overlay) {
     context.drawImage(overlay, 0, 0, width, height);
   } else {
     drawTitle(context, frame);
   }
+  const blob = await new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY));
+  URL.revokeObjectURL(image.src);
+  image.src = URL.createObjectURL(blob);
+  return blob;
 };

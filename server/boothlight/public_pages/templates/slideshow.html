@@ -7,14 +7,14 @@
 <main class="slideshow" data-gallery-url="{{ page_url }}" data-frame="{{ frame.model_dump_json(by_alias=True) }}">
   <div class="stage">
     <div class="empty-frame" hidden>
-      <canvas aria-hidden="true"></canvas>
+      <img alt="">
       <h2>{{ text.comingSoon }}</h2>
     </div>
     <div class="slide" data-label="{{ text.photo }}"></div>
   </div>
   <div class="sign">
     <div class="sign-frame">
-      <canvas aria-hidden="true"></canvas>
+      <img alt="">
       <div class="sign-slot"><img src="{{ page_url }}/qr.svg" alt="{{ text.qrCode }}"></div>
     </div>
     <div>

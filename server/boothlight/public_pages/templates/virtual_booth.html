@@ -7,7 +7,7 @@
 {% block content %}
 <div class="booth" data-frame="{{ frame.model_dump_json(by_alias=True) }}" data-countdown="{{ event.countdown_s }}" data-text="{{ text | tojson | forceescape }}">
   <div class="booth-stage">
-    <canvas role="img" aria-label="{{ text.photo }}" width="{{ frame.width }}" height="{{ frame.height }}" data-steps="intro review share thanks"></canvas>
+    <img alt="{{ text.photo }}" data-steps="intro review share thanks">
     <div class="camera" data-steps="camera" hidden>
       <video playsinline muted aria-hidden="true"></video>
       <span class="countdown" aria-live="assertive"></span>

@@ -40,7 +40,7 @@ export const createPlayer = ({ container, emptyState, cache }) => {
   const showNextSlide = () => {
     currentId = queue.find(cache.getEntry) || null;
     removeSlide();
-    emptyState.hidden = currentId !== null;
+    emptyState.hidden = queue.length > 0;
     scheduleNextSlide(STILL_DURATION_MS);
     if (currentId) {
       queue = [...queue.filter((id) => id !== currentId), currentId];

@@ -37,13 +37,13 @@ body::before {
   height: 100%;
 }
 .slide > *,
-.empty-frame canvas {
+.empty-frame img {
   width: 100%;
   height: 100%;
   min-height: 0;
   object-fit: contain;
 }
-.empty-frame canvas {
+.empty-frame img {
   height: auto;
   max-height: 76%;
 }
@@ -65,7 +65,7 @@ body::before {
 .sign-frame {
   position: relative;
 }
-.sign-frame canvas {
+.sign-frame > img {
   display: block;
   width: 100%;
 }

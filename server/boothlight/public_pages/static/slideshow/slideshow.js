@@ -28,8 +28,8 @@ const refreshSlides = () =>
 const drawFrames = async () => {
   const frame = await loadFrame(root);
   const [{ x, y, w, h, rotation }] = frame.slots;
-  drawFrame(root.querySelector('.empty-frame canvas'), frame);
-  drawFrame(root.querySelector('.sign-frame canvas'), frame, { slotColor: '#fff' });
+  drawFrame(root.querySelector('.empty-frame img'), frame);
+  drawFrame(root.querySelector('.sign-frame > img'), frame, null);
   Object.assign(root.querySelector('.sign-slot').style, {
     left: `${(100 * x) / frame.width}%`,
     top: `${(100 * y) / frame.height}%`,

@@ -10,7 +10,14 @@
   display: flex;
   justify-content: center;
 }
-.booth-stage canvas {
+.booth-stage img:not([src]) {
+  height: var(--stage-height);
+  visibility: hidden;
+}
+#take-shots:disabled {
+  display: none;
+}
+.booth-stage img {
   max-width: 100%;
   max-height: var(--stage-height);
   align-self: center;

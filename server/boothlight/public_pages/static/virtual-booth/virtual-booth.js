@@ -3,22 +3,20 @@ import { createCamera } from './camera.js';
 import { bindAction, root, showNotice, showStep, text } from './steps.js';
 import { createVisit } from './visit.js';
 
-const JPEG_QUALITY = 0.92;
-
-const canvas = root.querySelector('canvas');
+const printImage = root.querySelector('.booth-stage img');
 const fileInput = root.querySelector('input[type="file"]');
 const downloadLink = root.querySelector('#download');
 const shotProgress = root.querySelector('#shot-progress');
 const camera = createCamera(root.querySelector('.camera'));
-const frameLoading = loadFrame(root);
+const frameLoading = loadFrame(root).then(async (frame) => {
+  await drawFrame(printImage, frame);
+  return frame;
+});
 let visit = null;
 
 const showReview = async (photos) => {
-  drawFrame(canvas, await frameLoading, { photos });
-  const blob = await new Promise((resolve) => canvas.toBlob(resolve, 'image/jpeg', JPEG_QUALITY));
-  URL.revokeObjectURL(downloadLink.href);
-  downloadLink.href = URL.createObjectURL(blob);
-  visit = createVisit(blob);
+  visit = createVisit(await drawFrame(printImage, await frameLoading, photos));
+  downloadLink.href = printImage.src;
   showStep('review');
 };
 
@@ -96,7 +94,7 @@ const sendAnswers = async (form) => {
 const restartBooth = async () => {
   camera.stopPreview();
   root.querySelectorAll('form').forEach((form) => form.reset());
-  drawFrame(canvas, await frameLoading);
+  await drawFrame(printImage, await frameLoading);
   showStep('intro');
 };
 
@@ -113,4 +111,3 @@ for (const button of root.querySelectorAll('[data-restart]')) {
 for (const button of root.querySelectorAll('[data-next]')) {
   bindAction(button, () => showStep(button.dataset.next));
 }
-frameLoading.then((frame) => drawFrame(canvas, frame));
