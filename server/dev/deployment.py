@@ -39,7 +39,10 @@ class Deployment:
             "api": API_COMMAND,
             "second_api": API_COMMAND,
             "worker": [*CELERY_COMMAND, "worker", "--queues=default,email", "--pool=threads"],
+            # A low priority keeps renders from delaying requests and email.
             "video_worker": [
+                "nice",
+                "-n19",
                 *CELERY_COMMAND,
                 "worker",
                 "--queues=video",
