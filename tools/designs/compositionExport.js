@@ -3,6 +3,7 @@ import isEqual from 'lodash/isEqual';
 import partition from 'lodash/partition';
 import SparkMD5 from 'spark-md5';
 import { getRecord, listRecords } from '../database/records';
+import { loadSpinDesign, loadSpinTemplate } from '../video/clipOptions';
 import { splitComposition } from './compositionLayers';
 import { deleteAsset } from './deleteAsset';
 import { getEventTitle } from './designText';
@@ -11,7 +12,13 @@ import { loadEventDesigns, loadLayerAssets, loadLogoAssetId } from './eventDesig
 // Another device's assets arrive before the event update that refers to them.
 const ORPHAN_MIN_AGE_MS = 60 * 60 * 1000;
 
-const listCompositions = (event) => [event.printComposition, event.singlePhotoComposition];
+const hasSpinMode = (event) => event.modes.includes('v360');
+
+const listCompositions = (event) => [
+  event.printComposition,
+  event.singlePhotoComposition,
+  ...(hasSpinMode(event) ? [event.videoComposition] : []),
+];
 
 const listAssetIds = (event) =>
   listCompositions(event).flatMap((composition) =>
@@ -30,6 +37,7 @@ const computeInputHash = async (database, event) =>
     JSON.stringify([
       await loadDesignVersion(database, event.designId),
       await loadDesignVersion(database, event.singlePhotoDesignId),
+      await loadDesignVersion(database, (await loadSpinTemplate(database, event)).overlayDesignId),
       await loadLogoAssetId(database, event),
       event.printSize,
       getEventTitle(event),
@@ -69,7 +77,11 @@ export const exportComposition = async ({ workspace, renderDesign, design, event
 /** Returns the design for each composition field of `event`. */
 const loadDesignsByField = async (database, event) => {
   const { design, singlePhotoDesign } = await loadEventDesigns(database, event);
-  return { printComposition: design, singlePhotoComposition: singlePhotoDesign };
+  return {
+    printComposition: design,
+    singlePhotoComposition: singlePhotoDesign,
+    ...(hasSpinMode(event) && { videoComposition: await loadSpinDesign(database, event) }),
+  };
 };
 
 /** Returns false if an image is not on the device yet, or the event changed during the render. */

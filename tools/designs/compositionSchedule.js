@@ -1,7 +1,7 @@
 import { coalesceCalls } from '../sync/coalesceCalls';
 import { exportCompositions } from './compositionExport';
 
-const INPUT_ENTITIES = ['event', 'design', 'account'];
+const INPUT_ENTITIES = ['event', 'design', 'account', 'videoTemplate'];
 
 /**
  * Exports after each completed sync that follows a change of the inputs, and returns a function

@@ -49,6 +49,15 @@ test('a background and an overlay are uploaded for each of the two designs', asy
   expect(server.uploads.size).toBe(4);
 });
 
+test('an event with 360 video also gets a story-sized composition', async () => {
+  const { server } = await arrangeEvent({ modes: ['photo', 'v360'] });
+
+  expect(server.listRecords('event')[0].videoComposition).toMatchObject({
+    width: 1080,
+    height: 1920,
+  });
+});
+
 test('a draft event is not exported', async () => {
   const { device } = await arrangeEvent({ status: 'draft', date: null });
 

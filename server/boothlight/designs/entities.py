@@ -9,6 +9,7 @@ from boothlight.designs.models import Design
 from boothlight.designs.schemas import DesignPublic, DesignUpdate
 from boothlight.events.models import Event
 from boothlight.events.service import build_assignment_filter
+from boothlight.videos.models import VideoTemplate
 
 COPY_SUFFIX = " (copy)"
 MAX_NAME_LENGTH = 80
@@ -55,6 +56,9 @@ class DesignEntity(SyncEntity[Design]):
             Event.account_id == caller.account_id,
             build_assignment_filter(caller),
             cast(Design.id, Text).in_([Event.design_id, Event.single_photo_design_id]),
+        ) | exists().where(
+            VideoTemplate.account_id == caller.account_id,
+            VideoTemplate.overlay_design_id == cast(Design.id, Text),
         )
 
     def select_target(self, context: WriteContext, row: Design, values: dict[str, Any]) -> Design:
