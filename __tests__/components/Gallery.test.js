@@ -7,7 +7,7 @@ test('the TV link is the gallery’s slideshow page', async () => {
   await pressButton(/^Online gallery/);
 
   await pressByRole('tab', 'For a TV');
-  await pressButton('Share link');
+  await pressButton('Share');
 
   expect(services.shareSheet.shareLink).toHaveBeenCalledWith(
     'https://booth.example/g/gallery-token/slideshow',

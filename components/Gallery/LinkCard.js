@@ -1,24 +1,15 @@
-import { setStringAsync } from 'expo-clipboard';
-import { Linking, StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
-import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
-import { useServices } from '../../tools/contexts/ServicesContext';
+import { openBrowserAsync } from 'expo-web-browser';
+import { useAction } from '../../tools/contexts/FeedbackContext';
 import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import Card from '../Common/Card';
 import EmptyState from '../Common/EmptyState';
+import LinkButtons from '../Common/LinkButtons';
 import QrCode from '../Common/QrCode';
 
 /** A public link of an event. `url` is undefined until the event has synced. */
 const LinkCard = ({ url, description }) => {
-  const { shareSheet } = useServices();
-  const { showToast } = useFeedback();
-  const [shareLink] = useAction(() => shareSheet.shareLink(url));
-  const [openLink] = useAction(() => Linking.openURL(url));
-  const [copyLink] = useAction(async () => {
-    await setStringAsync(url);
-    showToast('Link copied');
-  });
+  const [openLink] = useAction(() => openBrowserAsync(url));
 
   if (!url) {
     return (
@@ -40,30 +31,10 @@ const LinkCard = ({ url, description }) => {
       <AppText selectable variant="caption" tone="textMuted" isCentered>
         {url}
       </AppText>
-      <Button icon="share-outline" title="Share link" onPress={shareLink} />
-      <View style={styles.row}>
-        <Button
-          variant="secondary"
-          icon="copy-outline"
-          title="Copy"
-          onPress={copyLink}
-          style={styles.fill}
-        />
-        <Button
-          variant="secondary"
-          icon="open-outline"
-          title="Open"
-          onPress={openLink}
-          style={styles.fill}
-        />
-      </View>
+      <LinkButtons url={url} />
+      <Button icon="open-outline" title="Open" onPress={openLink} />
     </Card>
   );
 };
-
-const styles = StyleSheet.create({
-  row: { flexDirection: 'row', gap: spacing.md },
-  fill: { flex: 1 },
-});
 
 export default LinkCard;

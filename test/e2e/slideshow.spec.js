@@ -1,7 +1,13 @@
 import { readFile } from 'node:fs/promises';
 import { Jimp } from 'jimp';
 import { expect, test } from './support/fixtures';
-import { getAppSlide, getSlideshowUrl, getWebSlide, openEvent, uploadCapture } from './support/galleries';
+import {
+  getAppSlide,
+  getSlideshowUrl,
+  getWebSlide,
+  openEvent,
+  uploadCapture,
+} from './support/galleries';
 
 // More than the page's cache holds, so that every slide is downloaded and later evicted.
 const CAPTURE_COUNT = 70;
@@ -23,7 +29,9 @@ const instrumentPage = () => {
     revokeObjectURL(url);
   };
   new MutationObserver((records) => {
-    window.slideCount += records.filter(({ addedNodes }) => addedNodes[0]?.dataset?.captureId).length;
+    window.slideCount += records.filter(
+      ({ addedNodes }) => addedNodes[0]?.dataset?.captureId,
+    ).length;
   }).observe(document, { childList: true, subtree: true });
 };
 
@@ -75,4 +83,33 @@ test('both slideshows play a clip, then move on', async ({ account, device, open
     await screen.page.waitForFunction(() => document.querySelector('video')?.currentTime > 0.5);
     await expect(getSlide(screen, still)).toBeInViewport();
   }
+});
+
+test('the web slideshow keeps playing without a network', async ({ account, device, page }) => {
+  const event = await account.createEvent();
+  const olderCapture = await uploadCapture(account, event);
+  const newerCapture = await uploadCapture(account, event);
+  await page.goto(getSlideshowUrl(event));
+  await expect(getWebSlide(device, olderCapture)).toBeVisible();
+
+  await page.context().setOffline(true);
+
+  for (const capture of [newerCapture, olderCapture]) {
+    await getWebSlide(device, capture).evaluate((image) => image.decode());
+    await expect(getWebSlide(device, capture)).toBeVisible();
+  }
+});
+
+test('a playing slideshow closes when the gallery is switched off', async ({
+  account,
+  device,
+  page,
+}) => {
+  const event = await account.createEvent();
+  await page.goto(getSlideshowUrl(event));
+  await device.expectText('Photos coming soon');
+
+  await account.updateRecord('event', event.id, { galleryEnabled: false });
+
+  await device.expectText('This gallery is closed');
 });

@@ -40,6 +40,7 @@ const addFramedCaptures = async (guest, event) => {
 test('the owner’s screens', async ({ account, device, openDevice, saveScreenshot }) => {
   const event = await account.createEvent(EVENT_FIELDS);
   await openEvent(device, account, 'Client handover');
+  await device.expectText('Nothing to hand over yet');
   await saveScreenshot('handover-empty');
   await addFramedCaptures(await openDevice(), event);
   await uploadCapture(account, event, { approved: false });

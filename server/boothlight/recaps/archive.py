@@ -59,7 +59,7 @@ def iterate_entries(event_id: UUID) -> Iterator[ArchiveEntry]:
         stem = f"{number:05}-{capture.mode}"
         yield ArchiveEntry(f"Captures/{stem}", str(capture.media_path), capture.media_type)
         # The upload of a rendered clip is its unedited recording.
-        recordings = [capture] if capture.upload_path != capture.media_path else []
+        recordings = [capture] if capture.is_clip else []
         for shot_number, original in enumerate([*recordings, *shots], start=1):
             if original.upload_path:
                 original_stem = f"Originals/{stem}-{shot_number}"

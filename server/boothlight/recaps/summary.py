@@ -1,7 +1,9 @@
 """The highlights and engagement figures of a recap page. None of them identifies a guest."""
 
+from collections import Counter
 from dataclasses import dataclass
 from uuid import UUID
+from zoneinfo import ZoneInfo
 
 from sqlalchemy import ColumnElement, func, select, union_all
 from sqlalchemy.orm import Session
@@ -51,14 +53,17 @@ def list_highlights(session: Session, event_id: UUID, limit: int) -> list[Captur
 
 def count_captures_by_hour(session: Session, event: Event) -> dict[int, int]:
     """Cover every hour from the first with a capture to the last."""
-    time_zone = session.get_one(Account, event.account_id).time_zone
-    local_hour = func.extract("hour", func.timezone(time_zone, Capture.created_at)).label("hour")
-    query = select(local_hour, func.count()).where(Capture.event_id == event.id, IS_PUBLISHED)
-    counts = {int(hour): count for hour, count in session.execute(query.group_by(local_hour))}
+    time_zone = ZoneInfo(session.get_one(Account, event.account_id).time_zone)
+    # Python converts the time zone, because PostgreSQL may not have its name.
+    minute = func.date_trunc("minute", Capture.created_at).label("minute")
+    query = select(minute, func.count()).where(Capture.event_id == event.id, IS_PUBLISHED)
+    counts: Counter[int] = Counter()
+    for instant, count in session.execute(query.group_by(minute)):
+        counts[instant.astimezone(time_zone).hour] += count
     offsets = [(hour - FIRST_HOUR) % 24 for hour in counts]
     covered_offsets = range(min(offsets), max(offsets) + 1) if offsets else range(0)
     hours = [(offset + FIRST_HOUR) % 24 for offset in covered_offsets]
-    return {hour: counts.get(hour, 0) for hour in hours}
+    return {hour: counts[hour] for hour in hours}
 
 
 def measure_engagement(session: Session, event: Event) -> Engagement:

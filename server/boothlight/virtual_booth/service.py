@@ -82,34 +82,32 @@ def save_photo(
         session.add_all([booth_session, capture])
 
 
+def check_email_count(session: Session, capture: Capture) -> None:
+    query = select(func.count()).where(Share.capture_id == capture.id, Share.source == "virtual")
+    if session.scalars(query).one() >= MAX_EMAILS_PER_PHOTO:
+        message = f"The photo reached the limit of {MAX_EMAILS_PER_PHOTO} emails."
+        raise RateLimitError(message, "email_limit")
+
+
 def email_photo(
     session: Session, event: Event, visit_id: UUID, recipient: str, consent_text: str | None
 ) -> None:
     """`consent_text` is the wording that the guest ticked, or None, which saves no contact."""
     lock_account(session, event.account_id)
     capture = get_visit_capture(session, event, visit_id)
-    # The id is keyed by `visit_id`, which is never stored, so it does not reveal the address.
-    share_id = derive_row_id(event, visit_id, f"share/{recipient}")
-    if session.get(Share, share_id):
-        return
-    email_count = select(func.count()).where(
-        Share.capture_id == capture.id, Share.source == "virtual"
-    )
-    if session.scalars(email_count).one() >= MAX_EMAILS_PER_PHOTO:
-        message = f"visit_id={visit_id} reached the limit of {MAX_EMAILS_PER_PHOTO} emails."
-        raise RateLimitError(message, "email_limit")
-
     common_fields = {"account_id": event.account_id, "event_id": event.id, "source": "virtual"}
     share = Share(
-        id=share_id,
+        id=derive_row_id(event, visit_id, f"share/{recipient}"),
         capture_id=capture.id,
         channel="email",
         recipient=recipient,
         has_consent=consent_text is not None,
         **common_fields,
     )
-    queue_share_email(session, share)
-    session.add(share)
+    if session.get(Share, share.id) is None:
+        check_email_count(session, capture)
+        queue_share_email(session, share)
+        session.add(share)
     if consent_text is not None:
         contact = Contact(
             email=recipient,

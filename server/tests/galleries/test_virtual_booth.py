@@ -158,6 +158,14 @@ def test_consent_saves_one_contact_with_its_wording(client, owner, event):
     ]
 
 
+def test_consent_given_on_a_second_send_saves_the_contact(owner, saved_visit):
+    saved_visit.send_email()
+
+    saved_visit.send_email(hasConsent=True)
+
+    assert len(owner.list_records("contact")) == 1
+
+
 def test_photo_is_emailed_to_three_addresses_at_most(saved_visit):
     responses = [saved_visit.send_email(f"guest{index}@example.com") for index in range(4)]
 
