@@ -1,11 +1,14 @@
+const ASSET_TRANSFORMER = 'jest-expo/src/preset/assetFileTransformer.js';
+
 const COMMON_OPTIONS = {
   roots: ['<rootDir>/__tests__'],
   moduleNameMapper: { '^@shopify/react-native-skia$': '<rootDir>/test/skia.js' },
   transformIgnorePatterns: [
-    '/node_modules/(?!(@?react-native|@?expo|@react-navigation|@shopify|standard-navigation))',
+    '/node_modules/(?!(@?react-native|@?expo|@litertjs|@react-navigation|@shopify|standard-navigation))',
     '/node_modules/react-native-reanimated/plugin/',
     '/node_modules/@react-native/babel-preset/',
     '/node_modules/@shopify/react-native-skia/lib/commonjs/',
+    '/node_modules/@litertjs/core/wasm/',
   ],
 };
 
@@ -14,6 +17,7 @@ const createScreenProject = (platform) => ({
   displayName: platform,
   preset: `jest-expo/${platform}`,
   testMatch: ['<rootDir>/__tests__/components/**/*.test.js'],
+  transform: { '\\.tflite$': ASSET_TRANSFORMER },
   setupFilesAfterEnv: ['<rootDir>/test/setupScreens.js'],
 });
 
@@ -28,7 +32,7 @@ module.exports = {
       testMatch: ['<rootDir>/__tests__/tools/**/*.test.js'],
       transform: {
         '\\.[jt]sx?$': 'babel-jest',
-        '\\.(jpg|png|ttf|wav|m4a|tflite)$': 'jest-expo/src/preset/assetFileTransformer.js',
+        '\\.(jpg|png|ttf|wav|m4a|tflite)$': ASSET_TRANSFORMER,
       },
       setupFilesAfterEnv: ['<rootDir>/test/setupTools.js'],
     },

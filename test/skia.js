@@ -6,6 +6,8 @@ export * from '@shopify/react-native-skia/lib/commonjs/skia/types';
 
 export const Skia = {};
 
+export const SkiaPictureView = 'SkiaPictureView';
+
 export const loadSkia = async () => {
   const initializeCanvasKit = require('canvaskit-wasm/bin/full/canvaskit');
   const { JsiSkApi } = require('@shopify/react-native-skia/lib/commonjs/skia/web');

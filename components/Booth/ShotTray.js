@@ -20,7 +20,11 @@ const ShotTray = ({ shots, shotIndex, shotCount }) => {
             style={[styles.slot, { width }, index === shotIndex && styles.currentSlot]}
           >
             {shots[index] && (
-              <Image source={shots[index].uri} cachePolicy="none" style={StyleSheet.absoluteFill} />
+              <Image
+                source={shots[index].photoUri ?? shots[index].uri}
+                cachePolicy="none"
+                style={StyleSheet.absoluteFill}
+              />
             )}
           </View>
         ))}

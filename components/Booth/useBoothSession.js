@@ -1,12 +1,15 @@
-import { useEffect, useEffectEvent, useReducer, useRef } from 'react';
+import noop from 'lodash/noop';
+import { useCallback, useEffect, useEffectEvent, useReducer, useRef } from 'react';
 import { boothReducer, INITIAL_BOOTH_STATE } from '../../tools/booth/boothReducer';
 import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useRenderDesign } from '../../tools/contexts/RendererContext';
 import { useServices } from '../../tools/contexts/ServicesContext';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
+import { useScreenSize } from '../../tools/screenSize';
 import { useGuest } from '../Guest/GuestContext';
 import { BOOTH_MODES } from './modes';
 import { useCaptureStorage } from './useCaptureStorage';
+import { usePreparedPhotos } from './usePreparedPhotos';
 
 /** Runs the booth's reducer, and the timer, camera and storage work of each step. */
 export const useBoothSession = () => {
@@ -14,45 +17,75 @@ export const useBoothSession = () => {
   const { showToast } = useFeedback();
   const [state, dispatch] = useReducer(boothReducer, INITIAL_BOOTH_STATE);
   const { step, secondsLeft, shotIndex, draft, plan, options } = state;
-  const storage = useCaptureStorage(draft);
+  // A task outlives an unmounted booth, and its draft is committed only after it has finished.
+  const stepTaskRef = useRef(null);
+  const waitForStepTask = useCallback(() => stepTaskRef.current, []);
+  const storage = useCaptureStorage(draft, waitForStepTask);
+  const preparedPhotos = usePreparedPhotos(draft?.id);
   const cameraRef = useRef(null);
   const mode = BOOTH_MODES[plan?.modeId];
   const context = {
     event,
     design,
     singlePhotoDesign,
+    step,
     options,
+    isLandscape: useScreenSize().isLandscape,
     services: useServices(),
     workspace: useWorkspace(),
     renderDesign: useRenderDesign(),
   };
 
+  const dispatchForDraft = (action) => dispatch({ ...action, draftId: draft.id });
+
+  const preparePhoto = (shot) => {
+    const photoPromise = mode.preparePhoto({ ...context, shot, shotIndex });
+    preparedPhotos.set(shot.uri, photoPromise);
+    // createResult reports a failure, so the remaining shots are still taken.
+    photoPromise.then(
+      (photoUri) => dispatch({ type: 'photoPrepared', shotUri: shot.uri, photoUri }),
+      noop,
+    );
+  };
+
   const takeShot = async () => {
-    const shot = await mode.takeShot({ ...context, camera: cameraRef.current, shotIndex });
-    const uri = await storage.addFile(draft, { ...shot, role: 'original', index: shotIndex });
-    dispatch({ type: 'shotTaken', shot: { ...shot, uri } });
+    const hasInterval = mode.shotIntervalMs > 0 && shotIndex < plan.shotCount - 1;
+    const interval =
+      hasInterval && new Promise((resolve) => setTimeout(resolve, mode.shotIntervalMs));
+    const file = await mode.takeShot({ ...context, camera: cameraRef.current, shotIndex });
+    const uri = await storage.addFile(draft, { ...file, role: 'original', index: shotIndex });
+    const shot = { ...file, uri };
+    if (mode.preparePhoto) {
+      preparePhoto(shot);
+    }
+    await interval;
+    dispatchForDraft({ type: 'shotTaken', shot });
   };
 
   const createResult = async () => {
-    const onProgress = (progress) => dispatch({ type: 'progressReported', progress });
-    const { printUri, fields, ...result } = await mode.createResult({
+    const onProgress = (progress) => dispatchForDraft({ type: 'progressReported', progress });
+    const { fields, ...result } = await mode.createResult({
       ...context,
       shots: state.shots,
+      photoUris: await Promise.all(state.shots.map(({ uri }) => preparedPhotos.get(uri) ?? uri)),
       onProgress,
     });
     const finishedDraft = { ...draft, fields: { ...draft.fields, ...fields } };
     const uri = await storage.addFile(finishedDraft, { ...result, role: 'output' });
-    if (printUri) {
-      await storage.addFile(finishedDraft, { role: 'print', uri: printUri, extension: 'jpg' });
-    }
-    dispatch({ type: 'resultCreated', draft: finishedDraft, result: { ...result, uri } });
+    const printFile = { role: 'print', uri: result.printUri, extension: 'jpg' };
+    const printUri = printFile.uri && (await storage.addFile(finishedDraft, printFile));
+    dispatchForDraft({
+      type: 'resultCreated',
+      draft: finishedDraft,
+      result: { ...result, uri, printUri },
+    });
   };
 
   const runStepTask = useEffectEvent(() => {
     const task = { capturing: takeShot, processing: createResult }[step];
-    task?.().catch((error) => {
+    stepTaskRef.current = task?.().catch((error) => {
       console.warn(`Booth step=${step} failed.`, error);
-      dispatch({ type: 'captureFailed' });
+      dispatchForDraft({ type: 'captureFailed' });
     });
   });
   useEffect(() => {

@@ -11,19 +11,22 @@ export const createCamera = (fileSystem) => {
     ...PHOTO_SIZE,
   }));
   const recordVideo = createRecordVideo(fileSystem);
+  // No live frame arrives until a test supplies one.
+  const grabFrame = jest.fn(() => new Promise(() => {}));
 
-  const Preview = ({ ref, onReady }) => {
+  const Preview = ({ ref, facing, renderOverlay, onReady }) => {
     useImperativeHandle(ref, () => ({ takePhoto, recordVideo }));
     useEffect(() => {
       onReady?.();
     }, [onReady]);
-    return null;
+    return renderOverlay?.({ grabFrame, isMirrored: facing === 'front' });
   };
 
   return {
     permissions,
     takePhoto,
     recordVideo,
+    grabFrame,
     Preview,
     getPermission: async (name) => permissions[name],
     requestPermission: async (name) => permissions[name],

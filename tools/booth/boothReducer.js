@@ -17,6 +17,8 @@ export const INITIAL_BOOTH_STATE = {
   draft: null,
   shots: [],
   shotIndex: 0,
+  // Indexes into `shots`, in the order that the guest picked them.
+  selectedIndexes: [],
   progress: null,
   result: null,
 };
@@ -45,6 +47,26 @@ const storeShot = (previousState, shot) => {
   return enterStep(state, state.plan.hasSelection ? 'selecting' : 'processing');
 };
 
+const storePreparedPhoto = (state, { shotUri, photoUri }) => ({
+  ...state,
+  shots: state.shots.map((shot) => (shot.uri === shotUri ? { ...shot, photoUri } : shot)),
+});
+
+// With `maxCount` shots selected, another one takes the last position.
+const toggleShot = (state, { shotIndex, maxCount }) => ({
+  ...state,
+  selectedIndexes: state.selectedIndexes.includes(shotIndex)
+    ? state.selectedIndexes.filter((index) => index !== shotIndex)
+    : [...state.selectedIndexes.slice(0, maxCount - 1), shotIndex],
+});
+
+// Moves the selected shots to the front, where they fill the design's slots.
+const finishSelection = (state) => {
+  const indexes = new Set([...state.selectedIndexes, ...state.shots.keys()]);
+  const shots = [...indexes].map((index) => state.shots[index]);
+  return enterStep({ ...state, shots }, 'processing');
+};
+
 const advanceClock = (state) => {
   if (state.secondsLeft > 1) {
     return { ...state, secondsLeft: state.secondsLeft - 1 };
@@ -52,8 +74,8 @@ const advanceClock = (state) => {
   if (state.step === 'countdown') {
     return enterStep(state, 'capturing');
   }
-  // A guest who leaves without choosing still gets a result, from the first shots.
-  return state.step === 'selecting' ? enterStep(state, 'processing') : INITIAL_BOOTH_STATE;
+  // A guest who leaves without finishing their selection still gets a result.
+  return state.step === 'selecting' ? finishSelection(state) : INITIAL_BOOTH_STATE;
 };
 
 const IDLE_STEPS = Object.keys(IDLE_TIMEOUTS);
@@ -67,10 +89,9 @@ const TRANSITIONS = {
   guestInteracted: [IDLE_STEPS, (state) => enterStep(state, state.step)],
   shotTaken: [['capturing'], (state, { shot }) => storeShot(state, shot)],
   shotRetakeRequested: [['selecting'], (state, { shotIndex }) => startShot(state, shotIndex)],
-  shotsSelected: [
-    ['selecting'],
-    (state, { shots }) => enterStep({ ...state, shots }, 'processing'),
-  ],
+  photoPrepared: [['countdown', 'capturing'], storePreparedPhoto],
+  shotToggled: [['selecting'], toggleShot],
+  selectionFinished: [['selecting'], finishSelection],
   progressReported: [['processing'], (state, { progress }) => ({ ...state, progress })],
   resultCreated: [
     ['processing'],
@@ -87,5 +108,7 @@ const TRANSITIONS = {
 
 export const boothReducer = (state, action) => {
   const [acceptingSteps, applyAction] = TRANSITIONS[action.type];
-  return acceptingSteps.includes(state.step) ? applyAction(state, action) : state;
+  // A task that timed out can finish during the next guest's visit, so it names its draft.
+  const isStale = 'draftId' in action && action.draftId !== state.draft?.id;
+  return acceptingSteps.includes(state.step) && !isStale ? applyAction(state, action) : state;
 };

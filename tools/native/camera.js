@@ -1,32 +1,21 @@
-import { Camera, CameraView } from 'expo-camera';
-import { useImperativeHandle, useRef } from 'react';
-import { Linking, StyleSheet } from 'react-native';
+import { Camera } from 'expo-camera';
+import { Linking } from 'react-native';
+import { needsVisionCamera } from '../booth/cameraFeatures';
+import ExpoCameraPreview from './ExpoCameraPreview';
+import VisionCameraPreview from './VisionCameraPreview';
 
-// expo-camera mirrors the front preview, and leaves saved photos unmirrored by default.
-const Preview = ({ ref, facing, onReady, onError }) => {
-  const viewRef = useRef(null);
-
-  useImperativeHandle(ref, () => ({
-    takePhoto: async () => {
-      const { uri, width, height } = await viewRef.current.takePictureAsync({
-        quality: 0.92,
-        shutterSound: false,
-      });
-      return { uri, width, height, extension: 'jpg' };
-    },
-  }));
-
-  return (
-    <CameraView
-      ref={viewRef}
-      style={StyleSheet.absoluteFill}
-      facing={facing}
-      animateShutter={false}
-      onCameraReady={onReady}
-      onMountError={onError}
-    />
+/*
+ * `features` covers all of an event's modes, so the library does not change between guests: on
+ * Android each library unbinds the other. The ref has `takePhoto()` and `recordVideo(options)`.
+ * `renderOverlay({grabFrame, isMirrored})` draws over the preview; `grabFrame()` resolves to the
+ * next frame as an upright, unmirrored SkImage.
+ */
+const Preview = (props) =>
+  needsVisionCamera(props.features) ? (
+    <VisionCameraPreview {...props} />
+  ) : (
+    <ExpoCameraPreview {...props} />
   );
-};
 
 const PERMISSION_CALLS = {
   camera: { get: Camera.getCameraPermissionsAsync, request: Camera.requestCameraPermissionsAsync },

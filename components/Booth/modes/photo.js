@@ -3,6 +3,9 @@ import { getDesignDimensions, listPhotoLayers } from '../../../tools/designs/geo
 export default {
   description: 'A photo for each frame of the design.',
 
+  /** The least time from one shutter to the start of the next shot's countdown. */
+  shotIntervalMs: 0,
+
   /** One entry for each shot. */
   getCountdownSeconds: ({ event, design }) => listPhotoLayers(design).map(() => event.countdownS),
 
@@ -25,8 +28,8 @@ export default {
    * Resolves to a temporary file, `{uri, extension, width, height}`. It may add `printUri`, a
    * temporary JPEG to print in its place, and `fields` for the capture record.
    */
-  createResult: async ({ event, design, shots, renderDesign }) => ({
-    uri: await renderDesign({ design, event, photoUris: shots.map(({ uri }) => uri) }),
+  createResult: async ({ event, design, photoUris, renderDesign }) => ({
+    uri: await renderDesign({ design, event, photoUris }),
     extension: 'jpg',
     ...getDesignDimensions(design),
   }),

@@ -1985,7 +1985,53 @@ export interface SpeedRampFields {
  * StillSettings
  * An event's settings for the still capture modes.
  */
-export type StillSettings = object;
+export interface StillSettings {
+  /**
+   * Gifframems
+   * @min 250
+   * @max 1000
+   * @default 500
+   */
+  gifFrameMs?: number;
+  /**
+   * Multiallowsretake
+   * @default true
+   */
+  multiAllowsRetake?: boolean;
+  /**
+   * Groupextracountdowns
+   * @min 2
+   * @max 10
+   * @default 5
+   */
+  groupExtraCountdownS?: number;
+  /**
+   * Glamstrength
+   * @min 0
+   * @max 100
+   * @default 60
+   */
+  glamStrength?: number;
+  /** Keycolor */
+  keyColor?: string | null;
+  /**
+   * Keystrength
+   * @min 0
+   * @max 100
+   * @default 50
+   */
+  keyStrength?: number;
+  /**
+   * Backgroundassetids
+   * @maxItems 12
+   */
+  backgroundAssetIds?: string[];
+  /**
+   * Hiddeneffectids
+   * @maxItems 100
+   */
+  hiddenEffectIds?: string[];
+}
 /**
  * SurveyAnswer
  * It carries the question as it was asked, so it stays readable after an edit.

@@ -1,0 +1,31 @@
+import { getGroupCountdownS } from '../../tools/effects/stillSettings';
+import Banner from '../Common/Banner';
+import StepperRow from '../Common/StepperRow';
+import DesignSample from './DesignSample';
+import OptionsRow from './OptionsRow';
+import { useStillSettings } from './useStillSettings';
+
+const GroupSettings = () => {
+  const { event, singlePhotoDesign, settings, updateSettings } = useStillSettings();
+  return (
+    <OptionsRow title="Group options" summary={`${getGroupCountdownS(event)} s countdown`}>
+      <DesignSample design={singlePhotoDesign} event={event} />
+      <StepperRow
+        title="Extra time"
+        subtitle="Added to the countdown"
+        min={2}
+        max={10}
+        value={settings.groupExtraCountdownS}
+        formatValue={(seconds) => `${seconds} s`}
+        onChange={(groupExtraCountdownS) => updateSettings({ groupExtraCountdownS })}
+      />
+      <Banner
+        icon="tablet-landscape-outline"
+        tone="link"
+        message="Group photos are never cropped. Mount the booth sideways to fit the most people in."
+      />
+    </OptionsRow>
+  );
+};
+
+export default GroupSettings;
