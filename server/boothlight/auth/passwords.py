@@ -7,7 +7,7 @@ from boothlight.accounts.queries import select_public
 from boothlight.auth.credentials import password_context
 from boothlight.auth.models import User
 from boothlight.auth.schemas import PasswordChange
-from boothlight.auth.service import revoke_sessions, save_user
+from boothlight.auth.service import revoke_sessions, save_user, verify_and_lock
 from boothlight.core.caller import Caller
 from boothlight.core.change_tracking import lock_and_refresh
 from boothlight.core.clock import get_current_time
@@ -21,19 +21,17 @@ RESET_LINK_LIFETIME = timedelta(hours=1)
 
 
 def verify_password(session: Session, caller: Caller, password: str) -> User:
-    """Return the caller's user. A mismatch is a 422, because a 401 ends the app's session."""
+    """Lock the account and return the caller's user. A mismatch is 422: a 401 ends a session."""
     enforce_rate_limit("10/minute", "password check", str(caller.user_id))
     user = session.get_one(User, caller.user_id)
-    if not password_context.verify(password, user.password_hash):
+    if not verify_and_lock(session, user, password):
         raise InvalidInputError("The current password is incorrect.", "wrong_password")
     return user
 
 
 def change_password(session: Session, caller: Caller, change: PasswordChange) -> None:
     user = verify_password(session, caller, change.current_password)
-    password_hash = password_context.hash(change.new_password)
-    lock_and_refresh(session, user)
-    user.password_hash = password_hash
+    user.password_hash = password_context.hash(change.new_password)
     user.password_token_hash = None
     if change.should_sign_out_other_devices:
         revoke_sessions(session, user, except_device_id=caller.device_id)

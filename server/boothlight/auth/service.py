@@ -71,10 +71,20 @@ def register_owner(session: Session, request: RegisterRequest) -> TokenPair:
     return create_device_session(session, user, request.device)
 
 
+def verify_and_lock(session: Session, user: User | None, password: str) -> bool:
+    """Return whether `password` is current; if so, the account is locked and it cannot change."""
+    password_hash = user.password_hash if user else None
+    # With no hash, passlib verifies a dummy one, so timing does not reveal registered emails.
+    if not password_context.verify(password, password_hash) or user is None:
+        return False
+    # Verification is slow and runs unlocked, so a reset may have committed in the meantime.
+    lock_and_refresh(session, user)
+    return user.password_hash == password_hash
+
+
 def sign_in(session: Session, request: LoginRequest) -> TokenPair:
     user = session.scalar(select_public(User).where(User.email == request.email))
-    # With no hash, passlib verifies a dummy one, so timing does not reveal registered emails.
-    is_valid = password_context.verify(request.password, user.password_hash if user else None)
+    is_valid = verify_and_lock(session, user, request.password)
     if user is None or not is_valid:
         raise UnauthorizedError("email or password is incorrect.", "invalid_credentials")
     return create_device_session(session, user, request.device)

@@ -8,7 +8,6 @@ from boothlight.auth.models import User
 from boothlight.auth.passwords import verify_password
 from boothlight.auth.service import revoke_sessions
 from boothlight.core.caller import Caller
-from boothlight.core.change_tracking import lock_account
 from boothlight.emails.service import queue_email, render_email
 
 # Longer than any upload, render or email retry that was in progress at the deletion.
@@ -32,7 +31,6 @@ def queue_confirmation_email(session: Session, owner: User) -> None:
 def delete_account(session: Session, caller: Caller, password: str) -> None:
     """End every session and public link now. The purge task removes the rows and files."""
     owner = verify_password(session, caller, password)
-    lock_account(session, caller.account_id)
     queue_confirmation_email(session, owner)
     for user in session.scalars(User.select_active(caller.account_id)):
         revoke_sessions(session, user)

@@ -4,6 +4,7 @@ from datetime import timedelta
 import pytest
 import time_machine
 
+from boothlight.auth.credentials import password_context
 from tests.support.api_user import PASSWORD
 from tests.support.passwords import (
     NEW_PASSWORD,
@@ -40,6 +41,16 @@ def test_reset_ends_existing_sessions(client, owner, link):
     submit_password(client, link)
 
     assert get_refresh_status(owner) == 401
+
+
+def test_sign_in_that_overlaps_the_reset_is_refused(client, owner, link, monkeypatch):
+    def reset_during_verification(_password, _password_hash):
+        submit_password(client, link)
+        return True
+
+    monkeypatch.setattr(password_context, "verify", reset_during_verification)
+
+    assert get_sign_in_status(client, owner.email, PASSWORD) == 401
 
 
 def test_opening_the_link_does_not_consume_it(client, link):
