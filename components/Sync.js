@@ -67,11 +67,11 @@ const Sync = ({ navigation }) => {
                     {failures.hasMore && showMoreButton}
                   </Section>
                 )}
+                {pendingOperations.length > 0 && <PendingChanges operations={pendingOperations} />}
               </>
             }
             second={
               <>
-                {pendingOperations.length > 0 && <PendingChanges operations={pendingOperations} />}
                 {uploads.items.length > 0 && (
                   <UploadList items={uploads.items} upload={summary.upload} />
                 )}
@@ -79,7 +79,7 @@ const Sync = ({ navigation }) => {
                 {pendingCount === 0 && (
                   <EmptyState
                     icon="file-tray-outline"
-                    title="Nothing is queued"
+                    title={failedCount > 0 ? 'Nothing else is queued' : 'Nothing is queued'}
                     message="Photos, emails and edits are saved on this device first, and wait here until they’re sent."
                   />
                 )}

@@ -51,6 +51,6 @@ test('freeing one event keeps the files of the others', async () => {
 test('nothing can be freed before it is uploaded', async () => {
   await renderStorage('offline');
 
-  await screen.findByText('2 MB · 1 capture · 2 MB not backed up');
+  await screen.findByText('2 MB · 1 capture 2 MB not backed up');
   expect(screen.getByRole('button', { name: 'Free up space' })).toBeDisabled();
 });

@@ -35,12 +35,12 @@ test('an offline capture is listed with its event and size', async () => {
     configure: async (app) => {
       const workspace = await openStoredWorkspace(app);
       const eventId = await workspace.store.createRecord('event', event, { id: event.id });
-      await createCapture(workspace, { eventId });
+      await createCapture(workspace, { eventId, content: 'x'.repeat(240000) });
       goOffline(app);
     },
   });
 
-  expect(await screen.findByText('Ava & Noah · 1 MB')).toBeVisible();
+  expect(await screen.findByText('Ava & Noah · 240 KB')).toBeVisible();
 });
 
 test('Show more lists the uploads after the first 20', async () => {

@@ -20,7 +20,7 @@ const submitInvitation = async () => {
 };
 
 const toggleSwitch = async (label) => {
-  fireEvent(await screen.findByRole('switch', { name: label }), 'valueChange');
+  fireEvent(await screen.findByLabelText(label), 'valueChange');
   await flushPromises();
 };
 

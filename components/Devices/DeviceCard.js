@@ -3,7 +3,7 @@ import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useRecord } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { formatAge } from '../../tools/dates';
-import { joinDetails } from '../../tools/formatting';
+import { joinDetails, joinLines } from '../../tools/formatting';
 import { requireText } from '../../tools/formRules';
 import ActionCard from '../Common/ActionCard';
 import Badge from '../Common/Badge';
@@ -54,7 +54,7 @@ const DeviceCard = ({ device, isCurrent }) => {
       <ListRow
         icon={kind.icon}
         title={device.label}
-        subtitle={`${joinDetails(kind.label, user?.name)}\n${syncText}`}
+        subtitle={joinLines(joinDetails(kind.label, user?.name), syncText)}
         trailing={isCurrent && <Badge label="This device" tone="success" />}
       />
       {isRenaming && (

@@ -1,5 +1,5 @@
 import { useRecord } from '../../tools/contexts/useLiveQuery';
-import { formatByteSize, formatCount, joinDetails } from '../../tools/formatting';
+import { formatByteSize, formatCount, joinDetails, joinLines } from '../../tools/formatting';
 import Button from '../Common/Button';
 import EmptyState from '../Common/EmptyState';
 import ListCard from '../Common/ListCard';
@@ -15,9 +15,8 @@ const EventUsageRow = ({ usage, onFree }) => {
       icon="calendar-outline"
       leading={event && <EventThumbnail event={event} />}
       title={name}
-      subtitle={joinDetails(
-        formatByteSize(usage.totalBytes),
-        formatCount(usage.captureCount, 'capture'),
+      subtitle={joinLines(
+        joinDetails(formatByteSize(usage.totalBytes), formatCount(usage.captureCount, 'capture')),
         usage.unsentBytes > 0 && `${formatByteSize(usage.unsentBytes)} not backed up`,
       )}
       trailing={

@@ -1,7 +1,7 @@
 import { formatIncompletePhoneNumber } from 'libphonenumber-js';
 import { useRecord } from '../../tools/contexts/useLiveQuery';
 import { formatAge } from '../../tools/dates';
-import { joinDetails } from '../../tools/formatting';
+import { joinLines } from '../../tools/formatting';
 import Button from '../Common/Button';
 import CaptureListRow from '../Common/CaptureListRow';
 import ListCard from '../Common/ListCard';
@@ -17,7 +17,7 @@ const TextCard = ({ share, canSend, onSend }) => {
         capture={capture}
         icon="chatbubble-outline"
         title={phoneNumber}
-        subtitle={joinDetails(event?.name, formatAge(share.createdAt))}
+        subtitle={joinLines(event?.name, formatAge(share.createdAt))}
         trailing={
           canSend && (
             <Button

@@ -129,7 +129,7 @@ test('sync and storage', async ({ account, device, page, saveScreenshot }) => {
     route.fulfill({ status: 413, json: { error: { code: 'too_large', message: 'too large' } } }),
   );
   await device.setControl('Network', 'online');
-  await device.expectText('Nothing is queued');
+  await device.expectText('Nothing else is queued');
   await saveScreenshot('sync-failed');
   await device.pressButton('Back');
   await device.setControl('Free space', '800 MB');

@@ -1,4 +1,5 @@
 import { randomUUID } from 'expo-crypto';
+import chunk from 'lodash/chunk';
 import findKey from 'lodash/findKey';
 import { MIME_TYPES } from '../../constants/mimeTypes';
 import { UnreachableError } from '../api/errors';
@@ -14,6 +15,8 @@ import { listRecords } from '../database/records';
 
 // The booth needs these offline, so every device keeps a copy.
 const CACHED_ASSET_KINDS = ['logo', 'designImage', 'music'];
+// Each write runs the live queries again, so thousands of files are not removed one write each.
+const REMOVAL_BATCH_SIZE = 100;
 
 /** The files of one user's captures and assets. Paths are relative to the document directory. */
 export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
@@ -54,9 +57,20 @@ export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
     return fileSystem.resolveUri(localPath);
   };
 
-  const removeFile = async (file) => {
-    await store.runWrite([file], () => deleteFileRow(database, file.id));
-    await fileSystem.deleteFile(fileSystem.resolveUri(file.localPath));
+  const deleteFileRows = (files) =>
+    database.withTransactionAsync(async () => {
+      for (const { id } of files) {
+        await deleteFileRow(database, id);
+      }
+    });
+
+  const removeFiles = async (files) => {
+    for (const batch of chunk(files, REMOVAL_BATCH_SIZE)) {
+      await store.runWrite(batch, () => deleteFileRows(batch));
+      for (const { localPath } of batch) {
+        await fileSystem.deleteFile(fileSystem.resolveUri(localPath));
+      }
+    }
   };
 
   return {
@@ -93,13 +107,9 @@ export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
     prioritizeUpload: (id) => store.runWrite([], () => prioritizeUpload(database, id)),
 
     /** Removes only those of the files with `ids` whose checksum the server has confirmed. */
-    removeUploadedFiles: async (ids) => {
-      for (const file of await listUploadedFiles(database, ids)) {
-        await removeFile(file);
-      }
-    },
+    removeUploadedFiles: async (ids) => removeFiles(await listUploadedFiles(database, ids)),
 
-    /** Removes `file` even if it is unsent. Call it only after the user has exported a copy. */
-    removeFile,
+    /** Removes an unsent `file`. Call it only after the user has exported a copy. */
+    removeExportedFile: (file) => removeFiles([file]),
   };
 };

@@ -102,7 +102,7 @@ export const discardItem = async ({ files, queue, store }, item) => {
     return;
   }
   if (isFileAtRisk(item)) {
-    await files.removeFile(item.file);
+    await files.removeExportedFile(item.file);
   }
   // The later edits of a record cannot apply without its creation.
   const removed = queue
