@@ -25,8 +25,6 @@ export const BUILT_IN_CATALOG = FAMILIES.flatMap((family) =>
   })),
 );
 
-export { buildLayers };
-
 /** Returns undefined when `designId` is not a built-in design's id. */
 export const getBuiltInDesign = memoize((designId) => {
   const entry = BUILT_IN_CATALOG.find(({ id }) => id === designId);

@@ -34,7 +34,7 @@ export const buildLayers = (family, layout) => {
     ...buildArtworkLayers('Backdrop', frame, family.drawBackdrop),
     ...slots.map((slot, slotIndex) => ({ type: 'photo', slotIndex, shape: 'rectangle', ...slot })),
     ...buildArtworkLayers('Decoration', frame, family.drawDecoration),
-    ...(family.buildLayersAbovePhotos?.(frame) ?? buildTextLayers(family, frame)),
+    ...buildTextLayers(family, frame),
     ...(frame.logoBox ? [{ type: 'logo', ...frame.logoBox }] : []),
   ];
   return layers.map((layer, index) => ({ ...layer, id: `layer-${index}` }));

@@ -1,5 +1,7 @@
 import { DATE_FIELD, TITLE_FIELD } from './designText';
 
+const MAX_ARCH_RATIO = 1.28;
+
 export const DATE_STYLES = {
   serif: { font: 'cormorant', fontSize: 40, letterSpacing: 0.16, isUppercase: true },
   roman: { font: 'cinzel', fontSize: 36, letterSpacing: 0.12 },
@@ -46,4 +48,6 @@ export const createTiltedStyle = (borderColor) => (slot, index) => {
 
 /** A `getPhotoStyle` for arches. A wide photo is only rounded, since an arch would crop faces. */
 export const getArchStyle = ({ w, h }) =>
-  w / h < 1.36 ? { shape: 'arch' } : { shape: 'rounded', cornerRadius: Math.round(h / 7) };
+  w / h < MAX_ARCH_RATIO
+    ? { shape: 'arch' }
+    : { shape: 'rounded', cornerRadius: Math.round(h / 7) };

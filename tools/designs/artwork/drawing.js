@@ -15,7 +15,7 @@ export const getCyclicItem = (items, index) => items[index % items.length];
 /** `direction` is `[x2, y2]`, as fractions of the bounds of the shapes that use the gradient. */
 export const createLinearGradient = (colors, direction = [0, 1]) => ({ colors, direction });
 
-export const createRadialGradient = (colors) => ({ colors });
+const createRadialGradient = (colors) => ({ colors });
 
 export const GOLD_FOIL = createLinearGradient(
   ['#C79A3E', '#F6E2A0', '#CFA348', '#F3DC94', '#BE9035'],

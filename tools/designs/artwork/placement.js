@@ -6,13 +6,16 @@ import { insetBox } from '../familyParts';
 import { drawAt, drawMirrored } from './drawing';
 import { traceBox } from './paths';
 
-const LANDSCAPE_SCALE = 1.25;
+// Artwork is smaller next to small photos, where it would otherwise reach a face.
+const getTopScale = ({ slots }) => (slots.length > 2 ? 0.8 : 1);
+const getBottomScale = ({ width, height, slots }) =>
+  width > height && slots.length === 1 ? 1.25 : 1;
 
 const containsPoint = (box, [x, y]) =>
   x > box.x && x < box.x + box.w && y > box.y && y < box.y + box.h;
 
 /** Drops each pose whose shape, within `radius`, a photo would hide or the caption would touch. */
-export const filterVisiblePoses = ({ slots, textBox }, poses, radius) => {
+const filterVisiblePoses = ({ slots, textBox }, poses, radius) => {
   const blockedBoxes = [
     insetBox(textBox, { left: -radius, top: -radius }),
     ...slots.map((slot) =>
@@ -67,10 +70,10 @@ export const listSwagPoses = ({ width }, { y, depth, count }, posesPerSwag) =>
   });
 
 /** Each drawing is made for the bottom left corner, which is its origin. */
-export const drawInCorners = ({ width, height, isStrip }, corners) => {
-  // A strip's first photo is small, and a landscape print has more room beside its caption.
-  const topScale = isStrip ? 0.8 : 1;
-  const bottomScale = width > height ? LANDSCAPE_SCALE : 1;
+export const drawInCorners = (frame, corners) => {
+  const { width, height } = frame;
+  const topScale = getTopScale(frame);
+  const bottomScale = getBottomScale(frame);
   return [
     drawAt([0, height, bottomScale], corners.bottomLeft),
     drawAt([width, height, bottomScale], drawMirrored(corners.bottomRight)),
@@ -89,12 +92,14 @@ export const drawInAllCorners = (frame, drawing) => [
 
 /**
  * Stands figures, about 260 wide with the origin at their base, on each side of the caption.
- * A strip has them below its caption, where `center` also fits.
+ * A strip has them below its caption, where `center` also fits. Spread the result to give each
+ * figure its own pass.
  */
-export const drawFigures = ({ width, height, textBox, isStrip }, figures, elevation = 44) => {
+export const drawFigures = (frame, figures, elevation = 44) => {
+  const { width, height, textBox, isStrip } = frame;
   const x = isStrip ? 160 : textBox.x / 2 + 4;
   const y = height - elevation;
-  const scale = width > height ? LANDSCAPE_SCALE : 1;
+  const scale = getBottomScale(frame);
   return [
     drawAt([x, y, scale], figures.left),
     drawAt([width - x, y, scale], figures.right),

@@ -66,7 +66,7 @@ export default {
       ]),
       drawCap(),
     ),
-    drawFigures(frame, {
+    ...drawFigures(frame, {
       left: drawAt([0, -130, 1.05, -12], drawCap()),
       right: drawAt([0, -116, 1, -28], drawDiploma()),
     }),

@@ -83,5 +83,5 @@ export default {
         right: drawAt([40, -66], drawChip(RED)),
         center: drawAt([10, -120, 1.1], fillPath(SPADE, GOLD_FOIL)),
       },
-    ].map((figures) => drawFigures(frame, figures)),
+    ].flatMap((figures) => drawFigures(frame, figures)),
 };

@@ -26,7 +26,7 @@ const drawHotAirBalloon = (color) => [
 
 const drawSleepingMoon = () => [
   drawAt([0, 0, 2], fillPath(CRESCENT, '#FBDD83')),
-  strokePath('M-72 2q12 14 26 2M-50 44q12 10 24 2', '#8A6748', 4),
+  strokePath('M-72 2q12 14 26 2M-50 44q12 10 24 2', '#7A5A2E', 4),
   fillCircle(-70, 30, 10, '#F7B2A0'),
   drawAt([44, -30, 0.5, 12], fillPath(STAR, '#F5C85C')),
 ];

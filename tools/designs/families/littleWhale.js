@@ -62,11 +62,11 @@ export default {
     drawSea(frame, frame.height - 92, '#A5DBEA'),
   ],
   drawDecoration: (frame) => [
-    drawFigures(frame, {
+    ...drawFigures(frame, {
       left: drawAt([-6, -8], drawWhale()),
       center: drawAt([16, -130, 1, 24], drawFish()),
+      right: drawAt([0, 6, 1, 4], drawSailboat()),
     }),
-    drawFigures(frame, { right: drawAt([0, 6, 1, 4], drawSailboat()) }),
     drawSea(frame, frame.height - 58, '#5DB4D6'),
   ],
 };

@@ -81,7 +81,7 @@ export default {
       topLeft: drawAt([120, -130, 1.35], drawBurst(GOLD)),
       topRight: drawAt([100, -150, 1.1], drawBurst(GOLD)),
     }),
-    drawFigures(frame, {
+    ...drawFigures(frame, {
       left: drawToast(),
       right: drawClock(),
       center: drawAt([0, -130, 0.8], drawBurst(BURST_COLORS[1])),

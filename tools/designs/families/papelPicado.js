@@ -76,8 +76,8 @@ export default {
           drawVeinedLeaf('#4FA83A', '#1F8545'),
         ),
         drawAt([52, -222, 0.56], drawFolkFlower(PALETTE[2], '#BDF0E4')),
-        drawAt([216, -50, 0.54], drawFolkFlower(PALETTE[1], '#FFE27A')),
       ]),
+      drawInBottomCorners(frame, drawAt([216, -50, 0.54], drawFolkFlower(PALETTE[1], '#FFE27A'))),
       drawInBottomCorners(frame, drawAt([90, -96, 0.92], drawFolkFlower(PALETTE[0], '#FFB3D4'))),
     ];
   },

@@ -97,6 +97,6 @@ export default {
       listRowPoses(frame, 0, 50).map(([x], index) => [x, index % 2 ? 18 : 56, 1, index * 67]),
       SPRINKLE_COLORS.map((color) => strokePath('M-9 0h18', color, 9)),
     ),
-    drawFigures(frame, { left: drawCake(), right: drawCupcake(), center: drawDoughnut() }),
+    ...drawFigures(frame, { left: drawCake(), right: drawCupcake(), center: drawDoughnut() }),
   ],
 };

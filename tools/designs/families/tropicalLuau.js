@@ -44,10 +44,8 @@ const drawFoliagePasses = () => [
     drawFrond({ colors: ['#3DAE6B', '#7CCB6E'], leafScale: 1.3, spread: 42, bend: 30 }),
   ),
   drawAt([50, -90, 1.05, 32], drawMonstera()),
-  [
-    drawAt([178, -46, 0.6, 40], drawHibiscus('#FFB22E', '#E8641B')),
-    drawAt([66, -84, 0.84], drawHibiscus('#F8487A', '#B3124A')),
-  ],
+  drawAt([178, -46, 0.6, 40], drawHibiscus('#FFB22E', '#E8641B')),
+  drawAt([66, -84, 0.84], drawHibiscus('#F8487A', '#B3124A')),
 ];
 
 export default {

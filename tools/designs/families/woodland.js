@@ -93,7 +93,7 @@ export default {
     ];
     return [
       drawInCorners(frame, { topLeft: branches, topRight: branches }),
-      drawFigures(
+      ...drawFigures(
         frame,
         {
           left: drawAt([-14, 0], drawFox()),

@@ -69,10 +69,10 @@ export default {
         fillPath(TAPE, getCyclicItem(TAPE_COLORS, index)),
       ),
     ),
-    drawFigures(frame, {
+    ...drawFigures(frame, {
       left: drawPaperPlane(),
       right: drawAt([0, -116, 1, 32], drawPencil()),
+      center: drawAt([0, -100, 1.2, -10], drawSmiley()),
     }),
-    drawFigures(frame, { center: drawAt([0, -100, 1.2, -10], drawSmiley()) }),
   ],
 };
