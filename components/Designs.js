@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import Button from './Common/Button';
+import DraftBanner from './DesignEditor/DraftBanner';
 import DesignBrowser from './Designs/DesignBrowser';
 import NewDesignSheet from './Designs/NewDesignSheet';
 
@@ -13,8 +14,8 @@ const Designs = ({ navigation, route }) => {
       <DesignBrowser
         title="Designs"
         actions={<Button icon="add" title="New" label="New design" onPress={openSheet} />}
-        collection={route.params?.collection}
-        onCollectionChange={(collection) => navigation.setParams({ collection })}
+        banner={<DraftBanner />}
+        requestedFilters={route.params}
         onSelect={({ id }) => navigation.navigate('DesignDetail', { designId: id })}
         onCreate={openSheet}
       />

@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { UPCOMING_EVENTS_QUERY } from '../constants/events';
 import { useIsOwner } from '../tools/contexts/AccountContext';
 import { usePagedRecords } from '../tools/contexts/useLiveQuery';
 import { useScreenSize } from '../tools/screenSize';
@@ -16,7 +17,7 @@ const FILTERS = [
   {
     value: 'upcoming',
     label: 'Upcoming',
-    query: { where: { status: ['live', 'scheduled', 'draft'] }, orderBy: 'date' },
+    query: UPCOMING_EVENTS_QUERY,
     emptyMessage: 'An event holds a booth’s design, settings and photos.',
   },
   {

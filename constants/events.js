@@ -6,6 +6,11 @@ export const EVENT_STATUSES = {
   archived: { label: 'Archived', tone: 'textMuted' },
 };
 
+export const UPCOMING_EVENTS_QUERY = {
+  where: { status: ['live', 'scheduled', 'draft'] },
+  orderBy: 'date',
+};
+
 export const SHARE_CHANNELS = {
   qr: { label: 'QR code', icon: 'qr-code-outline' },
   email: { label: 'Email', icon: 'mail-outline' },

@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildOwnDesign } from '../../test/designFactory';
+import { buildDesign } from '../../test/designFactories';
 import { buildEvent } from '../../test/factories';
 import { fillField, openTab, pressButton, pressByRole, renderApp } from '../../test/renderApp';
 
@@ -31,7 +31,7 @@ test('a size and a category narrow the gallery together', async () => {
 });
 
 test('Mine lists only the owner’s designs', async () => {
-  await renderGallery({ design: [buildOwnDesign()] });
+  await renderGallery({ design: [buildDesign({ name: 'Harbor Hall House Style' })] });
 
   await pressByRole('tab', 'Mine');
 
@@ -48,7 +48,7 @@ test('an empty Mine offers the ways to make a design', async () => {
 });
 
 test('a search lists the owner’s designs before the built-in ones', async () => {
-  await renderGallery({ design: [buildOwnDesign({ name: 'Halloween at the Pier' })] });
+  await renderGallery({ design: [buildDesign({ name: 'Halloween at the Pier' })] });
 
   await searchDesigns('halloween');
 
@@ -94,7 +94,9 @@ test('an existing event takes the design and its print size', async () => {
 });
 
 test('an owner’s design can be deleted from its preview', async () => {
-  const { server } = await renderGallery({ design: [buildOwnDesign()] });
+  const { server } = await renderGallery({
+    design: [buildDesign({ name: 'Harbor Hall House Style' })],
+  });
   await pressByRole('tab', 'Mine');
   await pressButton(/^Harbor Hall/);
 

@@ -1,5 +1,6 @@
 import { useNavigation } from '@react-navigation/native';
 import { DESIGN_SIZES } from '../../constants/designSizes';
+import { UPCOMING_EVENTS_QUERY } from '../../constants/events';
 import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { usePagedRecords } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
@@ -12,8 +13,6 @@ import PagedList from '../Common/PagedList';
 import Sheet from '../Common/Sheet';
 import { describeDateAndVenue } from '../Events/describeEvent';
 import EventThumbnail from '../Events/EventThumbnail';
-
-const UPCOMING_EVENTS = { where: { status: ['live', 'scheduled', 'draft'] }, orderBy: 'date' };
 
 const describeSideEffect = (design, event) => {
   const { designId, printSize } = getAssignmentFields(design, event);
@@ -32,7 +31,7 @@ const AssignDesignSheet = ({ design, newEventName, onClose }) => {
   const navigation = useNavigation();
   const { store } = useWorkspace();
   const { showToast } = useFeedback();
-  const eventsQuery = usePagedRecords('event', UPCOMING_EVENTS);
+  const eventsQuery = usePagedRecords('event', UPCOMING_EVENTS_QUERY);
 
   const [assignDesign] = useAction(async (event) => {
     onClose();

@@ -1,7 +1,9 @@
-import { useDeferredValue, useState } from 'react';
+import some from 'lodash/some';
+import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { DESIGN_CATEGORIES } from '../../constants/designCategories';
 import { DESIGN_SIZES } from '../../constants/designSizes';
+import { BUILT_IN_CATALOG } from '../../tools/designs/builtInDesigns';
 import { useScreenSize } from '../../tools/screenSize';
 import ChipGroup from '../Common/ChipGroup';
 import IconButton from '../Common/IconButton';
@@ -17,32 +19,47 @@ import { useDesignSearch } from './useDesignSearch';
 const listOptions = (table) =>
   Object.entries(table).map(([value, { label }]) => ({ value, label }));
 
-const SIZE_OPTIONS = [{ value: null, label: 'All' }, ...listOptions(DESIGN_SIZES)];
+const listSizeOptions = (requiredFields) => [
+  { value: null, label: 'All' },
+  ...listOptions(DESIGN_SIZES).filter(({ value }) =>
+    some(BUILT_IN_CATALOG, { ...requiredFields, size: value }),
+  ),
+];
+
 const COLLECTION_OPTIONS = [
   { value: 'featured', label: 'Featured' },
   { value: 'mine', label: 'Mine' },
   ...listOptions(DESIGN_CATEGORIES),
 ];
+// `searchText` is null while the search field is closed.
+const DEFAULT_FILTERS = { collection: 'featured', size: null, searchText: null };
 
-/** A screen of the designs that have `requiredFields`, drawn with `event`'s title if given. */
+/**
+ * A screen of the designs that have `requiredFields`, drawn with `event`'s title if given.
+ * Each new `requestedFilters` object replaces the filters that the user has set.
+ */
 const DesignBrowser = ({
-  collection = 'featured',
-  onCollectionChange,
+  requestedFilters,
   requiredFields = {},
   event,
-  selectedId,
+  selectedDesign,
   onSelect,
   onCreate,
   actions,
+  banner,
   ...screenProps
 }) => {
   const { isTablet, isWide } = useScreenSize();
-  const [size, setSize] = useState(null);
-  const [searchText, setSearchText] = useState(null);
+  const [filters, setFilters] = useState(requestedFilters);
+  useEffect(() => setFilters(requestedFilters), [requestedFilters]);
+  const createSetter = (name) => (value) => setFilters({ ...filters, [name]: value });
+  const setSearchText = createSetter('searchText');
+
+  const { collection, size, searchText } = { ...DEFAULT_FILTERS, ...filters };
   const isSearchOpen = searchText !== null;
   const search = useDeferredValue(searchText?.trim() ?? '');
   const where = { ...(size && { size }), ...requiredFields };
-  const query = useDesignSearch({ collection, search, where });
+  const query = useDesignSearch({ collection, search, where, layoutId: selectedDesign?.layoutId });
 
   return (
     <Screen
@@ -59,15 +76,24 @@ const DesignBrowser = ({
         </>
       }
     >
+      {banner}
       {isSearchOpen && (
         <SearchField autoFocus label="Search designs" value={searchText} onChange={setSearchText} />
       )}
       <View>
         {!requiredFields.size && (
-          <ChipGroup options={SIZE_OPTIONS} value={size} onChange={setSize} />
+          <ChipGroup
+            options={listSizeOptions(requiredFields)}
+            value={size}
+            onChange={createSetter('size')}
+          />
         )}
         {!search && (
-          <TopTabs options={COLLECTION_OPTIONS} value={collection} onChange={onCollectionChange} />
+          <TopTabs
+            options={COLLECTION_OPTIONS}
+            value={collection}
+            onChange={createSetter('collection')}
+          />
         )}
       </View>
       <PagedList
@@ -81,7 +107,7 @@ const DesignBrowser = ({
             entry={entry}
             event={event}
             isLarge={isTablet}
-            isSelected={entry.id === selectedId}
+            isSelected={entry.id === selectedDesign?.id}
             onSelect={onSelect}
           />
         )}

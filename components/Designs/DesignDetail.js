@@ -57,20 +57,22 @@ const DesignDetail = ({ navigation, route }) => {
         </AppText>
         <AppText tone="textMuted">{SIZE_NOTES[design.size]}</AppText>
       </View>
+      <TextField
+        label="Try a name"
+        isLabelHidden
+        icon="text-outline"
+        placeholder="Try your client’s name"
+        value={name}
+        onChangeText={setName}
+        autoCapitalize="words"
+        maxLength={MAX_NAME_LENGTH}
+      />
       {design.isBuiltIn && (
         <LayoutChooser
           design={design}
           onSelect={({ id }) => navigation.setParams({ designId: id })}
         />
       )}
-      <TextField
-        label="Try a name"
-        placeholder={design.sampleTitle}
-        value={name}
-        onChangeText={setName}
-        autoCapitalize="words"
-        maxLength={MAX_NAME_LENGTH}
-      />
     </>
   );
 
@@ -104,7 +106,7 @@ const DesignDetail = ({ navigation, route }) => {
                 design={design}
                 event={{ name }}
                 padding={spacing.lg}
-                style={{ height: height * (isWide ? 0.72 : 0.48) }}
+                style={{ height: height * (isWide ? 0.72 : 0.46) }}
               />
             }
             second={renderDetails()}

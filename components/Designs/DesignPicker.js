@@ -1,10 +1,14 @@
-import { useState } from 'react';
 import { Modal } from 'react-native';
 import DesignBrowser from './DesignBrowser';
 
+const OWN_DESIGN_FILTERS = { collection: 'mine' };
+
 /** The design gallery over the current screen. Render it only while it is open. */
 const DesignPicker = ({ selectedDesign, onSelect, onClose, ...browserProps }) => {
-  const [collection, setCollection] = useState(selectedDesign.isBuiltIn ? 'featured' : 'mine');
+  const selectDesign = (design) => {
+    onSelect(design);
+    onClose();
+  };
 
   return (
     <Modal
@@ -16,14 +20,10 @@ const DesignPicker = ({ selectedDesign, onSelect, onClose, ...browserProps }) =>
     >
       <DesignBrowser
         {...browserProps}
-        collection={collection}
-        onCollectionChange={setCollection}
-        selectedId={selectedDesign.id}
+        requestedFilters={selectedDesign.isBuiltIn ? undefined : OWN_DESIGN_FILTERS}
+        selectedDesign={selectedDesign}
         onBack={onClose}
-        onSelect={(design) => {
-          onSelect(design);
-          onClose();
-        }}
+        onSelect={selectDesign}
       />
     </Modal>
   );

@@ -48,8 +48,9 @@ const DesignSample = ({ design, event = {}, padding = spacing.md, isTwoUp, isSel
       width: isPair ? (innerWidth - spacing.sm) / 2 : innerWidth,
       height: height - 2 * padding,
     };
+    // The key keeps a recycled list cell from showing the images of its previous design.
     return (
-      <View style={styles.row}>
+      <View key={design.id} style={styles.row}>
         <DesignPreview {...previewProps} bounds={bounds} />
         {isPair && <DesignPreview {...previewProps} bounds={bounds} />}
       </View>

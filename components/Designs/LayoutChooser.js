@@ -2,6 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { radii, spacing } from '../../constants/theme';
 import { getBuiltInDesign } from '../../tools/designs/builtInDesigns';
 import { listFamilyEntries } from '../../tools/designs/designCatalog';
+import { useScreenSize } from '../../tools/screenSize';
 import Grid from '../Common/Grid';
 import Section from '../Common/Section';
 import Touchable from '../Common/Touchable';
@@ -10,6 +11,7 @@ import DesignSample from './DesignSample';
 
 /** The layouts of a built-in `design`'s family that have `requiredFields`. */
 const LayoutChooser = ({ design, requiredFields, onSelect }) => {
+  const { isTablet } = useScreenSize();
   const designs = listFamilyEntries(design, requiredFields).map(({ id }) => getBuiltInDesign(id));
 
   return (
@@ -28,7 +30,7 @@ const LayoutChooser = ({ design, requiredFields, onSelect }) => {
                 design={option}
                 padding={6}
                 isSelected={option.id === design.id}
-                style={styles.sample}
+                style={[styles.sample, isTablet && styles.largeSample]}
               />
             </Touchable>
           ))}
@@ -40,6 +42,7 @@ const LayoutChooser = ({ design, requiredFields, onSelect }) => {
 
 const styles = StyleSheet.create({
   sample: { height: 84, borderRadius: radii.control },
+  largeSample: { height: 144 },
 });
 
 export default LayoutChooser;

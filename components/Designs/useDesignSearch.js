@@ -2,10 +2,13 @@ import { usePagedRecords } from '../../tools/contexts/useLiveQuery';
 import { searchCatalog } from '../../tools/designs/designCatalog';
 
 /** Returns a query for `PagedList`. A search covers every collection, the owner's own first. */
-export const useDesignSearch = ({ collection, search, where }) => {
+export const useDesignSearch = ({ collection, search, where, layoutId }) => {
   const ownQuery = usePagedRecords('design', { where, search });
   if (search) {
-    return { ...ownQuery, data: [...(ownQuery.data ?? []), ...searchCatalog({ where, search })] };
+    return {
+      ...ownQuery,
+      data: [...(ownQuery.data ?? []), ...searchCatalog({ where, search, layoutId })],
+    };
   }
   if (collection === 'mine') {
     return ownQuery;
@@ -13,7 +16,7 @@ export const useDesignSearch = ({ collection, search, where }) => {
   return {
     data:
       collection === 'featured'
-        ? searchCatalog({ where, isOnePerFamily: true })
-        : searchCatalog({ where: { ...where, category: collection } }),
+        ? searchCatalog({ where, layoutId, isOnePerFamily: true })
+        : searchCatalog({ where: { ...where, category: collection }, layoutId }),
   };
 };

@@ -71,8 +71,8 @@ test('the designs chosen in the event editor reach the server', async ({ account
     .poll(() => account.listRecords('event'))
     .toMatchObject([
       {
-        designId: 'builtin:neon-grid:landscape-3',
-        singlePhotoDesignId: 'builtin:desert-arch:portrait-1',
+        designId: 'builtin:neon-grid:landscape-1',
+        singlePhotoDesignId: 'builtin:desert-arch:square-1',
       },
     ]);
 });

@@ -1,4 +1,4 @@
-import { buildDesignFields } from '../designFactory';
+import { buildDesignFields } from '../designFactories';
 import { test } from './support';
 
 const LONG_NAME = 'Zoë & José’s Extraordinarily Long Midsummer Celebration 🎉 結婚式 Свадьба';

@@ -1,3 +1,4 @@
+import findIndex from 'lodash/findIndex';
 import groupBy from 'lodash/groupBy';
 import isMatch from 'lodash/isMatch';
 import memoize from 'lodash/memoize';
@@ -14,24 +15,29 @@ const listSearchWords = memoize(({ name, category, keywords, size, layoutId }) =
   ),
 );
 
-const rotateToFeatured = (entries, familyIndex) => {
-  const featuredIndex = entries.findIndex(({ isFeatured }) => isFeatured);
-  const startIndex = featuredIndex === -1 ? familyIndex % entries.length : featuredIndex;
+const rotateToPreferred = (entries, layoutId, fallbackIndex) => {
+  const preferredIndex = findIndex(entries, layoutId ? { layoutId } : { isFeatured: true });
+  const startIndex = preferredIndex === -1 ? fallbackIndex % entries.length : preferredIndex;
   return [...entries.slice(startIndex), ...entries.slice(0, startIndex)];
 };
 
 /**
  * Returns the catalog entries that have the fields of `where` and a word starting with each word
- * of `search`. One entry of every family comes first, so that neighbours look different.
+ * of `search`. One entry of every family comes first, so that neighbours look different:
+ * the one with `layoutId`, by default its featured layout.
  */
-export const searchCatalog = ({ where = {}, search = '', isOnePerFamily = false }) => {
+export const searchCatalog = ({ where = {}, search = '', layoutId, isOnePerFamily = false }) => {
   const prefixes = splitWords(search).filter(Boolean);
   const entries = BUILT_IN_CATALOG.filter(
     (entry) =>
       isMatch(entry, where) &&
       prefixes.every((prefix) => listSearchWords(entry).some((word) => word.startsWith(prefix))),
   );
-  const rounds = zip(...Object.values(groupBy(entries, 'familyId')).map(rotateToFeatured));
+  const rounds = zip(
+    ...Object.values(groupBy(entries, 'familyId')).map((familyEntries, index) =>
+      rotateToPreferred(familyEntries, layoutId, index),
+    ),
+  );
   return rounds
     .slice(0, isOnePerFamily ? 1 : undefined)
     .flat()

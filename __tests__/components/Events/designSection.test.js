@@ -1,5 +1,5 @@
 import { screen } from '@testing-library/react-native';
-import { buildOwnDesign } from '../../../test/designFactory';
+import { buildDesign } from '../../../test/designFactories';
 import { buildEvent } from '../../../test/factories';
 import { pressButton, pressByRole, renderApp } from '../../../test/renderApp';
 
@@ -28,8 +28,20 @@ test('the picker offers only designs of the print size', async () => {
   expect(screen.queryByLabelText(/(4×6|Square|Story) · \d photo/)).toBeNull();
 });
 
+test('the picker shows each family in the event’s layout', async () => {
+  await renderSection({ printSize: '4x6', designId: 'builtin:desert-arch:collage-3' });
+
+  await pressButton('Change design');
+
+  expect(screen.getByLabelText('Deco Gold, 4×6 · 3 photos, Collage')).toBeVisible();
+  expect(screen.getByLabelText('Desert Arch, 4×6 · 3 photos, Collage, selected')).toBeVisible();
+});
+
 test('the picker hides an owner’s design of another size', async () => {
-  await renderSection({ printSize: '2x6', designs: [buildOwnDesign({ size: '4x6' })] });
+  await renderSection({
+    printSize: '2x6',
+    designs: [buildDesign({ name: 'Harbor Hall', size: '4x6', accentColor: '#12355B' })],
+  });
   await pressButton('Change design');
 
   await pressByRole('tab', 'Mine');
@@ -38,7 +50,7 @@ test('the picker hides an owner’s design of another size', async () => {
 });
 
 test('an owner’s design can be chosen', async () => {
-  const design = buildOwnDesign({ size: '4x6' });
+  const design = buildDesign({ name: 'Harbor Hall', size: '4x6', accentColor: '#12355B' });
   const { saveEvent } = await renderSection({ printSize: '4x6', designs: [design] });
   await pressButton('Change design');
   await pressByRole('tab', 'Mine');
