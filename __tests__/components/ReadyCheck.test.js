@@ -1,6 +1,7 @@
 import { screen } from '@testing-library/react-native';
 import { Platform } from 'react-native';
 import { choosePrinter, enterPin, renderReadyCheck, takePhoto } from '../../test/boothActions';
+import { BACKGROUND_LAYER, buildDesign, PHOTO_LAYER } from '../../test/designFactories';
 import { advanceTime, fillField, pressButton } from '../../test/renderApp';
 
 test('the event is not live until the booth starts', async () => {
@@ -38,22 +39,22 @@ test.each([
   expect(await screen.findByText('Tap to start')).toBeVisible();
 });
 
-test('a design picture that is not on the device is a warning', async () => {
-  const box = { x: 0, y: 0, w: 600, h: 400 };
-  const design = {
-    id: 'design',
-    size: '4x6',
-    accentColor: '#55704F',
-    layers: [
-      { id: 'photo', type: 'photo', slotIndex: 0, ...box },
-      { id: 'overlay', type: 'image', assetId: 'overlay', ...box },
-    ],
+test.each([
+  ['design picture', { designId: 'design' }],
+  ['soundtrack', { modes: ['photo', 'slowmo'], videoSettings: { slowmoSoundtrackId: 'song' } }],
+  [
+    'backdrop',
+    { modes: ['photo', 'greenscreen'], stillSettings: { backgroundAssetIds: ['file'] } },
+  ],
+])('a %s that is not on the device is a warning', async (_, eventFields) => {
+  const layers = [{ ...BACKGROUND_LAYER, assetId: 'file' }, PHOTO_LAYER];
+  const records = {
+    design: [buildDesign({ id: 'design', layers })],
+    soundtrack: [{ id: 'song', assetId: 'file' }],
+    asset: [{ id: 'file' }],
   };
 
-  await renderReadyCheck(
-    { designId: 'design' },
-    { records: { design: [design], asset: [{ id: 'overlay', kind: 'designImage' }] } },
-  );
+  await renderReadyCheck(eventFields, { records });
 
   expect(await screen.findByText('1 file not on this device yet')).toBeVisible();
 });

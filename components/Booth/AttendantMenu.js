@@ -5,10 +5,11 @@ import { useBackHandler } from '../Common/useBackHandler';
 import Printer from '../Printer';
 import PrinterAlignment from '../Printer/PrinterAlignment';
 import PrintQueue from '../Printer/PrintQueue';
+import Storage from '../Storage';
 import Overview from './AttendantMenu/Overview';
 import RecentCaptures from './AttendantMenu/RecentCaptures';
 
-const SCREENS = { Overview, Printer, PrinterAlignment, PrintQueue, RecentCaptures };
+const SCREENS = { Overview, Printer, PrinterAlignment, PrintQueue, RecentCaptures, Storage };
 const IDLE_TIMEOUT_MS = 120000;
 
 /**

@@ -1,42 +1,11 @@
 import { useState } from 'react';
-import { FormProvider, useForm } from 'react-hook-form';
 import { describeSheetsLeft } from '../../tools/printing/describePrinting';
-import Button from '../Common/Button';
+import FormSheet from '../Common/FormSheet';
 import FormTextField from '../Common/FormTextField';
 import ListRow from '../Common/ListRow';
-import Sheet from '../Common/Sheet';
 
 const SHEET_COUNT_RULES = {
-  validate: (text) => /^\d{1,4}$/.test(text.trim()) || 'Enter a whole number up to 9999.',
-};
-
-const PaperCounterSheet = ({ sheetsLeft, onChange, onClose }) => {
-  const form = useForm({ defaultValues: { sheetCount: '' } });
-  const saveCount = (sheetCount) => {
-    onChange(sheetCount);
-    onClose();
-  };
-
-  return (
-    <FormProvider {...form}>
-      <Sheet title="Paper counter" onClose={onClose}>
-        <FormTextField
-          name="sheetCount"
-          label="Sheets in the printer"
-          hint="Boothlight counts down as it prints. Set it again after each refill."
-          inputMode="numeric"
-          rules={SHEET_COUNT_RULES}
-        />
-        <Button
-          title="Save"
-          onPress={form.handleSubmit(({ sheetCount }) => saveCount(Number(sheetCount)))}
-        />
-        {sheetsLeft !== null && (
-          <Button variant="plain" title="Stop counting" onPress={() => saveCount(null)} />
-        )}
-      </Sheet>
-    </FormProvider>
-  );
+  validate: (text) => /^\d{0,4}$/.test(text.trim()) || 'Enter a whole number up to 9999.',
 };
 
 const PaperCounterRow = ({ sheetsLeft, onChange }) => {
@@ -50,11 +19,22 @@ const PaperCounterRow = ({ sheetsLeft, onChange }) => {
         onPress={() => setIsOpen(true)}
       />
       {isOpen && (
-        <PaperCounterSheet
-          sheetsLeft={sheetsLeft}
-          onChange={onChange}
+        <FormSheet
+          title="Paper counter"
+          defaultValues={{ sheetCount: String(sheetsLeft ?? '') }}
+          submitTitle="Save"
+          onSubmit={({ sheetCount }) => onChange(sheetCount.trim() ? Number(sheetCount) : null)}
           onClose={() => setIsOpen(false)}
-        />
+        >
+          <FormTextField
+            name="sheetCount"
+            label="Sheets in the printer"
+            hint="Set it again after each refill. Leave it empty to stop counting."
+            inputMode="numeric"
+            selectTextOnFocus
+            rules={SHEET_COUNT_RULES}
+          />
+        </FormSheet>
       )}
     </>
   );

@@ -1,7 +1,7 @@
-import { StyleSheet, View } from 'react-native';
+import compact from 'lodash/compact';
+import { StyleSheet } from 'react-native';
 import { DESIGN_SIZES } from '../../constants/designSizes';
 import { ACTIVE_PRINT_STATUSES, PRINT_STATUSES } from '../../constants/printing';
-import { spacing } from '../../constants/theme';
 import { useAction } from '../../tools/contexts/FeedbackContext';
 import { usePrintQueue } from '../../tools/contexts/PrintQueueContext';
 import { useRecord } from '../../tools/contexts/useLiveQuery';
@@ -9,10 +9,9 @@ import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { formatAge } from '../../tools/dates';
 import { formatCount, joinDetails } from '../../tools/formatting';
 import { describePrintError } from '../../tools/printing/describePrinting';
-import AppText from '../Common/AppText';
 import Button from '../Common/Button';
-import CaptureThumbnail from '../Common/CaptureThumbnail';
-import Card from '../Common/Card';
+import CaptureListRow from '../Common/CaptureListRow';
+import ListCard from '../Common/ListCard';
 
 /** Returns `{title, runCommand}`, or null. Only the device that runs a job cancels or retries it. */
 const getJobAction = (printQueue, job, isLocal) => {
@@ -33,38 +32,29 @@ const PrintJobCard = ({ job }) => {
   const action = getJobAction(usePrintQueue(), job, isLocal);
   const [runAction] = useAction(() => action.runCommand(job));
   const { label, tone } = PRINT_STATUSES[job.status];
-  const outcome = describeOutcome(job);
+  const details = joinDetails(
+    DESIGN_SIZES[job.size].label,
+    job.copies > 1 && formatCount(job.copies, 'copy', 'copies'),
+    formatAge(job.createdAt),
+    !isLocal && 'another device',
+  );
 
   return (
-    <Card style={styles.card}>
-      <View style={styles.thumbnail}>{capture && <CaptureThumbnail capture={capture} />}</View>
-      <View style={styles.text}>
-        <AppText variant="bodyStrong" tone={tone}>
-          {label}
-        </AppText>
-        {Boolean(outcome) && (
-          <AppText variant="caption" tone="textSecondary" numberOfLines={3}>
-            {outcome}
-          </AppText>
-        )}
-        <AppText variant="caption" tone="textMuted">
-          {joinDetails(
-            DESIGN_SIZES[job.size].label,
-            job.copies > 1 && formatCount(job.copies, 'copy', 'copies'),
-            formatAge(job.createdAt),
-            !isLocal && 'another device',
-          )}
-        </AppText>
-      </View>
-      {action && <Button variant="secondary" title={action.title} onPress={runAction} />}
-    </Card>
+    <ListCard style={styles.card}>
+      <CaptureListRow
+        capture={capture}
+        icon="print-outline"
+        title={label}
+        tone={tone}
+        subtitle={compact([describeOutcome(job), details]).join('\n')}
+        trailing={action && <Button variant="secondary" title={action.title} onPress={runAction} />}
+      />
+    </ListCard>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, flexDirection: 'row', alignItems: 'center', padding: spacing.md },
-  thumbnail: { width: 64, height: 64 },
-  text: { flex: 1 },
+  card: { flexGrow: 1 },
 });
 
 export default PrintJobCard;

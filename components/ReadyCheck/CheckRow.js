@@ -1,4 +1,5 @@
-import { View } from 'react-native';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../constants/theme';
 import Button from '../Common/Button';
 import Icon from '../Common/Icon';
 import ListRow from '../Common/ListRow';
@@ -11,7 +12,7 @@ const CheckRow = ({ icon, title, detail, isPassed, action }) => (
     subtitle={detail}
     trailing={
       <>
-        {action && <Button variant="plain" {...action} />}
+        {action && <Button variant="plain" style={styles.action} {...action} />}
         <View accessible role="img" aria-label={`${title}: ${isPassed ? 'OK' : 'warning'}`}>
           <Icon
             name={isPassed ? 'checkmark-circle' : 'alert-circle'}
@@ -23,5 +24,9 @@ const CheckRow = ({ icon, title, detail, isPassed, action }) => (
     }
   />
 );
+
+const styles = StyleSheet.create({
+  action: { marginVertical: -spacing.xs },
+});
 
 export default CheckRow;

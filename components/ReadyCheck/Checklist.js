@@ -63,7 +63,7 @@ const Checklist = ({ event, designs, navigation, onStartTest }) => {
               <MicrophoneRow event={event} hasMicrophone={permissions.hasMicrophone} />
               {event.printSize !== 'none' && <PrinterRow navigation={navigation} />}
               <AssetsRow event={event} designs={designs} />
-              <StorageRow />
+              <StorageRow navigation={navigation} />
               <BatteryRow />
               {event.openingHours && <OpeningHoursRow event={event} />}
               <PinRow event={event} />

@@ -45,9 +45,19 @@ export const PrinterRow = ({ navigation }) => {
   );
 };
 
-export const StorageRow = () => (
-  <CheckRow icon="server-outline" title="Storage" {...checkStorage(useFreeSpace())} />
-);
+export const StorageRow = ({ navigation }) => {
+  const check = checkStorage(useFreeSpace());
+  return (
+    <CheckRow
+      icon="server-outline"
+      title="Storage"
+      {...check}
+      action={
+        !check.isPassed && { title: 'Free up', onPress: () => navigation.navigate('Storage') }
+      }
+    />
+  );
+};
 
 export const BatteryRow = () => (
   <CheckRow icon="battery-half-outline" title="Battery" {...checkBattery(useBattery())} />

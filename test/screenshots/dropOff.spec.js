@@ -65,6 +65,11 @@ test('the Ready check, the printer and the attendant menu', async ({
   await saveScreenshot('attendant-capture');
   await device.pressButton('Close');
   await device.pressButton('Back');
+  await device.page.getByRole('switch', { name: 'Pause booth' }).click();
+  await device.pressButton('Back to booth');
+  await saveScreenshot('standby-paused');
+  await openAttendantMenu(device);
+  await device.page.getByRole('switch', { name: 'Pause booth' }).click();
   await device.pressButton('Back to booth');
 
   await device.setControl('Free space', '20 MB');
@@ -76,6 +81,7 @@ test('the Ready check, the printer and the attendant menu', async ({
   await device.expectText('Sieht toll aus!');
   await saveScreenshot('booth-german-review');
   await device.pressButton('Teilen');
+  await device.expectText('Hol dir deine Fotos');
   await saveScreenshot('booth-german-share');
 });
 

@@ -2,17 +2,18 @@ import countBy from 'lodash/countBy';
 import map from 'lodash/map';
 import seedrandom from 'seedrandom';
 import { choosePrinter, renderReadyCheck } from '../boothActions';
-import { advanceTime, pressButton } from '../renderApp';
-import { createVisitLog, runGuestVisit } from './guestVisits';
+import { buildDesign } from '../designFactories';
+import { pressButton } from '../renderApp';
+import { advanceSeconds, createVisitLog, runGuestVisit } from './guestVisits';
 
 const SESSION_COUNT = Number(process.env.SOAK_SESSION_COUNT ?? 500);
 const BASELINE_SESSION_COUNT = 50;
 const SESSIONS_PER_FAULT = 5;
 // Longer than the longest retry delay of the sync queue.
-const SETTLE_DURATION_MS = 320000;
+const SETTLE_DURATION_S = 320;
 
 // An entry that is repeated is more likely.
-const MODE_LABELS = ['Photo'];
+const MODE_LABELS = [...Array(7).fill('Photo'), 'Boomerang', 'Video', '360'];
 const ENDINGS = [
   ...Array(4).fill(['printOnly', 'printAndEmail', 'sendText']).flat(),
   'retakeAndEmail',
@@ -44,7 +45,7 @@ const setFaults = (networkFault, printerCondition) => {
 /** Lets the queues drain, and discards what only the test doubles have recorded. */
 const measureSettledHeap = async () => {
   setFaults(null, 'ready');
-  await advanceTime(SETTLE_DURATION_MS);
+  await advanceSeconds(SETTLE_DURATION_S);
   server.requests.length = 0;
   jest.clearAllMocks();
   global.gc();
@@ -62,7 +63,14 @@ const printSummary = () => {
 
 beforeAll(async () => {
   jest.useFakeTimers();
-  const app = await renderReadyCheck({ dropOffLock: true });
+  const design = buildDesign();
+  const eventFields = {
+    dropOffLock: true,
+    designId: design.id,
+    modes: ['photo', 'boomerang', 'video', 'v360'],
+    videoSettings: { videoDurationS: 5, spinDurationS: 5, spinDelayS: 3 },
+  };
+  const app = await renderReadyCheck(eventFields, { records: { design: [design] } });
   server = app.server;
   printer = app.services.printer;
   await choosePrinter();

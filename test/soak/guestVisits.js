@@ -1,7 +1,7 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
 import { advanceTime, flushPromises } from '../renderApp';
 
-const SHARE_TIMEOUT_MS = 61000;
+const SHARE_TIMEOUT_S = 61;
 // Every guest's email and phone number contain their index.
 const GUEST_DETAIL_PATTERN = /guest\d+@|415555\d{4}/g;
 
@@ -15,9 +15,17 @@ const pressLabel = (label) => pressElement(screen.getByLabelText(label));
 const typeText = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
 
+/** Like `advanceTime`, but it looks for pending renders only once a second, which is faster. */
+export const advanceSeconds = async (secondCount) => {
+  for (let second = 0; second < secondCount; second += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(999));
+    await advanceTime(1);
+  }
+};
+
 const waitForReview = async () => {
   for (let second = 0; second < 60 && !screen.queryByLabelText('Retake'); second += 1) {
-    await advanceTime(1000);
+    await advanceSeconds(1);
   }
 };
 
@@ -84,7 +92,7 @@ const ENDINGS = {
     await openShare(log);
     await typeText('Your email', `guest${index}@example.com`);
     expect(listGuestDetails()).toEqual([`guest${index}@`]);
-    await advanceTime(SHARE_TIMEOUT_MS);
+    await advanceSeconds(SHARE_TIMEOUT_S);
   },
 };
 

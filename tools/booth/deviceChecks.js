@@ -9,7 +9,10 @@ export const MIN_CAPTURE_SPACE_BYTES = 200e6;
 // Each check returns `{detail, isPassed}`, for the Ready check, the attendant and the Dashboard.
 
 export const checkPrinter = ({ printerState, sheetsLeft }) => ({
-  detail: joinDetails(PRINTER_STATES[printerState].label, describeSheetsLeft(sheetsLeft)),
+  detail: joinDetails(
+    PRINTER_STATES[printerState].label,
+    printerState !== 'paper_out' && describeSheetsLeft(sheetsLeft),
+  ),
   isPassed: printerState === 'ready' && (sheetsLeft ?? Infinity) > LOW_PAPER_SHEET_COUNT,
 });
 

@@ -66,7 +66,7 @@ const Overview = ({ navigation }) => {
             <SyncRow />
             <CameraRow />
             <BatteryRow />
-            <StorageRow />
+            <StorageRow navigation={navigation} />
           </ListCard>
         }
       />

@@ -11,7 +11,7 @@ from boothlight.events.service import build_event
 
 
 def seed_records(session: Session, account: Account) -> None:
-    """Add a drop-off. No device runs it, so it soon shows "No signal" and sends its alert."""
+    """Add a drop-off that was set up the day before its event."""
     now = datetime.now(ZoneInfo(account.time_zone))
     fields = EventUpdate(
         name="Alder Street Market",
@@ -32,7 +32,8 @@ def seed_records(session: Session, account: Account) -> None:
             event_id=event.id,
             device_id=uuid4(),
             device_label="iPad Air",
-            last_seen_at=now,
+            # No device reports for it, and a future time keeps it from going silent.
+            last_seen_at=now + timedelta(days=3),
             activity="outside_hours",
             battery_percent=100,
             is_charging=True,
