@@ -1,8 +1,16 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import { buildEvent, EXIT_PIN } from './factories';
 import { advanceTime, pressButton, renderApp } from './renderApp';
 
 const ONE_PHOTO_DESIGN = { printSize: '4x6', designId: 'builtin:eucalyptus:landscape-1' };
+
+/** Like `advanceTime`, but it looks for pending renders only once a second, which is faster. */
+export const advanceSeconds = async (secondCount) => {
+  for (let second = 0; second < secondCount; second += 1) {
+    await act(() => jest.advanceTimersByTimeAsync(999));
+    await advanceTime(1);
+  }
+};
 
 export const enterPin = async (pin) => {
   for (const digit of pin) {

@@ -1,10 +1,10 @@
 import countBy from 'lodash/countBy';
 import map from 'lodash/map';
 import seedrandom from 'seedrandom';
-import { choosePrinter, renderReadyCheck } from '../boothActions';
+import { advanceSeconds, choosePrinter, renderReadyCheck } from '../boothActions';
 import { buildDesign } from '../designFactories';
 import { pressButton } from '../renderApp';
-import { advanceSeconds, createVisitLog, runGuestVisit } from './guestVisits';
+import { createVisitLog, runGuestVisit } from './guestVisits';
 
 const SESSION_COUNT = Number(process.env.SOAK_SESSION_COUNT ?? 500);
 const BASELINE_SESSION_COUNT = 50;

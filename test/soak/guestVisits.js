@@ -1,5 +1,6 @@
 import { act, fireEvent, screen } from '@testing-library/react-native';
-import { advanceTime, flushPromises } from '../renderApp';
+import { advanceSeconds } from '../boothActions';
+import { flushPromises } from '../renderApp';
 
 const SHARE_TIMEOUT_S = 61;
 // Every guest's email and phone number contain their index.
@@ -14,14 +15,6 @@ const pressLabel = (label) => pressElement(screen.getByLabelText(label));
 
 const typeText = (label, text) =>
   act(async () => fireEvent.changeText(screen.getByLabelText(label), text));
-
-/** Like `advanceTime`, but it looks for pending renders only once a second, which is faster. */
-export const advanceSeconds = async (secondCount) => {
-  for (let second = 0; second < secondCount; second += 1) {
-    await act(() => jest.advanceTimersByTimeAsync(999));
-    await advanceTime(1);
-  }
-};
 
 const waitForReview = async () => {
   for (let second = 0; second < 60 && !screen.queryByLabelText('Retake'); second += 1) {

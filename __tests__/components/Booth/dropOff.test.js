@@ -3,7 +3,12 @@ import { useEffect } from 'react';
 import { AppState } from 'react-native';
 import App from '../../../App';
 import photo from '../../../components/Booth/modes/photo';
-import { openAttendantMenu, renderBooth, takePhoto } from '../../../test/boothActions';
+import {
+  advanceSeconds,
+  openAttendantMenu,
+  renderBooth,
+  takePhoto,
+} from '../../../test/boothActions';
 import { advanceTime, pressButton } from '../../../test/renderApp';
 
 const listReports = (server) =>
@@ -42,7 +47,7 @@ describe('the attendant menu', () => {
     await renderBooth();
     await openAttendantMenu();
 
-    await act(() => jest.advanceTimersByTimeAsync(120000));
+    await advanceSeconds(120);
 
     expect(screen.getByText('Tap to start')).toBeVisible();
   });
@@ -115,7 +120,7 @@ describe('recovery', () => {
     services.camera.takePhoto.mockReturnValueOnce(new Promise(() => {}));
     await takePhoto();
 
-    await act(() => jest.advanceTimersByTimeAsync(150000));
+    await advanceSeconds(150);
 
     expect(screen.getByText('That one didn’t come out')).toBeVisible();
   });
@@ -182,7 +187,7 @@ describe('the status report', () => {
   test('is repeated every minute', async () => {
     const { server } = await renderBooth();
 
-    await advanceTime(62000);
+    await advanceSeconds(62);
 
     expect(listReports(server)).toHaveLength(2);
   });
