@@ -1,5 +1,7 @@
 export const MAX_LAYER_COUNT = 100;
 export const MAX_PHOTO_COUNT = 4;
+// Each artwork layer holds its own markup, and Android cannot read a stored value over 2 MB.
+export const MAX_ARTWORK_COUNT = 8;
 export const MAX_LAYER_TEXT_LENGTH = 200;
 
 export const PAPER_COLOR = '#FFFFFF';

@@ -4,7 +4,11 @@ import { useEffect, useEffectEvent, useRef } from 'react';
 import { describeError } from '../../tools/api/errors';
 import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
-import { deleteAssets, pickDesignFields, saveDesign } from '../../tools/designEditor/designStorage';
+import {
+  deleteUnusedAssets,
+  pickDesignFields,
+  saveDesign,
+} from '../../tools/designEditor/designStorage';
 import { useUnsavedChangesGuard } from '../Common/useUnsavedChangesGuard';
 import { useDeleteDesign } from './useDeleteDesign';
 
@@ -36,7 +40,7 @@ export const useDesignPersistence = ({ editor, source, baseUpdatedAt, storeDraft
   };
   const [discardDraft] = useAction(async () => {
     await removeDraft();
-    await deleteAssets(workspace, addedAssetIds);
+    await deleteUnusedAssets(workspace, addedAssetIds);
   });
   const allowLeaving = useUnsavedChangesGuard(hasChanges, discardDraft);
   const showOwnDesigns = () =>

@@ -1,6 +1,6 @@
 import difference from 'lodash/difference';
 import pick from 'lodash/pick';
-import { getRecord } from '../database/records';
+import { getRecord, listRecords } from '../database/records';
 import { deleteAsset } from '../designs/deleteAsset';
 import { listAssetIds } from './layerEdits';
 
@@ -17,8 +17,10 @@ export const getBaseVersion = (queue, design) => {
   return queuedSave ? queuedSave.baseUpdatedAt : design.serverUpdatedAt;
 };
 
-export const deleteAssets = async (workspace, assetIds) => {
-  for (const assetId of assetIds) {
+/** Deletes those of `assetIds` that no saved design shows. */
+export const deleteUnusedAssets = async (workspace, assetIds) => {
+  const designs = await listRecords(workspace.database, 'design');
+  for (const assetId of difference(assetIds, designs.flatMap(listAssetIds))) {
     const asset = await getRecord(workspace.database, 'asset', assetId);
     if (asset) {
       await deleteAsset(workspace, asset);
@@ -34,5 +36,5 @@ export const saveDesign = async (workspace, { designId, design, baseUpdatedAt, a
   } else {
     await store.createRecord('design', design);
   }
-  await deleteAssets(workspace, difference(addedAssetIds, listAssetIds(design)));
+  await deleteUnusedAssets(workspace, addedAssetIds);
 };

@@ -1,4 +1,4 @@
-import { MAX_LAYER_COUNT, MAX_PHOTO_COUNT } from '../../constants/designEditor';
+import { MAX_ARTWORK_COUNT, MAX_LAYER_COUNT, MAX_PHOTO_COUNT } from '../../constants/designEditor';
 
 /** Photos are numbered from the bottom of the stack, which is also the order they are taken in. */
 export const replaceLayers = (design, layers) => {
@@ -23,7 +23,11 @@ export const describeLayerLimit = (design, type) => {
   if (design.layers.length >= MAX_LAYER_COUNT) {
     return `A design can have up to ${MAX_LAYER_COUNT} layers.`;
   }
-  if (type === 'photo' && design.photoSlots >= MAX_PHOTO_COUNT) {
+  const sameTypeCount = design.layers.filter((layer) => layer.type === type).length;
+  if (type === 'artwork' && sameTypeCount >= MAX_ARTWORK_COUNT) {
+    return `A design can have up to ${MAX_ARTWORK_COUNT} layers of built-in artwork.`;
+  }
+  if (type === 'photo' && sameTypeCount >= MAX_PHOTO_COUNT) {
     return `A design can have up to ${MAX_PHOTO_COUNT} photos.`;
   }
   return null;
