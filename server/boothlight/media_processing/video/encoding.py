@@ -1,4 +1,4 @@
-from collections.abc import Iterable
+from collections.abc import Iterable, Mapping
 from pathlib import Path
 
 import av
@@ -19,7 +19,7 @@ def write_mp4(
     size: tuple[int, int],
     frames: Iterable[VideoFrame],
     samples: Samples,
-    encoder_options: dict[str, str],
+    encoder_options: Mapping[str, str] = ENCODER_OPTIONS,
 ) -> None:
     # The audio is encoded first; with no delta limit, the muxer holds it back to interleave it.
     container_options = {"movflags": "+faststart", "max_interleave_delta": "0"}

@@ -3,7 +3,7 @@
 from collections import Counter
 from collections.abc import Callable, Iterator, Sequence
 from contextlib import closing
-from dataclasses import dataclass, field
+from dataclasses import dataclass
 from pathlib import Path
 from tempfile import TemporaryDirectory
 
@@ -14,7 +14,7 @@ from boothlight.media_processing.images import THUMBNAIL_EDGE
 from boothlight.media_processing.video.audio import SAMPLE_RATE, Samples, decode_audio, fit_audio
 from boothlight.media_processing.video.compositor import Compositor
 from boothlight.media_processing.video.decoding import decode_frames
-from boothlight.media_processing.video.encoding import ENCODER_OPTIONS, write_mp4
+from boothlight.media_processing.video.encoding import write_mp4
 from boothlight.media_processing.video.frame_store import FrameStore
 from boothlight.media_processing.video.overlay import Layout
 from boothlight.media_processing.video.planes import round_to_even
@@ -58,7 +58,6 @@ class RenderJob:
     music: Music | None = None
     has_recorded_audio: bool = False
     is_stabilized: bool = False
-    encoder_options: dict[str, str] = field(default_factory=ENCODER_OPTIONS.copy)
 
 
 def schedule_job(job: RenderJob) -> list[ScheduledFrame]:
@@ -160,4 +159,4 @@ def render_video(
 
     samples = build_audio(job, len(schedule) / OUTPUT_FRAME_RATE)
     size = (job.layout.width, job.layout.height)
-    write_mp4(output_path, size, observe_frames(), samples, job.encoder_options)
+    write_mp4(output_path, size, observe_frames(), samples)
