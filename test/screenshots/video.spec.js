@@ -1,4 +1,6 @@
 import { openNewBooth } from '../e2e/support/booth';
+import { API_URL } from '../e2e/support/environment';
+import { openEvent, uploadCapture } from '../e2e/support/galleries';
 import { test } from './support';
 
 const VIDEO_MODES = { modes: ['v360', 'boomerang', 'slowmo', 'video'], defaultMode: 'v360' };
@@ -68,4 +70,17 @@ test('video settings and templates', async ({ account, device, saveScreenshot })
   await device.fillField('Template name', 'The Harbor Lights Fundraiser grand entrance spin');
   await device.pressButton('Save template');
   await saveScreenshot('video-templates-own', { delay: 1500 });
+});
+
+test('a failed render', async ({ account, device, openDevice, saveScreenshot }) => {
+  const event = await account.createEvent(VIDEO_MODES);
+  const capture = await uploadCapture(account, event, { mode: 'v360', content: 'not a video' });
+  await openEvent(device, account, 'Review all');
+  await device.pressButton(/^360/);
+  await device.getButton('Try another template').scrollIntoViewIfNeeded();
+  await saveScreenshot('video-render-failed');
+
+  const guest = await openDevice(device.page.viewportSize());
+  await guest.page.goto(`${API_URL}/c/${capture.guestToken}`);
+  await saveScreenshot('page-video-failed', { page: guest.page });
 });
