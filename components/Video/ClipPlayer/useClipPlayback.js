@@ -3,6 +3,9 @@ import { useVideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
 import { useReversedFrames } from './useReversedFrames';
 
+// A timer that is later than this was suspended with the app, and the missed steps are not replayed.
+const MAX_CATCH_UP_MS = 300;
+
 const useIsLoaded = (video) => {
   const [isLoaded, setIsLoaded] = useState(false);
   useEffect(() => {
@@ -65,7 +68,7 @@ export const useClipPlayback = ({ uri, playback, startsMuted }) => {
       }
       applySegment(video, segment, timeline[segmentIndex - 1]);
       setStepIndex(index);
-      const endTime = startTime + segment.durationS * 1000;
+      const endTime = Math.max(startTime, Date.now() - MAX_CATCH_UP_MS) + segment.durationS * 1000;
       timer = setTimeout(() => playStep(index + 1, endTime), endTime - Date.now());
     };
     music.loop = true;

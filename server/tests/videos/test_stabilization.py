@@ -7,15 +7,20 @@ from hypothesis.strategies import floats
 
 from boothlight.media_processing.video.compositor import Compositor
 from boothlight.media_processing.video.overlay import build_plain_layout
+from boothlight.media_processing.video.stabilization import CameraPath
 from tests.support.clips import decode_images, encode_clip
 
 EDGE = 256
 
 
-def encode_moving_clip(offsets):
+def draw_view(x, y):
     noise = np.random.default_rng(1).integers(0, 255, (40, 60), np.uint8)
     scene = cv2.cvtColor(cv2.resize(noise, (480, 320)), cv2.COLOR_GRAY2RGB)
-    return encode_clip([scene[30 + y :][:EDGE, 30 + x :][:, :EDGE] for x, y in offsets])
+    return scene[30 + y :, 30 + x :][:EDGE, :EDGE]
+
+
+def encode_moving_clip(offsets):
+    return encode_clip([draw_view(x, y) for x, y in offsets])
 
 
 def measure_motion(content):
@@ -39,6 +44,17 @@ def test_steady_pan_is_kept(render_clip):
 
     # The stabilization zoom turns 3 px into 3.24 px.
     assert np.abs(measure_motion(output)[:, 0] + 3.24).max() < 0.4
+
+
+def test_dancing_guests_are_not_taken_for_shake():
+    camera_path = CameraPath()
+
+    for index in range(45):
+        image = draw_view(0, 0)
+        image[40:216, 70:186] = draw_view(round(6 * np.sin(index / 2)), 0)[40:216, 70:186]
+        camera_path.add_frame(index / 30, image[..., 0].copy())
+
+    assert max(abs(camera_path.get_shake(index / 30)[0]) for index in range(45)) < 0.5
 
 
 def test_featureless_recording_is_rendered(render_clip):

@@ -59,7 +59,7 @@ def build_plain_layout(width: int, height: int) -> Layout:
 
 def draw_slot_mask(layout: Layout) -> Image.Image:
     slot = layout.slot
-    full_radius = min(slot.w, slot.h) / 2
+    full_radius = min(slot.w, slot.h, 2 * max(layout.width, layout.height)) / 2
     radii = {"rectangle": 0, "rounded": min(slot.corner_radius, full_radius)}
     left, top, right, bottom, radius = (
         round(value * MASK_SUPERSAMPLING)

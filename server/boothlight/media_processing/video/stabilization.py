@@ -18,6 +18,8 @@ MIN_POINT_COUNT = 6
 MAX_INLIER_ERROR = 0.5
 # Half the width and height of the region where guests stand, as fractions of the frame.
 SUBJECT_EXTENT = (0.22, 0.35)
+# The background is outside the ellipse with these radii.
+BACKGROUND_RADII = (0.34, 0.45)
 
 # x pixels, y pixels and radians about the centre of the frame.
 Motion = NDArray[np.float64]
@@ -46,34 +48,53 @@ def fit_rigid_motion(sources: Plane, targets: Plane) -> Motion:
     return np.array([*(flow - radians * tangents).mean(axis=0), radians])
 
 
-def estimate_motion(previous: Plane, current: Plane) -> Motion:
-    size = np.array(previous.shape[::-1])
-    sources, targets = (points - (size - 1) / 2 for points in track_points(previous, current))
-    if len(sources) < MIN_POINT_COUNT:
-        return NO_MOTION
-    # On a 360 arm, guests and background move differently. A fit that starts from the centre
-    # follows the guests on every frame; alternating between the two layers would add shake.
-    is_central = (np.abs(sources) < size * SUBJECT_EXTENT).all(axis=1)
-    if is_central.sum() < MIN_POINT_COUNT:
-        is_central[:] = True
+def fit_layer_motion(sources: Plane, targets: Plane, is_seed: Plane) -> Motion | None:
+    """Find the dominant motion of the seed points, then refine it with every point that agrees."""
+    if is_seed.sum() < MIN_POINT_COUNT:
+        return None
     matrix, _ = cv2.estimateAffinePartial2D(
-        sources[is_central], targets[is_central], ransacReprojThreshold=0.75 * MAX_INLIER_ERROR
+        sources[is_seed], targets[is_seed], ransacReprojThreshold=0.75 * MAX_INLIER_ERROR
     )
     if matrix is None:
-        return NO_MOTION
+        return None
     errors = np.linalg.norm(sources @ matrix[:, :2].T + matrix[:, 2] - targets, axis=1)
     is_inlier = errors < MAX_INLIER_ERROR
     if is_inlier.sum() < MIN_POINT_COUNT:
-        return NO_MOTION
+        return None
     return fit_rigid_motion(sources[is_inlier], targets[is_inlier])
 
 
+def estimate_motions(previous: Plane, current: Plane) -> list[Motion | None]:
+    """Return the motion of the guests at the centre, and that of the background around them."""
+    size = np.array(previous.shape[::-1])
+    sources, targets = (points - (size - 1) / 2 for points in track_points(previous, current))
+    is_subject = (np.abs(sources) < size * SUBJECT_EXTENT).all(axis=1)
+    is_background = np.linalg.norm(sources / (size * BACKGROUND_RADII), axis=1) > 1
+    return [fit_layer_motion(sources, targets, is_seed) for is_seed in (is_subject, is_background)]
+
+
+class LayerPath:
+    """The cumulative motion of one layer of the scene at each frame."""
+
+    def __init__(self) -> None:
+        self.positions = [NO_MOTION]
+        self.is_tracked = [True]
+        self.velocity = NO_MOTION
+
+    def add_motion(self, motion: Motion | None, interval_s: float) -> None:
+        """A layer that could not be tracked is assumed to keep its velocity."""
+        if motion is not None:
+            self.velocity = motion / interval_s
+        self.positions.append(self.positions[-1] + self.velocity * interval_s)
+        self.is_tracked.append(motion is not None)
+
+
 class CameraPath:
-    """The camera's cumulative motion at each frame, added in ascending time."""
+    """Tracks frames that are added in ascending time."""
 
     def __init__(self) -> None:
         self.times: list[float] = []
-        self.positions: list[Motion] = []
+        self.layers = (LayerPath(), LayerPath())
         self.previous_image: Plane | None = None
 
     def add_frame(self, time_s: float, luma: Plane) -> None:
@@ -81,12 +102,12 @@ class CameraPath:
         while max(image.shape) > MAX_ANALYSIS_EDGE:
             image = cv2.resize(image, None, fx=0.5, fy=0.5, interpolation=cv2.INTER_AREA)
             scale *= 2
-        position = NO_MOTION
         if self.previous_image is not None:
-            motion = estimate_motion(self.previous_image, image)
-            position = self.positions[-1] + motion * (scale, scale, 1)
+            motions = estimate_motions(self.previous_image, image)
+            for layer, motion in zip(self.layers, motions, strict=True):
+                scaled_motion = None if motion is None else motion * (scale, scale, 1)
+                layer.add_motion(scaled_motion, time_s - self.times[-1])
         self.times.append(time_s)
-        self.positions.append(position)
         self.previous_image = image
 
     def get_shake(self, time_s: float) -> Motion:
@@ -99,9 +120,16 @@ class CameraPath:
             bisect_right(self.times, time_s + SMOOTHING_RADIUS_S),
         )
         offsets = np.array(self.times[window]) - time_s
-        if len(offsets) < 3:
+        layers = [layer for layer in self.layers if np.mean(layer.is_tracked[window]) > 0.5]
+        if len(offsets) < 3 or not layers:
             return NO_MOTION
         weights = np.exp(-0.5 * (offsets / SMOOTHING_SIGMA_S) ** 2) * np.gradient(offsets)
-        _, intercept = np.polyfit(offsets, np.array(self.positions[window]), 1, w=np.sqrt(weights))
-        shake: Motion = self.positions[bisect_left(self.times, time_s)] - intercept
+        shakes = [
+            layer.positions[bisect_left(self.times, time_s)]
+            - np.polyfit(offsets, np.array(layer.positions[window]), 1, w=np.sqrt(weights))[1]
+            for layer in layers
+        ]
+        # Shake moves both layers, while dancing or parallax moves one. The median with zero keeps
+        # only the part that both have in common.
+        shake: Motion = np.median([shakes[0], shakes[-1], NO_MOTION], axis=0)
         return shake
