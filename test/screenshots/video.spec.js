@@ -9,6 +9,7 @@ test('a 360 session', async ({ account, device, openDevice, saveScreenshot }) =>
   const videoSettings = { spinTrigger: 'motion', spinDurationS: 5 };
   await openNewBooth({ account, device }, { ...VIDEO_MODES, videoSettings });
   await device.pressButton('360');
+  await device.expectText('Step onto the platform');
   await saveScreenshot('video-spin-waiting');
   await device.setControl('360 arm', 'turning');
   await device.expectText('Recording');
@@ -69,6 +70,8 @@ test('video settings and templates', async ({ account, device, saveScreenshot })
     .click();
   await device.fillField('Template name', 'The Harbor Lights Fundraiser grand entrance spin');
   await device.pressButton('Save template');
+  await device.expectText('Your template');
+  await device.expectText('afterglow');
   await saveScreenshot('video-templates-own', { delay: 1500 });
 });
 

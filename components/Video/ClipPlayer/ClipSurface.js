@@ -7,7 +7,6 @@ import Animated, {
   useSharedValue,
   withTiming,
 } from 'react-native-reanimated';
-import { colors } from '../../../constants/theme';
 import Flash from '../../Booth/Flash';
 import ReversedFrames from './ReversedFrames';
 
@@ -24,7 +23,7 @@ const ClipSurface = ({ video, segment, stepIndex, frames, isPaused }) => {
 
   return (
     <>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, zoomStyle]}>
+      <Animated.View style={[StyleSheet.absoluteFill, zoomStyle]}>
         <VideoView
           player={video}
           contentFit="cover"
@@ -51,7 +50,6 @@ const ClipSurface = ({ video, segment, stepIndex, frames, isPaused }) => {
 };
 
 const styles = StyleSheet.create({
-  backdrop: { backgroundColor: colors.black },
   video: { width: '100%', height: '100%' },
 });
 

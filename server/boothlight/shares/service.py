@@ -63,14 +63,19 @@ def build_share_email(session: Session, share: Share) -> EmailContent | None:
     if capture is None or share.recipient is None:
         return None
     event = session.get_one(Event, share.event_id)
-    default_message = "Thanks for stopping by the booth. Your photos are ready to save and share."
+    noun = "video" if capture.is_clip else "photos"
+    verb = "is" if capture.is_clip else "are"
+    default_message = (
+        f"Thanks for stopping by the booth. Your {noun} {verb} ready to save and share."
+    )
     return render_email(
         recipient=share.recipient,
         branding=load_branding(session, share.account_id, event),
-        subject=event.email_subject or f"Your photos from {event.title}",
+        subject=event.email_subject or f"Your {noun} from {event.title}",
         heading=event.title,
         paragraphs=[event.email_message or default_message],
-        button_label="View your photos",
+        button_label=f"View your {noun}",
         button_url=capture.page_url,
-        image_url=f"{capture.page_url}/thumbnail",
+        # A clip has no poster until it is rendered, and mail clients cache a missing image.
+        image_url=capture.thumbnail_url if capture.is_clip else f"{capture.page_url}/thumbnail",
     )

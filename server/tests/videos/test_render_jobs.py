@@ -109,6 +109,21 @@ def test_guest_page_plays_the_rendered_clip(client, owner, run_tasks):
     assert "<video" in get_page_text(client, capture)
 
 
+def test_email_is_sent_before_the_render(owner, inbox, run_tasks):
+    capture = upload_clip(owner, composition=create_composition(owner, is_uploaded=False))
+    owner.create_record(
+        "share",
+        eventId=capture["eventId"],
+        captureId=capture["id"],
+        channel="email",
+        recipient="ana@example.com",
+    )
+
+    run_tasks()
+
+    assert [message["Subject"] for message in inbox.messages] == ["Your video from Ava & Noah"]
+
+
 def test_render_stores_the_measured_duration_and_frame_rate(owner, run_tasks):
     upload_clip(owner, "slowmo", encode_numbered_clip(1, 60), durationS=4, frameRate=120)
 

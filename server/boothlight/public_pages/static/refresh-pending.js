@@ -10,13 +10,15 @@ const scheduleRefresh = () => {
 // Only the data-refreshed element, if there is one, is replaced, so a video beside it plays on.
 const findContent = (page) => page.querySelector('[data-refreshed]') ?? page.querySelector('main');
 
+const describeState = (page) => `${page.title} ${page.querySelector('h1').textContent}`;
+
 const refreshPage = async () => {
   try {
     const response = await fetch(location.href);
     const page = new DOMParser().parseFromString(await response.text(), 'text/html');
     const content = findContent(page);
-    if (content.querySelector('h1').textContent !== document.querySelector('h1').textContent) {
-      // Another heading is another state, with its own branding in the document head.
+    if (describeState(page) !== describeState(document)) {
+      // Another state has its own branding in the document head.
       location.reload();
     } else if (content.innerHTML !== findContent(document).innerHTML) {
       findContent(document).replaceWith(content);
