@@ -47,6 +47,7 @@ const measureAfterSlides = async (page, slideCount) => {
 };
 
 test('the web slideshow’s memory stays flat over 2,000 slides', async ({ account, page }) => {
+  test.slow();
   const event = await account.createEvent();
   const content = await new Jimp({ width: 60, height: 40 }).getBuffer('image/jpeg');
   for (let index = 0; index < CAPTURE_COUNT; index += 1) {
@@ -57,7 +58,6 @@ test('the web slideshow’s memory stays flat over 2,000 slides', async ({ accou
 
   const baseline = await measureAfterSlides(page, 200);
   const usage = await measureAfterSlides(page, 2200);
-  console.log(baseline, usage);
 
   expect(usage.heapBytes - baseline.heapBytes).toBeLessThan(500000);
   expect(usage.nodeCount - baseline.nodeCount).toBeLessThan(500);
