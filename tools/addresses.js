@@ -16,3 +16,6 @@ export const normalizePhone = (text, country) => {
   const phoneNumber = parsePhoneNumberFromString(text, country);
   return phoneNumber?.isPossible() ? phoneNumber.number : null;
 };
+
+export const formatPhone = (e164Number) =>
+  parsePhoneNumberFromString(e164Number)?.formatInternational() ?? e164Number;

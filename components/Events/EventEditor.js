@@ -5,6 +5,7 @@ import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { getRecord } from '../../tools/database/records';
 import { createEvent, getEditableFields, updateEvent } from '../../tools/events/eventRules';
 import { useScreenSize } from '../../tools/screenSize';
+import { saveEditedSurvey } from '../../tools/surveys';
 import Button from '../Common/Button';
 import Columns from '../Common/Columns';
 import ListCard from '../Common/ListCard';
@@ -27,7 +28,8 @@ const EventEditor = ({ navigation, route }) => {
   const section = openedSection ?? (isWide ? EDITOR_SECTIONS[0] : null);
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
 
-  const [saveEvent, isSaving] = useAction(async (values) => {
+  const [saveEvent, isSaving] = useAction(async (formValues) => {
+    const values = await saveEditedSurvey(store, formValues);
     const currentEvent = await getRecord(database, 'event', event?.id);
     await (currentEvent
       ? updateEvent(store, currentEvent, { initialValues, values })

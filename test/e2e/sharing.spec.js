@@ -1,5 +1,5 @@
 import { generateEmail } from './support/apiAccount';
-import { openNewBooth } from './support/booth';
+import { exitBooth, openNewBooth } from './support/booth';
 import { expect, test } from './support/fixtures';
 import { waitForEmail } from './support/inbox';
 
@@ -44,6 +44,10 @@ test('acceptance 7: the same email twice is one contact', async ({ account, devi
 
   await expect.poll(() => account.listRecords('share')).toHaveLength(2);
   expect(await account.listRecords('contact')).toMatchObject([{ email: 'ana@example.com' }]);
+  await device.pressButton('Done');
+  await exitBooth(device);
+  await device.pressButton('Contacts');
+  await expect(device.page.getByText('ana@example.com')).toHaveCount(1);
 });
 
 test('the QR code shows "Processing" offline, then the photo without a reload', async ({

@@ -39,7 +39,7 @@ const buildFilter = (entity, { where = {}, search = '' }) => {
     ['records.entity = ? AND data IS NOT NULL', entity],
     ...Object.entries(where).map(([field, value]) => buildCondition(field, value)),
     ...normalizeSearchText(search)
-      .split(/\s+/)
+      .split(/[\s().,-]+/)
       .filter(Boolean)
       .map((word) => ['instr(search_text, ?)', word]),
   ];

@@ -1,1 +1,38 @@
-export default { en: {}, es: {}, fr: {}, de: {} };
+export default {
+  en: {
+    progress: 'Question {{number}} of {{total}}',
+    skip: 'Skip',
+    skipAll: 'No thanks',
+    next: 'Next',
+    answer: 'Your answer',
+    rating: '{{value}} out of 5',
+    thanks: 'Thank you!',
+  },
+  es: {
+    progress: 'Pregunta {{number}} de {{total}}',
+    skip: 'Omitir',
+    skipAll: 'No, gracias',
+    next: 'Siguiente',
+    answer: 'Tu respuesta',
+    rating: '{{value}} de 5',
+    thanks: '¡Gracias!',
+  },
+  fr: {
+    progress: 'Question {{number}} sur {{total}}',
+    skip: 'Passer',
+    skipAll: 'Non merci',
+    next: 'Suivant',
+    answer: 'Votre réponse',
+    rating: '{{value}} sur 5',
+    thanks: 'Merci !',
+  },
+  de: {
+    progress: 'Frage {{number}} von {{total}}',
+    skip: 'Überspringen',
+    skipAll: 'Nein, danke',
+    next: 'Weiter',
+    answer: 'Deine Antwort',
+    rating: '{{value}} von 5',
+    thanks: 'Danke!',
+  },
+};

@@ -1,5 +1,6 @@
 from sqlalchemy import ColumnElement, false
 
+from boothlight.contacts.erasure import erase_person
 from boothlight.contacts.models import Contact
 from boothlight.contacts.schemas import ContactCreate, ContactPublic
 from boothlight.contacts.service import merge_contact
@@ -20,6 +21,9 @@ class ContactEntity(EventRowEntity[Contact]):
 
     def finish_upsert(self, context: WriteContext, row: Contact, is_new: bool) -> Contact:
         return merge_contact(context.session, row) if is_new else row
+
+    def prepare_delete(self, context: WriteContext, row: Contact) -> None:
+        erase_person(context.session, row)
 
 
 ENTITIES = [ContactEntity()]

@@ -375,6 +375,36 @@ def upgrade() -> None:
         unique=False,
     )
     op.create_table(
+        "support_requests",
+        sa.Column("id", sa.Uuid(), nullable=False),
+        sa.Column("user_id", sa.Uuid(), nullable=False),
+        sa.Column("subject", sa.Text(), nullable=False),
+        sa.Column("message", sa.Text(), nullable=False),
+        sa.Column("account_id", sa.Uuid(), nullable=False),
+        sa.Column("created_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("updated_at", sa.DateTime(timezone=True), nullable=False),
+        sa.Column("deleted_at", sa.DateTime(timezone=True), nullable=True),
+        sa.Column("server_updated_at", sa.BigInteger(), nullable=False),
+        sa.Column(
+            "field_updated_at",
+            postgresql.JSONB(none_as_null=True, astext_type=sa.Text()),
+            nullable=False,
+        ),
+        sa.ForeignKeyConstraint(
+            ["account_id"],
+            ["accounts.id"],
+            name=op.f("fk_support_requests_account_id"),
+            ondelete="CASCADE",
+        ),
+        sa.PrimaryKeyConstraint("id", name=op.f("pk_support_requests")),
+    )
+    op.create_index(
+        op.f("ix_support_requests_account_id_server_updated_at"),
+        "support_requests",
+        ["account_id", "server_updated_at"],
+        unique=False,
+    )
+    op.create_table(
         "surveys",
         sa.Column("id", sa.Uuid(), nullable=False),
         sa.Column("questions", postgresql.JSONB(astext_type=sa.Text()), nullable=False),
@@ -1051,6 +1081,10 @@ def downgrade() -> None:
     op.drop_table("users")
     op.drop_index(op.f("ix_surveys_account_id_server_updated_at"), table_name="surveys")
     op.drop_table("surveys")
+    op.drop_index(
+        op.f("ix_support_requests_account_id_server_updated_at"), table_name="support_requests"
+    )
+    op.drop_table("support_requests")
     op.drop_index(op.f("ix_soundtracks_account_id_server_updated_at"), table_name="soundtracks")
     op.drop_table("soundtracks")
     op.drop_index(op.f("ix_proposals_status_expires_at"), table_name="proposals")

@@ -67,6 +67,7 @@ def build_payloads(ids):
             "method": "cash",
             "receivedOn": "2027-01-01",
         },
+        "supportRequest": {"subject": "Printer", "message": "It is blinking."},
         "soundtrack": {"title": "Theme", "assetId": ids.get("asset")},
         "videoTemplate": {
             "name": "Spin",

@@ -24,14 +24,14 @@ export const registerAccount = async (accountFields) => {
   });
   const { data: profile } = await http.get('/auth/profile');
 
-  const updateRecord = async (entity, entityId, payload) => {
+  const updateRecord = async (entity, entityId, payload, createdAt = new Date()) => {
     const operation = {
       id: randomUUID(),
       entity,
       entityId,
       op: 'upsert',
       payload,
-      createdAt: new Date(),
+      createdAt,
     };
     const [result] = (
       await http.post('/sync/push', { deviceId: profile.deviceId, ops: [operation] })
@@ -41,7 +41,8 @@ export const registerAccount = async (accountFields) => {
     }
     return result.change.payload;
   };
-  const createRecord = (entity, payload) => updateRecord(entity, randomUUID(), payload);
+  const createRecord = (entity, payload, createdAt) =>
+    updateRecord(entity, randomUUID(), payload, createdAt);
 
   await updateRecord('account', profile.account.id, {
     businessName: 'Golden Hour Booths',

@@ -107,6 +107,43 @@ export class HttpClient {
  * @version 1.0.0
  */
 export class Api extends HttpClient {
+  analytics = {
+    /**
+     * No description
+     *
+     * @tags analytics
+     * @name GetEventAnalytics
+     * @summary Get Event Analytics
+     * @request GET:/analytics/events/{event_id}
+     * @secure
+     */
+    getEventAnalytics: (eventId, params = {}) =>
+      this.request({
+        path: `/analytics/events/${eventId}`,
+        method: "GET",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags analytics
+     * @name GetAccountAnalytics
+     * @summary Get Account Analytics
+     * @request GET:/analytics/account
+     * @secure
+     */
+    getAccountAnalytics: (query, params = {}) =>
+      this.request({
+        path: `/analytics/account`,
+        method: "GET",
+        query: query,
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
   assets = {
     /**
      * No description

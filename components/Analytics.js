@@ -1,0 +1,50 @@
+import moment from 'moment-timezone';
+import { useState } from 'react';
+import { useAccount } from '../tools/contexts/AccountContext';
+import { useCachedRequest } from '../tools/contexts/useCachedRequest';
+import EventLinks from './Analytics/EventLinks';
+import StaleBanner from './Analytics/StaleBanner';
+import YearFigures from './Analytics/YearFigures';
+import Columns from './Common/Columns';
+import ListCard from './Common/ListCard';
+import QueryResult from './Common/QueryResult';
+import Screen from './Common/Screen';
+import StepperRow from './Common/StepperRow';
+
+const FIRST_YEAR = 2000;
+
+const Analytics = ({ navigation }) => {
+  const currentYear = moment.tz(useAccount().timeZone).year();
+  const [year, setYear] = useState(currentYear);
+  const query = useCachedRequest(`analytics/${year}`, (api) =>
+    api.analytics.getAccountAnalytics({ year }),
+  );
+
+  return (
+    <Screen title="Analytics" onBack={navigation.goBack}>
+      <StaleBanner query={query} />
+      <Columns
+        first={
+          <>
+            <ListCard>
+              <StepperRow
+                icon="calendar-outline"
+                title="Year"
+                min={FIRST_YEAR}
+                max={currentYear + 1}
+                value={year}
+                onChange={setYear}
+              />
+            </ListCard>
+            <QueryResult query={query}>
+              {({ months }) => <YearFigures months={months} />}
+            </QueryResult>
+          </>
+        }
+        second={<EventLinks />}
+      />
+    </Screen>
+  );
+};
+
+export default Analytics;

@@ -1,0 +1,72 @@
+import { useState } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { spacing } from '../../../constants/theme';
+import { useScreenSize } from '../../../tools/screenSize';
+import { MAX_ANSWER_LENGTH, RATING_VALUES } from '../../../tools/surveys';
+import AppText from '../../Common/AppText';
+import Icon from '../../Common/Icon';
+import TextField from '../../Common/TextField';
+import Touchable from '../../Common/Touchable';
+import GuestButton from '../GuestButton';
+import { useGuest } from '../GuestContext';
+
+const AnswerInput = ({ question, onInteraction, onAnswer }) => {
+  const { theme, translate } = useGuest();
+  const { isTablet } = useScreenSize();
+  const [text, setText] = useState('');
+
+  if (question.type === 'rating') {
+    return (
+      <View style={styles.stars}>
+        {RATING_VALUES.map((value) => (
+          <Touchable
+            key={value}
+            label={translate('survey.rating', { value })}
+            onPress={() => onAnswer(value)}
+            style={styles.star}
+          >
+            <Icon name="star" size={isTablet ? 96 : 52} color={theme.textColor} />
+            <AppText variant="guestLabel">{value}</AppText>
+          </Touchable>
+        ))}
+      </View>
+    );
+  }
+  if (question.type === 'choice') {
+    return (
+      <View style={styles.column}>
+        {question.options.map((option) => (
+          <GuestButton key={option} title={option} onPress={() => onAnswer(option)} />
+        ))}
+      </View>
+    );
+  }
+  return (
+    <View style={styles.column}>
+      <TextField
+        isLarge
+        isLabelHidden
+        multiline
+        label={translate('survey.answer')}
+        placeholder={translate('survey.answer')}
+        value={text}
+        maxLength={MAX_ANSWER_LENGTH}
+        autoCorrect={false}
+        focusColor={theme.textColor}
+        onChangeText={(nextText) => {
+          setText(nextText);
+          onInteraction();
+        }}
+      />
+      <GuestButton title={translate('survey.next')} onPress={() => onAnswer(text.trim())} />
+    </View>
+  );
+};
+
+const styles = StyleSheet.create({
+  stars: { flexDirection: 'row', justifyContent: 'center' },
+  star: { flex: 1, maxWidth: 128, alignItems: 'center' },
+  column: { width: '100%', maxWidth: 520, alignSelf: 'center', gap: spacing.md },
+});
+
+export default AnswerInput;

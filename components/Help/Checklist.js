@@ -1,0 +1,89 @@
+import { useNavigation } from '@react-navigation/native';
+import { StyleSheet, View } from 'react-native';
+import { colors, spacing } from '../../constants/theme';
+import { useAccount } from '../../tools/contexts/AccountContext';
+import { useRecords } from '../../tools/contexts/useLiveQuery';
+import { useDeviceSetting } from '../../tools/contexts/WorkspaceContext';
+import { PRINTER_SETTING } from '../../tools/printing/printerSettings';
+import AppText from '../Common/AppText';
+import Icon from '../Common/Icon';
+import ListCard from '../Common/ListCard';
+import ListRow from '../Common/ListRow';
+import ProgressBar from '../Common/ProgressBar';
+import Section from '../Common/Section';
+
+const useHasRecord = (entity, where) => useRecords(entity, { where, limit: 1 }).data?.length > 0;
+
+const Checklist = () => {
+  const navigation = useNavigation();
+  const { logoAssetId, exitPin } = useAccount();
+  const [printer] = useDeviceSetting(PRINTER_SETTING);
+  const steps = [
+    { title: 'Add your logo', isDone: Boolean(logoAssetId), screenName: 'Settings' },
+    { title: 'Create an event', isDone: useHasRecord('event'), screenName: 'EventEditor' },
+    { title: 'Choose an exit PIN', isDone: Boolean(exitPin), screenName: 'Settings' },
+    {
+      title: 'Take your first capture',
+      isDone: useHasRecord('capture'),
+      screenName: 'Tabs',
+      params: { screen: 'Events' },
+    },
+    { title: 'Connect a printer', isDone: Boolean(printer), screenName: 'Printer' },
+    {
+      title: 'Make a design your own',
+      isDone: useHasRecord('design'),
+      screenName: 'Tabs',
+      params: { screen: 'Designs' },
+    },
+    {
+      title: 'Publish your portfolio',
+      isDone: useHasRecord('portfolio', { published: true }),
+      screenName: 'Portfolio',
+    },
+    {
+      title: 'Send a proposal',
+      isDone: useHasRecord('proposal', { sentAt: { not: null } }),
+      screenName: 'ProposalBuilder',
+    },
+  ];
+  const doneCount = steps.filter(({ isDone }) => isDone).length;
+
+  return (
+    <Section title="Getting started">
+      <ListCard>
+        <View style={styles.progress}>
+          <AppText variant="captionStrong" tone="textSecondary">
+            {doneCount} of {steps.length} done
+          </AppText>
+          <ProgressBar
+            label="Getting started"
+            fraction={doneCount / steps.length}
+            color={colors.success}
+          />
+        </View>
+        {steps.map(({ title, isDone, screenName, params }) => (
+          <ListRow
+            key={title}
+            title={title}
+            label={`${title}: ${isDone ? 'done' : 'to do'}`}
+            tone={isDone ? 'textMuted' : 'text'}
+            leading={
+              <Icon
+                name={isDone ? 'checkmark-circle' : 'ellipse-outline'}
+                tone={isDone ? 'success' : 'textMuted'}
+                size={24}
+              />
+            }
+            onPress={() => navigation.navigate(screenName, params, { pop: true })}
+          />
+        ))}
+      </ListCard>
+    </Section>
+  );
+};
+
+const styles = StyleSheet.create({
+  progress: { gap: spacing.sm, paddingVertical: spacing.lg },
+});
+
+export default Checklist;

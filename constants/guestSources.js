@@ -1,0 +1,5 @@
+export const GUEST_SOURCES = {
+  booth: 'Booth',
+  station: 'Sharing station',
+  virtual: 'Virtual booth',
+};
