@@ -37,7 +37,7 @@ const loadOverview = async (database, today) => {
   };
 };
 
-const Dashboard = () => {
+const Dashboard = ({ navigation }) => {
   const account = useAccount();
   const isOwner = useIsOwner();
   const today = getToday(account.timeZone);
@@ -51,7 +51,7 @@ const Dashboard = () => {
       refreshControl={useSyncRefreshControl()}
     >
       <OfflineBanner />
-      <LowSpaceBanner />
+      <LowSpaceBanner onFreeUp={() => navigation.navigate('Storage')} />
       {isOwner && <TextsToSendBanner />}
       {isOwner && <LiveBooths />}
       <QueryResult query={overviewQuery}>

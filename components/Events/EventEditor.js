@@ -7,10 +7,10 @@ import { createEvent, getEditableFields, updateEvent } from '../../tools/events/
 import { useScreenSize } from '../../tools/screenSize';
 import { saveEditedSurvey } from '../../tools/surveys';
 import Button from '../Common/Button';
-import Columns from '../Common/Columns';
 import ListCard from '../Common/ListCard';
 import Screen from '../Common/Screen';
 import Section from '../Common/Section';
+import SplitView from '../Common/SplitView';
 import SubScreen from '../Common/SubScreen';
 import { useUnsavedChangesGuard } from '../Common/useUnsavedChangesGuard';
 import BasicFields from './EventEditor/BasicFields';
@@ -64,6 +64,7 @@ const EventEditor = ({ navigation, route }) => {
         <Screen
           title={event ? 'Edit event' : 'New event'}
           onBack={navigation.goBack}
+          isScrollable={!isWide}
           footer={
             <Button
               title="Save event"
@@ -72,16 +73,19 @@ const EventEditor = ({ navigation, route }) => {
             />
           }
         >
-          <Columns
-            first={mainColumn}
-            second={
-              isWide && (
+          {isWide ? (
+            <SplitView
+              first={mainColumn}
+              secondKey={section.title}
+              second={
                 <Section title={section.title}>
                   <section.Fields />
                 </Section>
-              )
-            }
-          />
+              }
+            />
+          ) : (
+            mainColumn
+          )}
         </Screen>
       </SubScreen>
     </FormProvider>

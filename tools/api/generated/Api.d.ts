@@ -2032,6 +2032,58 @@ export interface StillSettings {
    */
   hiddenEffectIds?: string[];
 }
+/** SupportRequestCreate */
+export interface SupportRequestCreate {
+  /**
+   * Subject
+   * @minLength 1
+   * @maxLength 80
+   */
+  subject: string;
+  /**
+   * Message
+   * @minLength 1
+   * @maxLength 20000
+   */
+  message: string;
+}
+/** SupportRequestPublic */
+export interface SupportRequestPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Subject
+   * @minLength 1
+   * @maxLength 80
+   */
+  subject: string;
+  /**
+   * Message
+   * @minLength 1
+   * @maxLength 20000
+   */
+  message: string;
+}
 /**
  * SurveyAnswer
  * It carries the question as it was asked, so it stays readable after an edit.
@@ -2345,6 +2397,11 @@ export interface VideoTemplateUpdate {
    */
   overlayDesignId?: string | null;
 }
+/** AccountAnalytics */
+export interface AccountAnalytics {
+  /** Months */
+  months: MonthTotals[];
+}
 /** AccountDeletion */
 export interface AccountDeletion {
   /**
@@ -2444,6 +2501,29 @@ export interface ErrorDetail {
 export interface ErrorResponse {
   error: ErrorDetail;
 }
+/** EventAnalytics */
+export interface EventAnalytics {
+  /** Sessioncount */
+  sessionCount: number;
+  /** Capturecount */
+  captureCount: number;
+  /** Printcount */
+  printCount: number;
+  /** Sharecount */
+  shareCount: number;
+  /** Contactcount */
+  contactCount: number;
+  /** Sharedcapturecount */
+  sharedCaptureCount: number;
+  /** Capturesbymode */
+  capturesByMode: Record<string, number>;
+  /** Capturesbyhour */
+  capturesByHour: Record<string, number>;
+  /** Sharesbychannel */
+  sharesByChannel: Record<string, number>;
+  /** Surveyresults */
+  surveyResults: QuestionResult[];
+}
 /** Health */
 export interface Health {
   /**
@@ -2466,6 +2546,25 @@ export interface LoginRequest {
    */
   password: string;
   device?: DeviceCreate;
+}
+/** MonthTotals */
+export interface MonthTotals {
+  /** Month */
+  month: string;
+  /** Eventcount */
+  eventCount: number;
+  /** Sessioncount */
+  sessionCount: number;
+  /** Capturecount */
+  captureCount: number;
+  /** Printcount */
+  printCount: number;
+  /** Sharecount */
+  shareCount: number;
+  /** Contactcount */
+  contactCount: number;
+  /** Bookedcentsbycurrency */
+  bookedCentsByCurrency: Record<string, number>;
 }
 /** OperationResult */
 export interface OperationResult {
@@ -2605,6 +2704,19 @@ export interface PushRequest {
 export interface PushResponse {
   /** Results */
   results: OperationResult[];
+}
+/** QuestionResult */
+export interface QuestionResult {
+  /** Questiontext */
+  questionText: string;
+  /** Type */
+  type: "rating" | "choice" | "text";
+  /** Answercount */
+  answerCount: number;
+  /** Countsbyvalue */
+  countsByValue: Record<string, number>;
+  /** Latesttexts */
+  latestTexts: string[];
 }
 /** RecapCreate */
 export interface RecapCreate {
@@ -2781,6 +2893,41 @@ export declare class HttpClient<SecurityDataType = unknown> {
 export declare class Api<
   SecurityDataType extends unknown,
 > extends HttpClient<SecurityDataType> {
+  analytics: {
+    /**
+     * No description
+     *
+     * @tags analytics
+     * @name GetEventAnalytics
+     * @summary Get Event Analytics
+     * @request GET:/analytics/events/{event_id}
+     * @secure
+     */
+    getEventAnalytics: (
+      eventId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<EventAnalytics>>;
+    /**
+     * No description
+     *
+     * @tags analytics
+     * @name GetAccountAnalytics
+     * @summary Get Account Analytics
+     * @request GET:/analytics/account
+     * @secure
+     */
+    getAccountAnalytics: (
+      query: {
+        /**
+         * Year
+         * @min 2000
+         * @max 3000
+         */
+        year: number;
+      },
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<AccountAnalytics>>;
+  };
   assets: {
     /**
      * No description
