@@ -53,7 +53,7 @@ export default {
   accentColor: '#E3BC5C',
   margins: { top: 14, side: 14, bottom: 16, stripBottom: 220 },
   photoStyle: { shape: 'rounded', cornerRadius: 24, borderColor: '#FFFDF6', borderWidth: 9 },
-  title: { font: 'limelight', fontSize: 116, color: '#F7E1A0' },
+  title: { font: 'limelight', fontSize: 116, lineHeight: 1.05, color: '#F7E1A0' },
   date: { ...DATE_STYLES.condensed, color: '#FFFDF6' },
   drawBackdrop: (frame) => [
     drawGlow(frame.centerX, frame.bandTop, 900, '#177A54AA'),

@@ -14,7 +14,14 @@ export default {
   backgroundColor: '#FFFFFF',
   accentColor: '#8C8577',
   margins: { bottom: 20, stripBottom: 60, text: 110 },
-  title: { font: 'playfair', fontSize: 96, color: INK, letterSpacing: 0.16, isUppercase: true },
+  title: {
+    font: 'playfair',
+    fontSize: 96,
+    lineHeight: 1.05,
+    color: INK,
+    letterSpacing: 0.16,
+    isUppercase: true,
+  },
   date: { ...DATE_STYLES.serif, font: 'playfair', fontSize: 34, color: '#4A4A4A' },
   drawBackdrop: (frame) => [
     [

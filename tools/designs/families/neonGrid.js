@@ -61,6 +61,7 @@ export default {
   title: {
     font: 'monoton',
     fontSize: 124,
+    lineHeight: 1.05,
     color: '#FFD9F7',
     letterSpacing: 0.07,
     isUppercase: true,

@@ -36,7 +36,14 @@ export default {
   backgroundColor: '#0C0C0D',
   accentColor: RED,
   margins: { top: 40, bottom: 44, stripBottom: 80, text: 110 },
-  title: { font: 'jakarta', fontSize: 92, color: WHITE, letterSpacing: 0.14, isUppercase: true },
+  title: {
+    font: 'jakarta',
+    fontSize: 92,
+    lineHeight: 1.05,
+    color: WHITE,
+    letterSpacing: 0.1,
+    isUppercase: true,
+  },
   date: { ...DATE_STYLES.mono, color: '#B8B8B4' },
   drawDecoration: (frame) => {
     const { x, y, w } = frame.photoArea;
