@@ -6,7 +6,7 @@ import Section from '../../Common/Section';
 import { useFormValue } from '../../Common/useFormValue';
 import NumberField from '../NumberField';
 
-const PRESETS = [0, 25, 50, 100].map((value) => ({ value, label: value ? `${value}%` : 'None' }));
+const PRESETS = [0, 25, 50, 100].map((value) => ({ value, label: `${value}%` }));
 const CUSTOM = 'custom';
 
 const parseDeposit = (text) => parseInteger(text, { min: 0, max: 100 });

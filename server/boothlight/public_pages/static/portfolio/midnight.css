@@ -70,3 +70,17 @@ h2 {
   letter-spacing: 0.12em;
   text-transform: uppercase;
 }
+
+@media (max-width: 700px) {
+  .hero-pictures {
+    flex-wrap: wrap;
+  }
+  .hero-pictures img {
+    aspect-ratio: 5 / 4;
+  }
+  .hero-pictures img:first-child {
+    flex-basis: 100%;
+    order: -2;
+    max-width: none;
+  }
+}
