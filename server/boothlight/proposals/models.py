@@ -29,7 +29,9 @@ class Proposal(SyncedRow):
         "event_name",
         "venue",
         "message",
+        "terms",
         "accepted_name",
+        "accepted_terms",
         "decline_reason",
     )
 

@@ -24,6 +24,7 @@ class FeaturedMedia:
 
     url: str
     thumbnail_url: str
+    is_still: bool
     is_video: bool
     width: int | None
     height: int | None
@@ -34,6 +35,7 @@ def build_featured_media(portfolio: Portfolio, capture: Capture, query: str) -> 
     return FeaturedMedia(
         url=url + query,
         thumbnail_url=f"{url}/thumbnail{query}",
+        is_still=capture.media_type in ("image/jpeg", "image/png"),
         is_video=(capture.media_type or "").startswith("video/"),
         width=capture.width,
         height=capture.height,

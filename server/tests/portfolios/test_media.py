@@ -1,5 +1,9 @@
+from uuid import UUID
+
 import pytest
 
+from boothlight.captures.models import Capture
+from boothlight.core.database import open_transaction
 from tests.support.images import build_jpeg
 from tests.support.portfolios import create_portfolio, publish_portfolio, set_published
 
@@ -34,6 +38,15 @@ def get_exposure(client, portfolio, capture):
 
 def test_featured_capture_is_public(client, portfolio, capture):
     assert get_exposure(client, portfolio, capture) == (True, 200, 200)
+
+
+def test_featured_clip_has_a_video_player(client, portfolio, capture):
+    with open_transaction() as session:
+        session.get_one(Capture, UUID(capture["id"])).media_type = "video/mp4"
+
+    html = client.get(portfolio["pageUrl"]).text
+
+    assert f'<video src="{portfolio["pageUrl"]}/media/{capture["id"]}"' in html
 
 
 def test_unselected_capture_is_private(owner, client, portfolio):

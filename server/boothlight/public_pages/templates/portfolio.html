@@ -38,7 +38,8 @@
     </div>
     {% if media %}
     <div class="hero-pictures">
-      {% for item in media[:3] %}<img src="{{ item.thumbnail_url }}" alt="">{% endfor %}
+      {# A strip's thumbnail is 240 px wide, too small for the hero. #}
+      {% for item in media[:3] %}<img src="{{ item.url if item.is_still else item.thumbnail_url }}" alt="">{% endfor %}
     </div>
     {% endif %}
   </section>
