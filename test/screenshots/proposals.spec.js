@@ -68,12 +68,13 @@ test('proposal list and detail', async ({ account, device, openDevice, saveScree
   await saveScreenshot('proposal-detail-long-name');
   await device.pressButton('Back');
   await device.pressButton(/^Priya Shah/);
+  await device.expectText('Deposit paid');
   await saveScreenshot('proposal-detail-paid');
   await device.pressButton('Record a payment');
   await device.fillField('Amount', '100');
   await saveScreenshot('proposal-record-payment');
   await device.pressButton('Save payment');
-  await device.getText('Sales tax').scrollIntoViewIfNeeded();
+  await device.getText('$100.00').scrollIntoViewIfNeeded();
   await saveScreenshot('proposal-detail-payments');
 });
 
@@ -100,7 +101,7 @@ test('proposal page', async ({ account, device: client, saveScreenshot }) => {
 
 test('expired proposal of the demo business', async ({ device, saveScreenshot }) => {
   await device.signIn({ email: 'owner@goldenhour.example', password: 'golden-hour-demo' });
-  await device.expectText('1 new inquiry');
+  await device.expectText(/^\$.* open$/);
   await saveScreenshot('dashboard-bookings');
   await device.openTab('Proposals');
   await device.openTab('Expired');
