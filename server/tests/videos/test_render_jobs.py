@@ -1,73 +1,29 @@
 from datetime import UTC, datetime, timedelta
 from uuid import UUID
 
-import numpy as np
 import pytest
-from PIL import Image
 
-from boothlight.captures.models import Capture
-from boothlight.core.database import open_transaction
 from boothlight.core.storage import resolve_media_path
 from boothlight.videos import rendering
-from boothlight.videos.built_ins import get_soundtrack_path
 from boothlight.videos.tasks import enqueue_due_renders
 from tests.support.clips import (
     build_tone,
     decode_frame_numbers,
-    decode_samples,
     encode_music,
     encode_numbered_clip,
     find_pitch,
 )
-from tests.support.images import encode_image
+from tests.support.renders import (
+    LAYER_IMAGE,
+    correlate_with_soundtrack,
+    create_composition,
+    download_media,
+    get_page_text,
+    load_capture,
+    upload_clip,
+)
 
 LOCATION = "+48.8584+002.2945/"
-LAYER_IMAGE = encode_image(Image.new("RGBA", (160, 64)), "PNG")
-
-
-def create_composition(owner, is_uploaded=True):
-    asset = owner.create_record("asset", kind="composition")
-    if is_uploaded:
-        owner.upload_file("assets", asset, LAYER_IMAGE)
-    return {
-        "inputHash": "hash",
-        "width": 160,
-        "height": 64,
-        "backgroundAssetId": asset["id"],
-        "overlayAssetId": asset["id"],
-        "slots": [{"x": 0, "y": 8, "w": 160, "h": 48}],
-    }
-
-
-def upload_clip(owner, mode="video", content=None, composition=None, settings=(), **fields):
-    composition = composition or create_composition(owner)
-    event = owner.create_event(
-        singlePhotoComposition=composition,
-        videoComposition=composition,
-        videoSettings=dict(settings),
-    )
-    capture = owner.create_capture(event, mode=mode, **fields)
-    response = owner.upload_file("captures", capture, content or encode_numbered_clip(2))
-    assert response.status_code == 200, response.text
-    return capture
-
-
-def load_capture(capture):
-    with open_transaction() as session:
-        return session.get_one(Capture, UUID(capture["id"]))
-
-
-def download_media(client, capture):
-    return client.get(f"/c/{capture['guestToken']}/media").content
-
-
-def get_page_text(client, capture):
-    return client.get(f"/c/{capture['guestToken']}").text
-
-
-def correlate_with_soundtrack(content, soundtrack_id):
-    soundtrack = decode_samples(get_soundtrack_path(soundtrack_id).read_bytes())
-    return np.corrcoef(decode_samples(content)[:40000], soundtrack[:40000])[0, 1]
 
 
 @pytest.fixture
@@ -258,59 +214,3 @@ def test_server_error_fails_the_render_after_10_attempts(owner, run_tasks_after,
 
     assert attempted_ids.count(capture["id"]) == 10
     assert load_capture(capture).render_error == "server_error"
-
-
-def test_owner_renders_again_with_another_template(client, owner, run_tasks):
-    capture = upload_clip(owner, "v360")
-    run_tasks()
-
-    owner.post(f"/captures/{capture['id']}/render", json={"templateId": "builtin:whiplash"})
-    run_tasks()
-
-    assert correlate_with_soundtrack(download_media(client, capture), "builtin:afterglow") > 0.95
-
-
-def test_second_render_removes_the_files_of_the_first(owner, run_tasks):
-    capture = upload_clip(owner)
-    run_tasks()
-
-    owner.post(f"/captures/{capture['id']}/render", json={})
-    run_tasks()
-
-    directory = resolve_media_path(load_capture(capture).media_directory)
-    assert sorted(path.name[:6] for path in directory.iterdir()) == ["poster", "render", "upload"]
-
-
-def test_new_request_stops_the_render_in_progress(owner):
-    capture = upload_clip(owner)
-    claim = rendering.claim_capture(UUID(capture["id"]))
-
-    owner.post(f"/captures/{capture['id']}/render", json={})
-
-    with pytest.raises(rendering.RenderSupersededError):
-        rendering.render_claimed_capture(claim)
-
-
-def test_only_the_accounts_owner_may_request_a_render(client, owner, operator, other_owner):
-    path = f"/captures/{upload_clip(owner)['id']}/render"
-
-    responses = [caller.post(path, json={}) for caller in (client, operator, other_owner)]
-
-    assert [response.status_code for response in responses] == [401, 403, 404]
-
-
-def test_render_cannot_use_another_accounts_composition(owner, other_owner):
-    capture = upload_clip(owner)
-
-    response = owner.post(
-        f"/captures/{capture['id']}/render", json={"composition": create_composition(other_owner)}
-    )
-
-    assert response.status_code == 404
-
-
-@pytest.mark.parametrize(("mode", "expected_status"), [("photo", 422), ("video", 409)])
-def test_render_needs_an_uploaded_recording(owner, mode, expected_status):
-    capture = owner.create_capture(owner.create_event(), mode=mode)
-
-    assert owner.post(f"/captures/{capture['id']}/render", json={}).status_code == expected_status
