@@ -38,10 +38,10 @@ export default {
   margins: { top: 40, bottom: 44, stripBottom: 80, text: 110 },
   title: {
     font: 'jakarta',
-    fontSize: 92,
-    lineHeight: 1.05,
+    fontSize: 96,
+    lineHeight: 1,
     color: WHITE,
-    letterSpacing: 0.1,
+    letterSpacing: 0.14,
     isUppercase: true,
   },
   date: { ...DATE_STYLES.mono, color: '#B8B8B4' },
