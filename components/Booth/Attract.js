@@ -103,7 +103,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
-  wrappedModes: { flexWrap: 'wrap', maxWidth: 900, alignSelf: 'center' },
+  wrappedModes: { flexWrap: 'wrap' },
 });
 
 export default Attract;
