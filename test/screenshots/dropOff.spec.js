@@ -52,6 +52,7 @@ test('the Ready check, the printer and the attendant menu', async ({
   await device.expectText('Printed · Print again');
   await device.setControl('Printer', 'out of paper');
   await device.pressButton('Printed · Print again');
+  await device.expectText('Out of paper · In line');
   await saveScreenshot('booth-out-of-paper');
   await device.pressButton('Done');
   await openAttendantMenu(device);
