@@ -16,6 +16,11 @@ import { smsComposer } from './tools/native/smsComposer';
 import { videoFrameExtractor } from './tools/native/videoFrameExtractor';
 import { viewCapture } from './tools/native/viewCapture';
 
+// Cleartext traffic is enabled for IPP printers, so the system would not refuse an HTTP server.
+if (!__DEV__ && !API_URL?.startsWith('https://')) {
+  throw new Error(`A release build requires an HTTPS URL, but EXPO_PUBLIC_API_URL=${API_URL}.`);
+}
+
 const services = {
   apiUrl: API_URL,
   battery,

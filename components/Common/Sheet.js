@@ -21,7 +21,10 @@ const Sheet = ({ title, onClose, isScrollable = true, children }) => {
       supportedOrientations={['portrait', 'landscape']}
       onRequestClose={onClose}
     >
-      <KeyboardAvoidingView behavior="padding" style={[styles.scrim, isTablet && styles.centered]}>
+      <KeyboardAvoidingView
+        behavior="padding"
+        style={[styles.scrim, isTablet && styles.centered, { paddingTop: insets.top }]}
+      >
         <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
         <View
           style={[

@@ -8,6 +8,9 @@ const FRAME_HEIGHT_EMS = 2.4;
 // Android draws no shadow with a radius of 0.
 const MIN_SHADOW_RADIUS = 0.01;
 
+// Android's text layout throws on a font size of 0, which a collapsed canvas would produce.
+const MIN_FONT_SIZE = 0.1;
+
 /** The lengths of `shadow` are in ems. */
 const getShadowStyle = ({ color, x = 0, y = 0, blur = 0 }, fontSize) => ({
   textShadowColor: color,
@@ -18,7 +21,7 @@ const getShadowStyle = ({ color, x = 0, y = 0, blur = 0 }, fontSize) => ({
 const TextLayer = ({ layer, scale, event }) => {
   const { align = 'center', letterSpacing = 0, lineHeight = LINE_HEIGHT } = layer;
   const { lines, fontSize: outputFontSize } = fitText(fillTextFields(layer.text, event), layer);
-  const fontSize = outputFontSize * scale;
+  const fontSize = Math.max(outputFontSize * scale, MIN_FONT_SIZE);
   // The padding keeps room for swashes on the aligned side; the other side absorbs rounding.
   const lineStyle = {
     color: layer.color,

@@ -18,12 +18,17 @@ const NAVIGATION_THEME = {
   },
 };
 
+// From iOS 26, a rightward drag anywhere goes back by default, including one on a slider.
+const DEFAULT_SCREEN_OPTIONS = { headerShown: false, fullScreenGestureEnabled: false };
+// The editor's left handles are inside the area of the edge swipe.
+const SCREEN_OPTIONS = { DesignEditor: { gestureEnabled: false } };
+
 const RootNavigator = () => (
   <NavigationContainer theme={NAVIGATION_THEME}>
-    <Stack.Navigator screenOptions={{ headerShown: false }}>
+    <Stack.Navigator screenOptions={DEFAULT_SCREEN_OPTIONS}>
       <Stack.Screen name="Tabs" component={TabNavigator} />
       {listStackScreens(useRole()).map(([name, component]) => (
-        <Stack.Screen key={name} name={name} component={component} />
+        <Stack.Screen key={name} name={name} component={component} options={SCREEN_OPTIONS[name]} />
       ))}
     </Stack.Navigator>
   </NavigationContainer>

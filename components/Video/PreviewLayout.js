@@ -8,7 +8,11 @@ const PreviewLayout = ({ preview, children }) => {
   return (
     <View style={[styles.layout, isWide && styles.row]}>
       <View style={isWide && styles.fill}>{preview}</View>
-      <ScrollView style={styles.fill} contentContainerStyle={styles.content}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        style={styles.fill}
+        contentContainerStyle={styles.content}
+      >
         {children}
       </ScrollView>
     </View>

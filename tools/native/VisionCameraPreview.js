@@ -19,6 +19,9 @@ const useWidestDevice = (facing) => {
   return useCameraDevices().find(isUltraWide) ?? defaultDevice;
 };
 
+// CameraX cancels a zoom request while its session starts or is reconfigured. The camera still works.
+const isCancellation = (error) => error.message.includes('OperationCanceledException');
+
 const VisionCameraPreview = ({
   ref,
   facing,
@@ -66,7 +69,11 @@ const VisionCameraPreview = ({
           implementationMode="compatible"
           resizeMode="cover"
           onStarted={onReady}
-          onError={onError}
+          onError={(error) => {
+            if (!isCancellation(error)) {
+              onError(error);
+            }
+          }}
           {...sessionProps}
         />
       </View>

@@ -28,7 +28,11 @@ const BottomPanel = ({ onEditText }) => {
         </View>
         <LayerActions onEditText={onEditText} />
       </View>
-      <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.controls}>
+      <ScrollView
+        alwaysBounceVertical={false}
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.controls}
+      >
         <section.Controls key={layer.id} />
       </ScrollView>
     </View>

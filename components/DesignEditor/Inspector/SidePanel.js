@@ -13,7 +13,12 @@ const SidePanel = ({ onEditText }) => {
   const { layer } = useEditor();
   return (
     <View style={styles.panel}>
-      <ScrollView key={layer.id} style={styles.controls} contentContainerStyle={styles.content}>
+      <ScrollView
+        key={layer.id}
+        keyboardShouldPersistTaps="handled"
+        style={styles.controls}
+        contentContainerStyle={styles.content}
+      >
         <View style={styles.header}>
           <AppText role="heading" variant="heading" numberOfLines={1} style={styles.name}>
             {layer.type === 'background' ? 'Design' : getLayerName(layer)}

@@ -54,6 +54,8 @@ const RecipientForm = ({ capture, channel, onInteraction }) => {
         focusColor={theme.textColor}
         inputMode={channel === 'email' ? 'email' : 'tel'}
         enterKeyHint="done"
+        // The selection menu reaches the owner's clipboard, a web search and the share sheet.
+        contextMenuHidden
         onChangeText={(text) => {
           updateForm({ text });
           onInteraction();

@@ -52,6 +52,7 @@ const AnswerInput = ({ question, onInteraction, onAnswer }) => {
         value={text}
         maxLength={MAX_ANSWER_LENGTH}
         autoCorrect={false}
+        contextMenuHidden
         focusColor={theme.textColor}
         onChangeText={(nextText) => {
           setText(nextText);
