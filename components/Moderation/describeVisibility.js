@@ -13,7 +13,7 @@ const APPROVED = {
 };
 const PENDING = {
   icon: 'cloud-upload-outline',
-  title: 'On its way',
+  title: 'Arriving',
   subtitle: 'Approved, and shown as soon as it is ready.',
 };
 const HIDDEN = {
