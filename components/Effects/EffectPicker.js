@@ -1,6 +1,6 @@
 import { LinearGradient } from 'expo-linear-gradient';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, radii, sizes, spacing } from '../../constants/theme';
+import { colors, radii, spacing } from '../../constants/theme';
 import { findChoice, getChoiceName, listOfferedChoices } from '../../tools/effects/effectChoices';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
@@ -25,22 +25,18 @@ const EffectPicker = ({ state: { plan, options }, dispatch }) => {
     <>
       <LinearGradient colors={SHADE_COLORS} style={styles.shade} />
       <GuestScreen isTransparent style={styles.screen}>
-        <View style={styles.header}>
-          <IconButton
-            isLarge
-            icon="close"
-            label={translate('booth.cancel')}
-            onPress={() => dispatch({ type: 'sessionEnded' })}
-            style={styles.pill}
-          />
-          <View style={[styles.pill, styles.title]}>
-            <AppText role="heading" variant="guestBody" tone="textSecondary" numberOfLines={1}>
-              {translate(`effects.titles.${plan.modeId}`)}
-            </AppText>
-            <AppText variant="subtitle" numberOfLines={1}>
-              {getChoiceName(selectedChoice, translate)}
-            </AppText>
-          </View>
+        <IconButton
+          isLarge
+          icon="close"
+          label={translate('booth.cancel')}
+          onPress={() => dispatch({ type: 'sessionEnded' })}
+          style={[styles.pill, styles.cancelButton]}
+        />
+        <View style={[styles.pill, styles.title]}>
+          <AppText role="heading" variant="guestBody" tone="textSecondary" isCentered>
+            {translate(`effects.titles.${plan.modeId}`)} ·{' '}
+            <AppText variant="guestLabel">{getChoiceName(selectedChoice, translate)}</AppText>
+          </AppText>
         </View>
         <View style={[styles.controls, isLandscape && styles.row]}>
           <ScrollView
@@ -81,21 +77,10 @@ const EffectPicker = ({ state: { plan, options }, dispatch }) => {
 
 const styles = StyleSheet.create({
   shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '30%' },
-  screen: { justifyContent: 'space-between' },
-  header: {
-    flexDirection: 'row',
-    alignItems: 'center',
-    justifyContent: 'space-between',
-    gap: spacing.sm,
-  },
-  pill: { borderRadius: radii.card, backgroundColor: colors.scrim },
-  title: {
-    flexShrink: 1,
-    minHeight: sizes.guestTarget,
-    alignItems: 'flex-end',
-    justifyContent: 'center',
-    paddingHorizontal: spacing.lg,
-  },
+  screen: { gap: spacing.md },
+  pill: { borderRadius: radii.pill, backgroundColor: colors.scrim },
+  cancelButton: { marginBottom: 'auto' },
+  title: { alignSelf: 'center', paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
   controls: { alignItems: 'center', gap: spacing.lg },
   row: { flexDirection: 'row' },
   carousel: { alignSelf: 'stretch', flexGrow: 0 },

@@ -15,7 +15,7 @@ const FILL_STYLE = { position: 'absolute', width: '100%', height: '100%', object
 
 const GREEN_SCREEN_PHOTOS = [require('../../test/fixtures/green-screen-portrait.png')];
 const LIVE_FRAME_WIDTH = 800;
-const LIVE_FRAME_INTERVALS_MS = { VIDEO: 50, IMG: 400 };
+const LIVE_FRAME_INTERVALS_MS = { VIDEO: 50, IMG: 1000 };
 
 const getSampleUri = (index) => {
   const photos = sourceControl.getValue() === 'green screen' ? GREEN_SCREEN_PHOTOS : SAMPLE_PHOTOS;

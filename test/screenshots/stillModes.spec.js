@@ -12,6 +12,8 @@ const pickChoice = (device, name) => device.page.getByRole('radio', { name, exac
 
 test('effect pickers', async ({ account, device, saveScreenshot }) => {
   await openNewBooth({ account, device }, EVENT_FIELDS);
+  // Headless Chromium draws the live view with no GPU.
+  test.slow();
   await saveScreenshot('stills-attract');
   for (const [modeLabel, choiceName, source] of [
     ['Glam', 'Black and white', 'green screen'],

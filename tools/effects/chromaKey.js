@@ -5,40 +5,40 @@ import { drawShader } from './shaders';
 
 // Keeps sensor noise in near-black pixels from reading as a saturated colour.
 const BLACK_OFFSET = 0.15;
-// The part of the range from grey to `transparentMatch` in which alpha falls from 1 to 0.
-const SOFT_EDGE_FRACTION = 0.75;
+// Alpha falls from 1 to 0 as `match` rises from 0.25 to 1.
+const EDGE_SLOPE = 4 / 3;
 
 /*
- * Chroma is divided by brightness, so shadows and creases match the key. `match` is 1 at the key
- * colour, 0 at grey and negative at hues more than 45° away. Spill removal limits the key's
- * channel to the larger of the other two.
+ * `projection` gives a colour's distances inside the two sides of a 90° wedge of hues around the
+ * key, and its brightness. Dividing by brightness makes shadows and creases match the key. Spill
+ * removal limits `keyChannel` to the larger of the other two channels.
  */
-const KEY_SHADER = `
+const buildKeyShader = (keyChannel, otherChannel) => `
 uniform shader photo;
-uniform float3 alongAxis;
-uniform float3 acrossAxis;
-uniform float3 otherChannels;
-uniform float transparentMatch;
+uniform float3x3 projection;
 
 half4 main(float2 point) {
-  float3 color = photo.eval(point).rgb;
-  float along = dot(color, alongAxis);
-  float across = abs(dot(color, acrossAxis));
-  float match = (along - across) / (color.r + color.g + color.b + ${BLACK_OFFSET});
-  float alpha = saturate((1.0 - match / transparentMatch) / ${SOFT_EDGE_FRACTION});
-  float3 others = color * otherChannels;
-  return half4(min(color, max(max(others.r, others.g), others.b)), 1) * alpha;
+  half4 color = photo.eval(point);
+  float3 projected = color.rgb * projection;
+  float match = min(projected.x, projected.y) / (projected.z + ${BLACK_OFFSET});
+  color.${keyChannel} = min(color.${keyChannel}, max(color.r, color.${otherChannel}));
+  return color * saturate((1.0 - match) * ${EDGE_SLOPE});
 }`;
 
-const buildKeyUniforms = (keyColor) => {
-  const { r, g, b } = tinycolor(keyColor).toRgb();
+const GREEN_KEY_SHADER = buildKeyShader('g', 'b');
+const BLUE_KEY_SHADER = buildKeyShader('b', 'g');
+
+// A colour of the key's hue is fully transparent from `minSaturation` times the key's saturation.
+const buildProjection = ({ r, g, b }, minSaturation) => {
   const sum = r + g + b;
   const chroma = [r, g, b].map((value) => (value - sum / 3) / (sum + BLACK_OFFSET * 255));
   const squaredLength = Math.max(Math.hypot(...chroma) ** 2, 1e-4);
-  const [x, y, z] = chroma.map((value) => value / squaredLength);
+  const alongAxis = chroma.map((value) => value / squaredLength / minSaturation);
+  const [x, y, z] = alongAxis;
   // The cross product with the grey axis is the perpendicular direction in the chroma plane.
   const acrossAxis = [y - z, z - x, x - y].map((value) => value / Math.sqrt(3));
-  return [x, y, z, ...acrossAxis, ...(g > b ? [1, 0, 1] : [1, 1, 0])];
+  const getSideAxis = (sign) => alongAxis.map((value, index) => value + sign * acrossAxis[index]);
+  return [...getSideAxis(1), ...getSideAxis(-1), 1, 1, 1];
 };
 
 export const sampleKeyColor = (photo) =>
@@ -50,9 +50,7 @@ export const sampleKeyColor = (photo) =>
 
 /** Draws `photo` with `keyColor` transparent. A higher `strength` (0 to 1) removes more. */
 export const drawKeyed = (canvas, photo, { keyColor, strength }) => {
-  const transparentMatch = 0.85 - 0.5 * strength;
-  drawShader(canvas, photo, KEY_SHADER, [
-    ...buildKeyUniforms(keyColor),
-    transparentMatch,
-  ]);
+  const key = tinycolor(keyColor).toRgb();
+  const source = key.g > key.b ? GREEN_KEY_SHADER : BLUE_KEY_SHADER;
+  drawShader(canvas, photo, { source, uniforms: buildProjection(key, 0.85 - 0.5 * strength) });
 };

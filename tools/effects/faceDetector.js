@@ -94,7 +94,7 @@ export const getFaceDetector = memoize((modelRuntime) => {
   };
 
   return {
-    /** One model run, for a live frame. */
+    /** One model run, which is fast enough for a live frame. */
     detectQuickly: async (photo) =>
       selectFaces(await detectInRegion(photo, getWholeRegion(getBounds(photo)))),
 

@@ -3,7 +3,7 @@ import { drawFaceParts, drawShapes } from './artwork/drawShapes';
 import { scatterItems } from './artwork/shapes';
 import { createGradePaint } from './colorGrade';
 import { getDistance } from './faceModel';
-import { getBounds, runWithDisposal } from './images';
+import { drawImage, getBounds, runWithDisposal } from './images';
 
 // The width of a sprite and of a preset's lighting, in artwork units.
 const ARTWORK_EDGE = 100;
@@ -42,7 +42,7 @@ const drawParticles = (canvas, particles, { width, height, faces, timeS }) => {
 export const drawFilter = (canvas, photo, { preset, faces, timeS }) => {
   const { grade, buildLighting, particles, parts = {} } = preset;
   const { width, height } = getBounds(photo);
-  runWithDisposal((track) => canvas.drawImage(photo, 0, 0, track(createGradePaint(grade))));
+  runWithDisposal((track) => drawImage(canvas, photo, { paint: track(createGradePaint(grade)) }));
   if (buildLighting) {
     drawShapes(canvas, buildLighting, { scale: height / ARTWORK_EDGE, scaleX: width / height });
   }

@@ -5,8 +5,9 @@ export const MAX_GIF_BYTES = 1.5e6;
 
 // Tried in order until the file fits in MAX_GIF_BYTES.
 const COLOR_COUNTS = [256, 96, 32, 16];
-// A prime, so that the sample does not line up with the image's columns.
-const SAMPLE_STRIDE = 53;
+// Quantizing takes time quadratic in the number of colours, so it gets about 4,000 pixels. The
+// stride is a prime, so that the sample does not line up with the image's columns.
+const SAMPLE_STRIDE = 521;
 
 const yieldToEventLoop = () => new Promise((resolve) => setTimeout(resolve, 0));
 
@@ -24,7 +25,7 @@ const samplePixels = (frames) => {
 const encodeWithPalette = async ({ frames, width, height, frameMs }, palette, finishStep) => {
   const encoder = GIFEncoder();
   for (const [index, frame] of frames.entries()) {
-    const colorIndexes = applyPalette(frame, palette, 'rgb565');
+    const colorIndexes = applyPalette(frame, palette);
     await finishStep();
     encoder.writeFrame(colorIndexes, width, height, {
       palette: index === 0 ? palette : null,
@@ -51,8 +52,8 @@ export const encodeGif = async ({ onProgress, ...animation }) => {
 
   let bytes;
   for (const colorCount of COLOR_COUNTS) {
-    // One palette for all frames avoids flicker. Quantizing rgb565 is too slow without a JIT.
-    const palette = quantize(sample, colorCount, { format: 'rgb444' });
+    // One palette for all frames avoids flicker.
+    const palette = quantize(sample, colorCount);
     await finishStep();
     bytes = await encodeWithPalette(animation, palette, finishStep);
     if (bytes.length <= MAX_GIF_BYTES) {

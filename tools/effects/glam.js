@@ -1,3 +1,4 @@
+import { FilterMode } from '@shopify/react-native-skia';
 import { createGradePaint } from './colorGrade';
 import { createImage, drawImage, runWithDisposal } from './images';
 import { drawShader } from './shaders';
@@ -8,7 +9,7 @@ export const GLAM_LOOKS = [
     // Weighting red, like an orange lens filter, brightens and evens skin.
     grade: {
       saturation: 0,
-      contrast: 1.1,
+      contrast: 1.2,
       lift: [0.01, 0.01, 0.01],
       lumaWeights: [0.45, 0.47, 0.08],
     },
@@ -34,19 +35,19 @@ uniform float faceScale;
 uniform float strength;
 
 const int TAP_COUNT = 20;
-const float GOLDEN_ANGLE = 2.399963;
+// A rotation by the golden angle, which spreads the taps evenly over a disc.
+const float2x2 TAP_ROTATION = float2x2(-0.737369, 0.67549, -0.67549, -0.737369);
 const float3 LUMA = float3(0.299, 0.587, 0.114);
 const float2 FACE_RADII = float2(135, 185);
 
 half4 main(float2 point) {
-  float radius = faceScale * (6.0 + 5.0 * strength);
+  float2 spoke = float2(faceScale * (6.0 + 5.0 * strength) / sqrt(float(TAP_COUNT)), 0);
   float3 sum = float3(0);
   float minLuma = 1;
   float maxLuma = 0;
   for (int index = 0; index < TAP_COUNT; index++) {
-    float angle = float(index) * GOLDEN_ANGLE;
-    float reach = radius * sqrt((float(index) + 0.5) / float(TAP_COUNT));
-    float3 color = photo.eval(point + reach * float2(cos(angle), sin(angle))).rgb;
+    spoke = TAP_ROTATION * spoke;
+    float3 color = photo.eval(point + spoke * sqrt(float(index) + 0.5)).rgb;
     float luma = dot(color, LUMA);
     sum += color;
     minLuma = min(minLuma, luma);
@@ -75,7 +76,11 @@ const drawSmoothing = (canvas, photo, { face: { anchors, scale, angle }, strengt
     const layer = createImage({ width: LAYER_EDGE, height: LAYER_EDGE }, (layerCanvas) => {
       layerCanvas.scale(LAYER_EDGE / span, LAYER_EDGE / span);
       layerCanvas.translate(-target.x, -target.y);
-      drawShader(layerCanvas, photo, SMOOTHING_SHADER, uniforms);
+      drawShader(layerCanvas, photo, {
+        source: SMOOTHING_SHADER,
+        uniforms,
+        filterMode: FilterMode.Nearest,
+      });
     });
     drawImage(canvas, track(layer), { target, paint });
   });
@@ -84,6 +89,6 @@ const drawSmoothing = (canvas, photo, { face: { anchors, scale, angle }, strengt
 export const drawGlam = (canvas, photo, { faces, grade, strength }) =>
   runWithDisposal((track) => {
     const paint = track(createGradePaint(grade));
-    canvas.drawImage(photo, 0, 0, paint);
+    drawImage(canvas, photo, { paint });
     faces.forEach((face) => drawSmoothing(canvas, photo, { face, strength, paint }));
   });

@@ -78,7 +78,7 @@ export const renderPixels = (size, draw) =>
   runWithDisposal((track) => readPixels(track(createImage(size, draw))));
 
 // Native drawImageRect ignores mipmaps, which aliases a photo that is scaled far down.
-export const drawImage = (canvas, image, { target, paint = null }) => {
+export const drawImage = (canvas, image, { target = getBounds(image), paint = null } = {}) => {
   canvas.save();
   canvas.translate(target.x, target.y);
   canvas.scale(target.width / image.width(), target.height / image.height());
@@ -93,9 +93,9 @@ export const getCoverRect = (content, container) => {
 };
 
 /** Fills `size` with the centre of `image`, as a design's photo slot does. */
-export const drawCover = (canvas, image, { width, height }, paint) => {
+export const drawCover = (canvas, image, { width, height }) => {
   const size = { width: Math.round(width), height: Math.round(height) };
-  drawImage(canvas, image, { target: getCoverRect(getBounds(image), size), paint });
+  drawImage(canvas, image, { target: getCoverRect(getBounds(image), size) });
 };
 
 export const cropImage = (image, size, { isMirrored = false } = {}) =>

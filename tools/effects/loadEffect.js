@@ -6,14 +6,14 @@ import { drawKeyed, sampleKeyColor } from './chromaKey';
 import { getFaceDetector } from './faceDetector';
 import { drawFilter } from './filters';
 import { drawGlam } from './glam';
-import { drawCover, getBounds, loadImage } from './images';
+import { drawCover, drawImage, getBounds, loadImage } from './images';
 import { getStillSettings } from './stillSettings';
 
 // A photo is still taken when the face model fails.
-const findFaces = async (modelRuntime, photo, { isLive }) => {
+const findFaces = async (modelRuntime, photo, { isPrecise }) => {
   const { detectQuickly, detectPrecisely } = getFaceDetector(modelRuntime);
   try {
-    return { faces: await (isLive ? detectQuickly : detectPrecisely)(photo) };
+    return { faces: await (isPrecise ? detectPrecisely : detectQuickly)(photo) };
   } catch (error) {
     console.warn('Face detection failed.', error);
     return { faces: [], hasFailed: true };
@@ -38,7 +38,7 @@ const loadGreenScreen = async (choice, context) => {
     analyzePhoto: async (photo) => ({ keyColor: settings.keyColor ?? sampleKeyColor(photo) }),
     drawPhoto: (canvas, photo, { keyColor }) => {
       if (!keyColor) {
-        canvas.drawImage(photo, 0, 0);
+        drawImage(canvas, photo);
         return;
       }
       if (image) {
@@ -68,7 +68,7 @@ const EFFECT_LOADERS = {
   }),
   mask: ({ parts }) => ({
     drawPhoto: (canvas, photo, { faces }) => {
-      canvas.drawImage(photo, 0, 0);
+      drawImage(canvas, photo);
       drawFaceParts(canvas, parts, faces);
     },
   }),
@@ -80,7 +80,9 @@ const EFFECT_LOADERS = {
  * `dispose()`. `context` has `event`, `services` and `workspace`.
  */
 export const loadEffect = async (modeId, choice, context) => ({
-  analyzePhoto: (photo, options) => findFaces(context.services.modelRuntime, photo, options),
+  // Only artwork that is attached to a face needs its exact pose.
+  analyzePhoto: (photo, { isLive }) =>
+    findFaces(context.services.modelRuntime, photo, { isPrecise: !isLive && 'parts' in choice }),
   dispose: noop,
   ...(await EFFECT_LOADERS[modeId](choice, context)),
 });

@@ -5,10 +5,10 @@ import { getBounds, runWithDisposal } from './images';
 const compileShader = memoize((source) => Skia.RuntimeEffect.Make(source));
 
 /** Fills the bounds of `photo` with the SkSL `source`, whose only child shader is `photo`. */
-export const drawShader = (canvas, photo, source, uniforms) =>
+export const drawShader = (canvas, photo, { source, uniforms, filterMode = FilterMode.Linear }) =>
   runWithDisposal((track) => {
     const photoShader = track(
-      photo.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, FilterMode.Nearest, MipmapMode.None),
+      photo.makeShaderOptions(TileMode.Clamp, TileMode.Clamp, filterMode, MipmapMode.None),
     );
     const paint = track(Skia.Paint());
     paint.setAntiAlias(false);

@@ -1,9 +1,16 @@
 import { Skia, TileMode } from '@shopify/react-native-skia';
 import { fitSize } from '../fitSize';
-import { centerSize, createImage, drawCover, drawImage, runWithDisposal } from './images';
+import {
+  centerSize,
+  createImage,
+  cropImage,
+  drawCover,
+  drawImage,
+  runWithDisposal,
+} from './images';
 
 const BACKDROP_WIDTH = 96;
-const BACKDROP_BLUR_SIGMA = 5;
+const BACKDROP_BLUR_SIGMA = 7;
 const ROUND_SHAPES = ['circle', 'arch'];
 
 // Returns the largest centred size with `aspectRatio` whose corners the slot's shape leaves whole.
@@ -27,10 +34,11 @@ const drawBlurredCover = (canvas, image, size) =>
       ),
     );
     const blurSize = { width: BACKDROP_WIDTH, height: (BACKDROP_WIDTH * size.height) / size.width };
+    const thumbnail = track(cropImage(image, blurSize));
     const draw = (blurCanvas) => {
       // The blur fades to transparent at the edges, so it needs the image underneath.
-      drawCover(blurCanvas, image, blurSize);
-      drawCover(blurCanvas, image, blurSize, paint);
+      blurCanvas.drawImage(thumbnail, 0, 0);
+      blurCanvas.drawImage(thumbnail, 0, 0, paint);
     };
     drawCover(canvas, track(createImage(blurSize, draw)), size);
   });
@@ -38,10 +46,12 @@ const drawBlurredCover = (canvas, image, size) =>
 /** Returns an image of the size of `slot` that shows all of `image`, over a blurred copy. */
 export const createUncroppedPhoto = (image, slot) => {
   const size = { width: slot.w, height: slot.h };
+  const target = centerSize(fitInSlot(image.width() / image.height(), slot), size);
+  if (Math.max(target.x, target.y) < 1) {
+    return cropImage(image, size);
+  }
   return createImage(size, (canvas) => {
     drawBlurredCover(canvas, image, size);
-    drawImage(canvas, image, {
-      target: centerSize(fitInSlot(image.width() / image.height(), slot), size),
-    });
+    drawImage(canvas, image, { target });
   });
 };
