@@ -1,7 +1,7 @@
 from fastapi import FastAPI
 from fastapi.staticfiles import StaticFiles
 
-from boothlight.core.body_limit import BodyLimitMiddleware
+from boothlight.core.body_limit import BodyLimitMiddleware, handle_too_large_stream
 from boothlight.core.connectivity import require_postgresql, require_redis
 from boothlight.core.database import get_engine
 from boothlight.core.discovery import import_domain_modules
@@ -23,6 +23,7 @@ def create_app(settings: Settings, payment_gateway: PaymentGateway | None) -> Fa
     app.state.settings = settings
     app.state.payment_gateway = payment_gateway
     app.add_middleware(BodyLimitMiddleware)
+    app.add_exception_handler(413, handle_too_large_stream)
     add_error_handlers(app)
     import_domain_modules("models")
     for module in import_domain_modules("router"):

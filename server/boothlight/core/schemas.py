@@ -2,20 +2,38 @@ from datetime import UTC, datetime
 from typing import Annotated
 from uuid import UUID
 
-from pydantic import AwareDatetime, BaseModel, BeforeValidator, ConfigDict, Field, StringConstraints
+from pydantic import (
+    AfterValidator,
+    AwareDatetime,
+    BaseModel,
+    BeforeValidator,
+    ConfigDict,
+    Field,
+    StringConstraints,
+)
 from pydantic.alias_generators import to_camel
 
 ADDRESS_CHARACTER = r'[^\s@<>()\[\],;:"\\.\x00-\x1f]'
 DOTTED_NAME = rf"{ADDRESS_CHARACTER}+(\.{ADDRESS_CHARACTER}+)*"
+MAX_EMAIL_LENGTH = 254
+
+
+def check_email_length(address: str) -> str:
+    """Lower-casing can lengthen `address` after `max_length` passed, and a pull validates again."""
+    if len(address) > MAX_EMAIL_LENGTH:
+        raise ValueError(f"address exceeds the limit of {MAX_EMAIL_LENGTH} characters")
+    return address
+
 
 EmailAddress = Annotated[
     str,
     StringConstraints(
         strip_whitespace=True,
         to_lower=True,
-        max_length=254,
+        max_length=MAX_EMAIL_LENGTH,
         pattern=rf"^{DOTTED_NAME}@{DOTTED_NAME}\.{ADDRESS_CHARACTER}{{2,}}$",
     ),
+    AfterValidator(check_email_length),
 ]
 Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80)]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]

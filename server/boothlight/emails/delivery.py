@@ -45,7 +45,8 @@ def attempt_delivery(delivery_id: UUID, content: EmailContent) -> str | None:
     except (SMTPException, OSError) as error:
         logger.warning("delivery_id=%s failed with %s", delivery_id, type(error).__name__)
         return TEMPORARY_ERROR
-    except ValueError:
+    # The standard library's header parser raises either for an address that it cannot encode.
+    except (IndexError, ValueError):
         return "recipient_refused"
     return None
 

@@ -14,7 +14,7 @@ def normalize_event(event: Event) -> None:
     if event.status in ("draft", "scheduled"):
         event.status = "scheduled" if event.date else "draft"
     if event.default_mode not in event.modes:
-        event.modes = [event.default_mode, *event.modes]
+        event.modes = [event.default_mode, *dict.fromkeys(event.modes)]
     authorized_ids = {*(event.authorized_operator_ids or []), *event.operator_ids}
     event.authorized_operator_ids = sorted(authorized_ids)
 

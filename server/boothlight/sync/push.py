@@ -84,7 +84,9 @@ class PushBatch:
         return {applied.id: applied.result_entity_id for applied in self.session.scalars(query)}
 
     def answer_item(self, item: SyncOp | dict[str, Any]) -> OperationResult:
-        operation_id = str(item.id if isinstance(item, SyncOp) else item.get("id"))
+        raw_id = item.id if isinstance(item, SyncOp) else item.get("id")
+        # A malformed id may have a lone surrogate, which the response cannot encode.
+        operation_id = str(raw_id).encode(errors="replace").decode()
         try:
             change = self.apply_once(parse_operation(item))
         except MissingParentError as error:

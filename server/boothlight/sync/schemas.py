@@ -1,7 +1,7 @@
 from typing import Annotated, Any, Literal
 from uuid import UUID
 
-from pydantic import Field, StringConstraints
+from pydantic import Field, StringConstraints, field_validator
 
 from boothlight.core.errors import ErrorDetail
 from boothlight.core.schemas import CamelModel, Instant
@@ -10,6 +10,19 @@ Stamp = Annotated[str, StringConstraints(pattern=r"^[0-9]{1,18}$")]
 # A stamp and, for an operator, the digest of their assignments.
 Cursor = Annotated[str, StringConstraints(pattern=r"^[0-9]{1,18}(\.[0-9a-f]{16})?$")]
 OperationKind = Literal["upsert", "delete"]
+
+MAX_PAYLOAD_DEPTH = 20
+
+
+def check_serializable(value: object, depth: int = 0) -> None:
+    """Raise ValueError if `value` is nested too deeply or has a lone surrogate."""
+    if depth > MAX_PAYLOAD_DEPTH:
+        raise ValueError(f"nesting exceeds the limit of {MAX_PAYLOAD_DEPTH} levels")
+    if isinstance(value, str):
+        value.encode()
+    elif isinstance(value, dict | list):
+        for child in [*value, *value.values()] if isinstance(value, dict) else value:
+            check_serializable(child, depth + 1)
 
 
 class SyncOp(CamelModel):
@@ -20,6 +33,12 @@ class SyncOp(CamelModel):
     payload: dict[str, Any] = Field(default_factory=dict)
     created_at: Instant
     base_updated_at: Stamp | None = None
+
+    @field_validator("payload")
+    @classmethod
+    def check_payload(cls, payload: dict[str, Any]) -> dict[str, Any]:
+        check_serializable(payload)
+        return payload
 
 
 class PushRequest(CamelModel):

@@ -37,7 +37,8 @@ async def serve_sync_socket(socket: WebSocket) -> None:
     try:
         access_token = await asyncio.wait_for(socket.receive_text(), TOKEN_TIMEOUT_SECONDS)
         caller = await run_transaction(resolve_caller, access_token)
-    except (TimeoutError, UnauthorizedError):
+    # `receive_text` raises KeyError for a binary message.
+    except (KeyError, TimeoutError, UnauthorizedError):
         return await socket.close(status.WS_1008_POLICY_VIOLATION)
     except WebSocketDisconnect:
         return None
