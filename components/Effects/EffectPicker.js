@@ -30,9 +30,9 @@ const EffectPicker = ({ state: { plan, options }, dispatch }) => {
           icon="close"
           label={translate('booth.cancel')}
           onPress={() => dispatch({ type: 'sessionEnded' })}
-          style={[styles.pill, styles.cancelButton]}
+          style={[styles.pill, isLandscape && styles.aboveGap]}
         />
-        <View style={[styles.pill, styles.title]}>
+        <View style={[styles.pill, styles.title, !isLandscape && styles.aboveGap]}>
           <AppText role="heading" variant="guestBody" tone="textSecondary" isCentered>
             {translate(`effects.titles.${plan.modeId}`)} ·{' '}
             <AppText variant="guestLabel">{getChoiceName(selectedChoice, translate)}</AppText>
@@ -79,7 +79,7 @@ const styles = StyleSheet.create({
   shade: { position: 'absolute', left: 0, right: 0, bottom: 0, height: '30%' },
   screen: { gap: spacing.md },
   pill: { borderRadius: radii.pill, backgroundColor: colors.scrim },
-  cancelButton: { marginBottom: 'auto' },
+  aboveGap: { marginBottom: 'auto' },
   title: { alignSelf: 'center', paddingVertical: spacing.sm, paddingHorizontal: spacing.lg },
   controls: { alignItems: 'center', gap: spacing.lg },
   row: { flexDirection: 'row' },
