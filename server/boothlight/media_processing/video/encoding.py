@@ -8,8 +8,12 @@ from boothlight.media_processing.video.audio import Samples, add_audio_stream, e
 from boothlight.media_processing.video.planes import PIXEL_FORMAT, tag_colors
 from boothlight.media_processing.video.schedule import OUTPUT_FRAME_RATE
 
-# The lower CRF makes up the quality that the preset loses against x264's defaults.
-ENCODER_OPTIONS = {"preset": "veryfast", "crf": "20"}
+# The lower CRF makes up the quality that the faster analysis loses against x264's defaults.
+ENCODER_OPTIONS = {
+    "preset": "veryfast",
+    "crf": "21",
+    "x264-params": "me=dia:weightp=0:partitions=i8x8,i4x4:b-adapt=0",
+}
 # Each thread holds frames, so a fixed count bounds memory on a machine with many cores.
 ENCODER_THREAD_COUNT = 3
 
