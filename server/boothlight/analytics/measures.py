@@ -2,6 +2,7 @@
 
 from dataclasses import dataclass
 from typing import Any
+from uuid import UUID
 
 from sqlalchemy import ColumnElement, SQLColumnExpression, func, select, text, true
 from sqlalchemy.orm import Session
@@ -26,6 +27,10 @@ class Measure:
             scope, self.condition, self.model.deleted_at.is_(None)
         )
         return dict(session.execute(query.group_by(text("1"))).all())
+
+    def sum_for_event(self, session: Session, event_id: UUID) -> int:
+        totals = self.sum_by(session, self.model.event_id, self.model.event_id == event_id)
+        return totals.get(event_id, 0)
 
 
 SESSIONS = Measure(BoothSession, func.count(), true())

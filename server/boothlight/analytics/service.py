@@ -26,9 +26,7 @@ def get_event_analytics(session: Session, account: Account, event_id: UUID) -> E
     if session.scalar(Event.select_active(account.id).where(Event.id == event_id)) is None:
         raise NotFoundError(f"event_id={event_id} does not exist.")
     totals = {
-        field: measure.sum_by(
-            session, measure.model.event_id, measure.model.event_id == event_id
-        ).get(event_id, 0)
+        field: measure.sum_for_event(session, event_id)
         for field, measure in {**MEASURES_BY_FIELD, "shared_capture_count": SHARED_CAPTURES}.items()
     }
     hour = extract_local("hour", Capture.created_at, account)

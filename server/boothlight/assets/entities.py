@@ -29,6 +29,9 @@ class AssetEntity(SyncEntity[Asset]):
     def finish_upsert(self, context: WriteContext, row: Asset, is_new: bool) -> Asset:
         if row.capture_id:
             check_capture_event(context.session, row.capture_id, row.event_id)
+            # A shot that arrives after its capture's delete would otherwise never be purged.
+            if context.session.get_one(Capture, row.capture_id).deleted_at:
+                row.mark_deleted()
         return row
 
 

@@ -6,10 +6,9 @@ from datetime import timedelta
 from sqlalchemy.orm import Session
 
 from boothlight.accounts.branding import Branding
-from boothlight.accounts.models import Account
-from boothlight.auth.models import User
 from boothlight.booths.models import BoothStatus
 from boothlight.core.clock import get_current_time
+from boothlight.emails.owner_notice import get_owner_email
 from boothlight.emails.service import queue_email, render_email
 from boothlight.events.models import Event
 
@@ -59,12 +58,11 @@ def evaluate_alerts(status: BoothStatus) -> list[Alert]:
 
 
 def queue_alert_email(session: Session, status: BoothStatus, event: Event, alert: Alert) -> None:
-    account = session.get_one(Account, status.account_id)
-    owner = session.get_one(User, account.owner_user_id)
-    if owner.email is None:
+    recipient = get_owner_email(session, status.account_id)
+    if recipient is None:
         return
     content = render_email(
-        recipient=owner.email,
+        recipient=recipient,
         branding=Branding(),
         subject=f"The booth at {event.name} {alert.problem}",
         heading=f"Your booth {alert.problem}",
@@ -73,7 +71,7 @@ def queue_alert_email(session: Session, status: BoothStatus, event: Event, alert
             alert.advice,
         ],
     )
-    queue_email(session, account.id, content)
+    queue_email(session, status.account_id, content)
 
 
 def update_alerts(session: Session, status: BoothStatus) -> None:

@@ -1,3 +1,5 @@
+import logging
+import struct
 from uuid import UUID
 
 from celery import shared_task
@@ -10,7 +12,11 @@ from boothlight.core.jobs import enqueue_task
 from boothlight.core.storage import resolve_media_path, write_atomically
 from boothlight.media_processing.images import write_thumbnail
 
+logger = logging.getLogger(__name__)
+
 PERIODIC_TASKS = {"captures.enqueue_missing_thumbnails": 30}
+# Pillow raises these for damaged metadata, so a retry would fail in the same way.
+METADATA_ERRORS = (IndexError, SyntaxError, TypeError, ValueError, struct.error)
 
 
 @shared_task(name="captures.generate_thumbnail")
@@ -21,8 +27,12 @@ def generate_thumbnail(capture_id: str) -> None:
         return
 
     thumbnail_path = f"{capture.media_directory}/thumbnail.jpg"
-    with write_atomically(thumbnail_path) as output_path:
-        write_thumbnail(resolve_media_path(capture.media_path), output_path)
+    try:
+        with write_atomically(thumbnail_path) as output_path:
+            write_thumbnail(resolve_media_path(capture.media_path), output_path)
+    except METADATA_ERRORS:
+        logger.exception("capture_id=%s uses its full image as its thumbnail", capture_id)
+        thumbnail_path = capture.media_path
 
     with open_transaction() as session:
         lock_account(session, capture.account_id)

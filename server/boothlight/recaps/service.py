@@ -1,11 +1,10 @@
 from sqlalchemy.orm import Session
 
 from boothlight.accounts.branding import load_branding
-from boothlight.accounts.models import Account
-from boothlight.auth.models import User
 from boothlight.core.clock import get_current_time
 from boothlight.core.mail import EmailContent
 from boothlight.core.tokens import generate_token
+from boothlight.emails.owner_notice import get_owner_email
 from boothlight.emails.service import queue_email, render_email
 from boothlight.events.models import Event
 from boothlight.recaps.models import Recap
@@ -13,7 +12,6 @@ from boothlight.recaps.summary import list_highlights
 
 
 def build_recap_email(session: Session, event: Event, recap: Recap, recipient: str) -> EmailContent:
-    owner = session.get_one(User, session.get_one(Account, event.account_id).owner_user_id)
     highlights = list_highlights(session, event.id, limit=1)
     return render_email(
         recipient=recipient,
@@ -27,7 +25,7 @@ def build_recap_email(session: Session, event: Event, recap: Recap, recipient: s
         button_label="See your recap",
         button_url=recap.page_url,
         image_url=f"{recap.page_url}/captures/{highlights[0].id}/thumbnail" if highlights else None,
-        reply_to=owner.email,
+        reply_to=get_owner_email(session, event.account_id),
     )
 
 

@@ -9,14 +9,14 @@ from sqlalchemy import ColumnElement, func, select, union_all
 from sqlalchemy.orm import Session
 
 from boothlight.accounts.models import Account
+from boothlight.analytics.measures import PRINTS, SESSIONS, SHARES
 from boothlight.captures.models import Capture
-from boothlight.events.models import BoothSession, Event, EventRow
+from boothlight.events.models import Event, EventRow
 from boothlight.galleries.models import IS_PUBLISHED
 from boothlight.galleries.queries import select_published
 from boothlight.prints.models import PrintJob
 from boothlight.shares.models import Share
 
-IS_PRINTED = PrintJob.status.in_(("done", "unconfirmed"))
 # An evening's chart runs past midnight, so the day starts at this hour.
 FIRST_HOUR = 6
 
@@ -39,7 +39,7 @@ def list_highlights(session: Session, event_id: UUID, limit: int) -> list[Captur
     """Return the captures that guests shared and printed most."""
     uses = union_all(
         select(Share.capture_id).where(build_event_filter(Share, event_id)),
-        select(PrintJob.capture_id).where(build_event_filter(PrintJob, event_id), IS_PRINTED),
+        select(PrintJob.capture_id).where(build_event_filter(PrintJob, event_id), PRINTS.condition),
     ).subquery()
     query = (
         select_published(event_id)
@@ -67,15 +67,11 @@ def count_captures_by_hour(session: Session, event: Event) -> dict[int, int]:
 
 
 def measure_engagement(session: Session, event: Event) -> Engagement:
-    def count_rows(model: type[EventRow]) -> int:
-        return session.scalar(select(func.count()).where(build_event_filter(model, event.id))) or 0
-
-    copy_count = select(func.sum(PrintJob.copies)).where(build_event_filter(PrintJob, event.id))
     captures_by_hour = count_captures_by_hour(session, event)
     return Engagement(
-        session_count=count_rows(BoothSession),
+        session_count=SESSIONS.sum_for_event(session, event.id),
         capture_count=sum(captures_by_hour.values()),
-        print_count=session.scalar(copy_count.where(IS_PRINTED)) or 0,
-        share_count=count_rows(Share),
+        print_count=PRINTS.sum_for_event(session, event.id),
+        share_count=SHARES.sum_for_event(session, event.id),
         captures_by_hour=captures_by_hour,
     )

@@ -1,5 +1,7 @@
+import logging
 from uuid import UUID
 
+from av import FFmpegError
 from celery import shared_task
 from sqlalchemy import select
 
@@ -13,6 +15,8 @@ from boothlight.core.storage import resolve_media_path
 from boothlight.media_processing.music import analyze_music
 from boothlight.videos import rendering
 from boothlight.videos.models import Soundtrack
+
+logger = logging.getLogger(__name__)
 
 # The sweep shares the video queue and expires there, so it adds no duplicates during a backlog.
 PERIODIC_TASKS = {"video.enqueue_due_renders": 5, "soundtracks.analyze_uploads": 60}
@@ -48,7 +52,11 @@ def analyze_uploads() -> None:
     with open_transaction() as session:
         uploads = session.execute(query).all()
     for soundtrack_id, asset in uploads:
-        analysis = analyze_music(resolve_media_path(str(asset.upload_path)))
+        try:
+            analysis = analyze_music(resolve_media_path(str(asset.upload_path)))
+        except FFmpegError:
+            logger.exception("soundtrack_id=%s is unreadable; the next run retries", soundtrack_id)
+            continue
         with open_transaction() as session:
             lock_account(session, asset.account_id)
             soundtrack = session.get_one(Soundtrack, soundtrack_id)
