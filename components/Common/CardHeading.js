@@ -10,11 +10,13 @@ const CardHeading = ({ title, subtitle, badge }) => (
       <AppText role="heading" variant="heading">
         {title}
       </AppText>
-      <AppText selectable variant="caption" tone="textMuted">
-        {subtitle}
-      </AppText>
+      {Boolean(subtitle) && (
+        <AppText selectable variant="caption" tone="textMuted">
+          {subtitle}
+        </AppText>
+      )}
     </View>
-    <Badge {...badge} />
+    {badge && <Badge {...badge} />}
   </View>
 );
 

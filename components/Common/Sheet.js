@@ -1,4 +1,12 @@
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, StyleSheet, View } from 'react-native';
+import {
+  Keyboard,
+  KeyboardAvoidingView,
+  Modal,
+  Pressable,
+  ScrollView,
+  StyleSheet,
+  View,
+} from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, spacing } from '../../constants/theme';
 import { useScreenSize } from '../../tools/screenSize';
@@ -11,6 +19,8 @@ const CORNER_RADIUS = 24;
 const Sheet = ({ title, onClose, isScrollable = true, children }) => {
   const { isTablet } = useScreenSize();
   const insets = useSafeAreaInsets();
+  // An iOS number pad has no return key, so a tap outside must not also discard the form.
+  const handleScrimPress = () => (Keyboard.isVisible() ? Keyboard.dismiss() : onClose());
 
   return (
     <Modal
@@ -25,7 +35,7 @@ const Sheet = ({ title, onClose, isScrollable = true, children }) => {
         behavior="padding"
         style={[styles.scrim, isTablet && styles.centered, { paddingTop: insets.top }]}
       >
-        <Pressable accessible={false} onPress={onClose} style={StyleSheet.absoluteFill} />
+        <Pressable accessible={false} onPress={handleScrimPress} style={StyleSheet.absoluteFill} />
         <View
           style={[
             styles.sheet,

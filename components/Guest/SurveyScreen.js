@@ -12,7 +12,8 @@ import { useSurvey } from './SurveyScreen/useSurvey';
 const SurveyScreen = ({ onInteraction, onDone }) => {
   const { theme, translate } = useGuest();
   const { isTablet } = useScreenSize();
-  const { question, number, total, hasAnswers, submitAnswer } = useSurvey(onDone);
+  const { question, number, total, hasAnswers, typedText, setTypedText, submitAnswer } =
+    useSurvey(onDone);
 
   if (!question) {
     return hasAnswers ? (
@@ -33,7 +34,11 @@ const SurveyScreen = ({ onInteraction, onDone }) => {
         <AnswerInput
           key={question.id}
           question={question}
-          onInteraction={onInteraction}
+          text={typedText}
+          onChangeText={(text) => {
+            setTypedText(text);
+            onInteraction();
+          }}
           onAnswer={submitAnswer}
         />
         <View style={styles.buttons}>

@@ -4,7 +4,7 @@ import { usePagedRecords } from '../../tools/contexts/useLiveQuery';
 import { useSyncStatus } from '../../tools/contexts/WorkspaceContext';
 import { getDesignAspectRatio } from '../../tools/designs/geometry';
 import { buildApprovalFilter } from '../../tools/galleries/approval';
-import { hasMedia } from '../../tools/galleries/captureMedia';
+import { getModeDesign, hasMedia } from '../../tools/galleries/captureMedia';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
 import CaptureThumbnail from '../Common/CaptureThumbnail';
@@ -24,7 +24,7 @@ const StationGrid = ({ listRef, onSelect }) => {
   const query = usePagedRecords('capture', { where: buildApprovalFilter(event, true) });
   // A tile has the shape of the event's design, and the area of a square with that edge.
   const aspectRatio = getDesignAspectRatio(
-    event.defaultMode === 'photo' ? design : singlePhotoDesign,
+    getModeDesign(event.defaultMode, { design, singlePhotoDesign }),
   );
   const tileWidth = TILE_EDGES[isTablet ? 'tablet' : 'phone'] * Math.sqrt(aspectRatio);
 

@@ -1,5 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
+import { listGuestChannels } from '../../tools/booth/guestChannels';
+import { usePrintImage } from '../../tools/contexts/usePrintImage';
 import { useScreenSize } from '../../tools/screenSize';
 import ReviewResult from '../Booth/ReviewResult';
 import AppText from '../Common/AppText';
@@ -11,6 +13,7 @@ import PrintButton from '../Guest/PrintButton';
 const StationPreview = ({ capture, result, Result, onShare, onBack }) => {
   const { event, translate } = useGuest();
   const { isTablet, isLandscape } = useScreenSize();
+  const printImage = usePrintImage(capture.id);
 
   return (
     <GuestScreen style={[styles.screen, isLandscape && styles.row]}>
@@ -19,10 +22,10 @@ const StationPreview = ({ capture, result, Result, onShare, onBack }) => {
         <AppText role="heading" variant={isTablet ? 'display' : 'title'} isCentered={!isLandscape}>
           {translate('station.pickedTitle')}
         </AppText>
-        {event.shareChannels.length > 0 && (
+        {listGuestChannels({ event }).length > 0 && (
           <GuestButton icon="share-outline" title={translate('booth.share')} onPress={onShare} />
         )}
-        {event.printSize !== 'none' && <PrintButton capture={capture} />}
+        {event.printSize !== 'none' && printImage && <PrintButton capture={capture} />}
         <GuestButton
           variant="secondary"
           icon="grid-outline"

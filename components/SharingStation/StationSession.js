@@ -1,5 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getDesignDimensions } from '../../tools/designs/geometry';
+import { getModeDesign } from '../../tools/galleries/captureMedia';
 import CaptureMedia from '../Common/CaptureMedia';
 import { useGuest } from '../Guest/GuestContext';
 import ShareScreen from '../Guest/ShareScreen';
@@ -20,7 +21,7 @@ const StationSession = ({ onUnlock }) => {
     ? capture
     : {
         ...capture,
-        ...getDesignDimensions(capture?.mode === 'photo' ? design : singlePhotoDesign),
+        ...getDesignDimensions(getModeDesign(capture?.mode, { design, singlePhotoDesign })),
       };
   const resultProps = { capture, result, Result: CaptureResult };
 

@@ -98,7 +98,8 @@ export const createCaptureDrafts = ({ database, fileSystem, store, files, clock 
         id,
         fields,
         localPath,
-        priority: UPLOAD_PRIORITIES.original,
+        // A sharing station needs the print layout as soon as it shows the capture.
+        priority: role === 'print' ? UPLOAD_PRIORITIES.capture : UPLOAD_PRIORITIES.original,
       });
     }
     await deletePath(getMarkerPath(draft));

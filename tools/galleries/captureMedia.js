@@ -2,6 +2,10 @@ import { CAPTURE_MODES } from '../../constants/captureModes';
 
 export const isClip = (capture) => Boolean(CAPTURE_MODES[capture.mode].isVideo);
 
+/** Returns the one of the event's designs that frames the shared result of `modeId`. */
+export const getModeDesign = (modeId, { design, singlePhotoDesign }) =>
+  CAPTURE_MODES[modeId]?.isVideo || ['gif', 'group'].includes(modeId) ? singlePhotoDesign : design;
+
 /** Another device's capture has no media until its file is uploaded and, for a clip, rendered. */
 export const hasMedia = (capture) => Boolean(capture.localPath || capture.mediaType);
 

@@ -36,6 +36,9 @@ export const createPrintWorker = ({ workspace, connection }) => {
     if (!image) {
       return { status: 'failed', error: 'image_missing' };
     }
+    if (!files.getUri(image.record)) {
+      return { status: 'failed', error: 'image_not_uploaded' };
+    }
     const imageUri = await files.ensureLocalFile(image.entity, image.record);
     return connection.printSheet(await loadImageSheet(fileSystem, imageUri), {
       copies: job.copies,

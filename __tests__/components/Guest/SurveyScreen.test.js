@@ -31,6 +31,18 @@ test('a guest’s answers are saved as one response', async () => {
   expect(listResponses()).toEqual([[4, 'Prints', 'Loved it']]);
 });
 
+test('a typed answer is kept when the guest taps Done instead of Next', async () => {
+  const listResponses = await renderSurvey();
+  await pressButton('4 out of 5');
+  await pressButton('Prints');
+
+  await fillField('Your answer', 'Loved it');
+  await pressButton('Done');
+  await advanceTime(2000);
+
+  expect(listResponses()).toEqual([[4, 'Prints', 'Loved it']]);
+});
+
 test('declining the survey saves nothing and returns to the start', async () => {
   const listResponses = await renderSurvey();
 

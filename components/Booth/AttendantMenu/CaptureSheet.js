@@ -1,7 +1,6 @@
 import { useAction } from '../../../tools/contexts/FeedbackContext';
 import { usePrintQueue } from '../../../tools/contexts/PrintQueueContext';
-import { useLiveQuery } from '../../../tools/contexts/useLiveQuery';
-import { findPrintImage } from '../../../tools/printing/printImage';
+import { usePrintImage } from '../../../tools/contexts/usePrintImage';
 import Button from '../../Common/Button';
 import Sheet from '../../Common/Sheet';
 import { useGuest } from '../../Guest/GuestContext';
@@ -10,9 +9,7 @@ import QrPanel from '../../Guest/ShareScreen/QrPanel';
 const CaptureSheet = ({ title, capture, onClose, onPrintQueued }) => {
   const { event } = useGuest();
   const printQueue = usePrintQueue();
-  const { data: printImage } = useLiveQuery(['capture', 'asset'], capture.id, (database) =>
-    findPrintImage(database, capture.id),
-  );
+  const printImage = usePrintImage(capture.id);
   const [printCapture] = useAction(async () => {
     await printQueue.addReprint({ event, captureId: capture.id });
     onPrintQueued();

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { useScreenSize } from '../../../tools/screenSize';
@@ -10,10 +9,9 @@ import Touchable from '../../Common/Touchable';
 import GuestButton from '../GuestButton';
 import { useGuest } from '../GuestContext';
 
-const AnswerInput = ({ question, onInteraction, onAnswer }) => {
+const AnswerInput = ({ question, text, onChangeText, onAnswer }) => {
   const { theme, translate } = useGuest();
   const { isTablet } = useScreenSize();
-  const [text, setText] = useState('');
 
   if (question.type === 'rating') {
     return (
@@ -54,10 +52,7 @@ const AnswerInput = ({ question, onInteraction, onAnswer }) => {
         autoCorrect={false}
         contextMenuHidden
         focusColor={theme.textColor}
-        onChangeText={(nextText) => {
-          setText(nextText);
-          onInteraction();
-        }}
+        onChangeText={onChangeText}
       />
       <GuestButton title={translate('survey.next')} onPress={() => onAnswer(text.trim())} />
     </View>

@@ -1,6 +1,7 @@
 import { useEffect, useEffectEvent, useState } from 'react';
 import { useFeedback } from '../../../tools/contexts/FeedbackContext';
 import { useRecord } from '../../../tools/contexts/useLiveQuery';
+import { useTimeout } from '../../../tools/contexts/useTimeout';
 import { useWorkspace } from '../../../tools/contexts/WorkspaceContext';
 import { useGuest } from '../GuestContext';
 
@@ -16,12 +17,14 @@ export const useSurvey = (onDone) => {
   const questions = survey?.questions ?? [];
   // One entry for each question passed; a skipped question's is empty.
   const [values, setValues] = useState([]);
+  // The current question's text counts as an answer before it is submitted.
+  const [typedText, setTypedText] = useState('');
   const answers = questions
     .map(({ id, text, type }, index) => ({
       questionId: id,
       questionText: text,
       type,
-      value: values[index],
+      value: index === values.length ? typedText.trim() : values[index],
     }))
     .filter(({ value }) => value);
   const hasAnswers = answers.length > 0;
@@ -36,18 +39,19 @@ export const useSurvey = (onDone) => {
   });
   useEffect(() => () => saveResponse(), []);
 
-  const closeSurvey = useEffectEvent(onDone);
-  useEffect(() => {
-    const timer =
-      isFinished && setTimeout(() => closeSurvey(), hasAnswers ? THANKS_DURATION_MS : 0);
-    return () => clearTimeout(timer);
-  }, [isFinished, hasAnswers]);
+  const closeDelayMs = hasAnswers ? THANKS_DURATION_MS : 0;
+  useTimeout(onDone, isFinished ? closeDelayMs : null);
 
   return {
     question: questions[values.length],
     number: values.length + 1,
     total: questions.length,
     hasAnswers,
-    submitAnswer: (value) => setValues([...values, value]),
+    typedText,
+    setTypedText,
+    submitAnswer: (value) => {
+      setValues([...values, value]);
+      setTypedText('');
+    },
   };
 };
