@@ -6,5 +6,8 @@ export const DESIGN_SIZES = {
   story: { label: 'Story', width: 1080, height: 1920 },
 };
 
+// An image whose short edge is below this fraction of its long edge is a strip.
+export const MAX_STRIP_ASPECT_RATIO = 0.4;
+
 // Borderless printers crop about 3 mm, so text stays this many pixels from each edge.
 export const SAFE_MARGIN = 40;

@@ -13,5 +13,3 @@ export const useScreenSize = () => {
     isLandscape: width > height,
   };
 };
-
-export { fitSize } from './fitSize';

@@ -55,6 +55,15 @@ test('Send marks only its own text as sent', async () => {
   expect(listStatuses(server)).toEqual(['queued', 'sent', 'sent']);
 });
 
+test('Discard deletes only its own text', async () => {
+  const { server } = await renderTexts();
+
+  await pressButton('Discard the text to +1 415 555 0101');
+  await pressButton('Discard text');
+
+  expect(server.listRecords('share').map(({ id }) => id)).toEqual(['share-2', 'share-3']);
+});
+
 test('cancelling the composer keeps the remaining texts queued', async () => {
   const { server, services } = await renderTexts();
   services.smsComposer.composeMessage.mockResolvedValueOnce('cancelled');

@@ -83,7 +83,7 @@ const Attract = ({ hasMicrophone, onSelectMode }) => {
             {translate('booth.microphoneOff')}
           </AppText>
         )}
-        <LowSpaceBanner />
+        <LowSpaceBanner translate={translate} />
       </GuestScreen>
     </>
   );

@@ -1,7 +1,8 @@
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useServices } from '../../tools/contexts/ServicesContext';
-import { fitSize, useScreenSize } from '../../tools/screenSize';
+import { fitSize } from '../../tools/fitSize';
+import { useScreenSize } from '../../tools/screenSize';
 import { useCameraFacing } from './useCameraFacing';
 
 /**

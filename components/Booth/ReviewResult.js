@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle } from 'react-native-reanimated';
+import { MAX_STRIP_ASPECT_RATIO } from '../../constants/designSizes';
 import { spacing } from '../../constants/theme';
-import { fitSize } from '../../tools/screenSize';
+import { fitSize } from '../../tools/fitSize';
 import MeasuredView from '../Common/MeasuredView';
 import { useMountProgress } from '../Common/useMountProgress';
 import ResultImage from '../Guest/ResultImage';
 
 const SLIDE_DISTANCE = 160;
-const MAX_STRIP_ASPECT_RATIO = 0.4;
 
 /** Slides the result in like a print. A strip is shown twice, as it is printed. */
 const ReviewResult = ({ result, Result = ResultImage }) => {

@@ -1,9 +1,7 @@
 import { useEffect, useState } from 'react';
 import { AppState } from 'react-native';
-import { CAPTURE_MODES } from '../../constants/captureModes';
+import { hasVideoMode } from '../../tools/booth/cameraFeatures';
 import { useServices } from '../../tools/contexts/ServicesContext';
-
-export const hasVideoMode = ({ modes }) => modes.some((modeId) => CAPTURE_MODES[modeId].isVideo);
 
 const acquirePermission = async (camera, name) => {
   const status = await camera.getPermission(name);

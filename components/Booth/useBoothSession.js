@@ -4,6 +4,7 @@ import { boothReducer, INITIAL_BOOTH_STATE } from '../../tools/booth/boothReduce
 import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useRenderDesign } from '../../tools/contexts/RendererContext';
 import { useServices } from '../../tools/contexts/ServicesContext';
+import { useTimeout } from '../../tools/contexts/useTimeout';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { useScreenSize } from '../../tools/screenSize';
 import { useGuest } from '../Guest/GuestContext';
@@ -92,10 +93,11 @@ export const useBoothSession = () => {
     runStepTask();
   }, [step, shotIndex]);
 
-  useEffect(() => {
-    const timer = secondsLeft && setTimeout(() => dispatch({ type: 'secondElapsed' }), 1000);
-    return () => clearTimeout(timer);
-  }, [step, secondsLeft]);
+  useTimeout(
+    () => dispatch({ type: 'secondElapsed' }),
+    secondsLeft ? 1000 : null,
+    `${step} ${secondsLeft}`,
+  );
 
   const buildDraft = ({ modeId, sessionId }) =>
     storage.buildDraft({ eventId: event.id, mode: modeId, sessionId });

@@ -1,8 +1,9 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors, radii, shadows, spacing } from '../../constants/theme';
 import { FeedbackContext } from '../../tools/contexts/FeedbackContext';
+import { useTimeout } from '../../tools/contexts/useTimeout';
 import AppText from './AppText';
 import Banner from './Banner';
 import Button from './Button';
@@ -23,10 +24,7 @@ const FeedbackProvider = ({ children }) => {
     [],
   );
 
-  useEffect(() => {
-    const timer = toast && setTimeout(() => setToast(null), TOAST_DURATIONS_MS[toast.tone]);
-    return () => clearTimeout(timer);
-  }, [toast]);
+  useTimeout(() => setToast(null), toast && TOAST_DURATIONS_MS[toast.tone], toast);
 
   const answerQuestion = (isConfirmed) => {
     setQuestion(null);

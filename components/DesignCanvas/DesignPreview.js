@@ -2,7 +2,7 @@ import { StyleSheet, View } from 'react-native';
 import { SAMPLE_PHOTOS } from '../../constants/samplePhotos';
 import { shadows } from '../../constants/theme';
 import { getDesignAspectRatio } from '../../tools/designs/geometry';
-import { fitSize } from '../../tools/screenSize';
+import { fitSize } from '../../tools/fitSize';
 import DesignCanvas from './DesignCanvas';
 import { useLayerImageUris } from './useLayerImageUris';
 

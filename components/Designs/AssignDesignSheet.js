@@ -5,6 +5,7 @@ import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { usePagedRecords } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { getAssignmentFields } from '../../tools/designs/designAssignment';
+import { joinLines } from '../../tools/formatting';
 import Button from '../Common/Button';
 import EmptyState from '../Common/EmptyState';
 import ListCard from '../Common/ListCard';
@@ -55,9 +56,7 @@ const AssignDesignSheet = ({ design, newEventName, onClose }) => {
             <ListRow
               leading={<EventThumbnail event={event} />}
               title={event.name}
-              subtitle={[describeDateAndVenue(event), describeSideEffect(design, event)]
-                .filter(Boolean)
-                .join('\n')}
+              subtitle={joinLines(describeDateAndVenue(event), describeSideEffect(design, event))}
               onPress={() => assignDesign(event)}
             />
           </ListCard>

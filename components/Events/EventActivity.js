@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { SENT_PRINT_STATUSES } from '../../constants/printing';
 import { spacing } from '../../constants/theme';
 import { useIsOwner } from '../../tools/contexts/AccountContext';
 import { useRecordCount, useRecords } from '../../tools/contexts/useLiveQuery';
@@ -17,7 +18,7 @@ const EventActivity = ({ event }) => {
   const where = { eventId: event.id };
   const { data: captureCount = 0 } = useRecordCount('capture', { where });
   const { data: printCount = 0 } = useRecordCount('printJob', {
-    where: { ...where, status: ['done', 'unconfirmed'] },
+    where: { ...where, status: SENT_PRINT_STATUSES },
   });
   const { data: shareCount = 0 } = useRecordCount('share', { where });
   const { data: captures = [] } = useRecords('capture', { where, limit: RECENT_CAPTURE_COUNT });

@@ -1,6 +1,6 @@
 import { StyleSheet, View } from 'react-native';
 import { getDesignDimensions, listPhotoLayers } from '../../tools/designs/geometry';
-import { fitSize } from '../../tools/screenSize';
+import { fitSize } from '../../tools/fitSize';
 import DesignPreview from '../DesignCanvas/DesignPreview';
 import { useGuest } from './GuestContext';
 

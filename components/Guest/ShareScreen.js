@@ -1,6 +1,7 @@
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
-import { fitSize, useScreenSize } from '../../tools/screenSize';
+import { fitSize } from '../../tools/fitSize';
+import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
 import IconButton from '../Common/IconButton';
 import MeasuredView from '../Common/MeasuredView';

@@ -1,4 +1,3 @@
-import compact from 'lodash/compact';
 import { StyleSheet } from 'react-native';
 import { DESIGN_SIZES } from '../../constants/designSizes';
 import { ACTIVE_PRINT_STATUSES, PRINT_STATUSES } from '../../constants/printing';
@@ -7,7 +6,7 @@ import { usePrintQueue } from '../../tools/contexts/PrintQueueContext';
 import { useRecord } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { formatAge } from '../../tools/dates';
-import { formatCount, joinDetails } from '../../tools/formatting';
+import { formatCount, joinDetails, joinLines } from '../../tools/formatting';
 import { describePrintError } from '../../tools/printing/describePrinting';
 import Button from '../Common/Button';
 import CaptureListRow from '../Common/CaptureListRow';
@@ -46,7 +45,7 @@ const PrintJobCard = ({ job }) => {
         icon="print-outline"
         title={label}
         tone={tone}
-        subtitle={compact([describeOutcome(job), details]).join('\n')}
+        subtitle={joinLines(describeOutcome(job), details)}
         trailing={action && <Button variant="secondary" title={action.title} onPress={runAction} />}
       />
     </ListCard>

@@ -1,6 +1,5 @@
-import { formatShortDate } from '../../tools/dates';
-import { joinDetails } from '../../tools/formatting';
+import { describeDateAndVenue } from '../Events/describeEvent';
 
 /** Describes the event of a proposal or an inquiry. */
 export const describeRequestedEvent = ({ eventDate, venue }) =>
-  joinDetails(eventDate ? formatShortDate(eventDate) : 'No date yet', venue);
+  describeDateAndVenue({ date: eventDate, venue });

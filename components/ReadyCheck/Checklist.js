@@ -5,6 +5,7 @@ import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import CameraAccessNeeded from '../Booth/CameraAccessNeeded';
 import { useBoothPermissions } from '../Booth/useBoothPermissions';
 import Button from '../Common/Button';
+import ButtonPair from '../Common/ButtonPair';
 import Columns from '../Common/Columns';
 import ListCard from '../Common/ListCard';
 import OfflineBanner from '../Common/OfflineBanner';
@@ -17,7 +18,6 @@ import { describeOfflineDelays } from './describeOfflineDelays';
 import { BatteryRow, CameraRow, PrinterRow, StorageRow } from './DeviceRows';
 import { AssetsRow, MicrophoneRow, OpeningHoursRow, PinRow } from './EventRows';
 import EventSummary from './EventSummary';
-import FooterButtons from './FooterButtons';
 
 const Checklist = ({ event, designs, navigation, onStartTest }) => {
   const { store } = useWorkspace();
@@ -46,7 +46,7 @@ const Checklist = ({ event, designs, navigation, onStartTest }) => {
       onBack={navigation.goBack}
       footer={
         permissions && (
-          <FooterButtons
+          <ButtonPair
             secondary={<Button variant="secondary" title="Test shot" onPress={onStartTest} />}
             primary={<Button title="Start Booth" onPress={startBooth} />}
           />

@@ -1,10 +1,10 @@
 import { countMissingAssets } from '../../tools/booth/boothAssets';
+import { hasVideoMode } from '../../tools/booth/cameraFeatures';
 import { describeOpeningHours, getScheduleState } from '../../tools/booth/openingHours';
 import { useAccount } from '../../tools/contexts/AccountContext';
 import { useLiveQuery } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { formatCount, joinDetails } from '../../tools/formatting';
-import { hasVideoMode } from '../Booth/useBoothPermissions';
 import { usePinRequirement } from '../Pin/usePinRequirement';
 import CheckRow from './CheckRow';
 

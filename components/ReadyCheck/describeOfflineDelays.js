@@ -1,5 +1,5 @@
 import compact from 'lodash/compact';
-import { hasVideoMode } from '../Booth/useBoothPermissions';
+import { hasVideoMode } from '../../tools/booth/cameraFeatures';
 
 /** Names the parts of `event` that need a connection. */
 export const describeOfflineDelays = (event) => {

@@ -1,4 +1,5 @@
 import xor from 'lodash/xor';
+import { UPCOMING_EVENTS_QUERY } from '../../constants/events';
 import { useAction } from '../../tools/contexts/FeedbackContext';
 import { useRecords } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
@@ -10,8 +11,6 @@ import SwitchRow from '../Common/SwitchRow';
 import { describeDateAndVenue } from '../Events/describeEvent';
 import EventThumbnail from '../Events/EventThumbnail';
 
-const UPCOMING_EVENTS = { where: { status: ['live', 'scheduled', 'draft'] }, orderBy: 'date' };
-
 const EventAssignments = ({ operator }) => {
   const { store } = useWorkspace();
   const [toggleAssignment] = useAction((event) =>
@@ -21,7 +20,7 @@ const EventAssignments = ({ operator }) => {
   return (
     <Section overline="Assigned events">
       <QueryResult
-        query={useRecords('event', UPCOMING_EVENTS)}
+        query={useRecords('event', UPCOMING_EVENTS_QUERY)}
         empty={<AppText tone="textMuted">Create an event, then assign it here.</AppText>}
       >
         {(events) => (

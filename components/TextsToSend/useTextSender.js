@@ -1,5 +1,5 @@
-import { formatIncompletePhoneNumber } from 'libphonenumber-js';
 import { useEffect, useState } from 'react';
+import { formatPhone } from '../../tools/addresses';
 import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useServices } from '../../tools/contexts/ServicesContext';
 import { useSession } from '../../tools/contexts/SessionContext';
@@ -22,7 +22,7 @@ export const useTextSender = () => {
   const confirmSent = ({ recipient }) =>
     confirmAction({
       title: 'Did you send it?',
-      message: `Your messages app doesn’t tell us whether the text to ${formatIncompletePhoneNumber(recipient)} went out.`,
+      message: `Your messages app doesn’t tell us whether the text to ${formatPhone(recipient)} went out.`,
       confirmLabel: 'Yes, I sent it',
       cancelLabel: 'No, keep it in the list',
     });

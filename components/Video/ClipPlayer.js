@@ -1,7 +1,7 @@
 import { StyleSheet, View } from 'react-native';
 import { shadows } from '../../constants/theme';
 import { getDesignAspectRatio } from '../../tools/designs/geometry';
-import { fitSize } from '../../tools/screenSize';
+import { fitSize } from '../../tools/fitSize';
 import DesignCanvas from '../DesignCanvas/DesignCanvas';
 import { useLayerImageUris } from '../DesignCanvas/useLayerImageUris';
 import ClipControls from './ClipPlayer/ClipControls';

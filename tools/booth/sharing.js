@@ -1,8 +1,16 @@
 import { getMimeType } from '../../constants/mimeTypes';
+import { getEventTitle } from '../designs/designText';
+import { getTranslator } from '../translations';
 
 /** The link works before the capture has synced: the page shows "Processing" until then. */
 export const getCapturePageUrl = (publicBaseUrl, capture) =>
   `${publicBaseUrl}/c/${capture.guestToken}`;
+
+export const buildTextMessage = ({ publicBaseUrl, event, capture }) =>
+  getTranslator(event.language)('share.sms.message', {
+    title: getEventTitle(event),
+    url: getCapturePageUrl(publicBaseUrl, capture),
+  });
 
 const createShare = async ({ store, files }, capture, fields) => {
   const shareId = await store.createRecord('share', {

@@ -1,7 +1,7 @@
 import { applyPalette, GIFEncoder, quantize } from 'gifenc';
 
 export const GIF_LONG_EDGE = 720;
-export const MAX_GIF_BYTES = 1.5e6;
+const MAX_GIF_BYTES = 1.5e6;
 
 // Tried in order until the file fits in MAX_GIF_BYTES.
 const COLOR_COUNTS = [256, 96, 32, 16];

@@ -1,11 +1,9 @@
 import range from 'lodash/range';
-import { DESIGN_SIZES } from '../../constants/designSizes';
+import { DESIGN_SIZES, MAX_STRIP_ASPECT_RATIO } from '../../constants/designSizes';
 import { colors } from '../../constants/theme';
 
 export const SHEET = DESIGN_SIZES['4x6'];
 export const PIXELS_PER_MM = 300 / 25.4;
-
-const MAX_STRIP_ASPECT_RATIO = 0.4;
 
 // Scaling about the sheet's centre keeps the cut between the strips.
 const alignLayer = (layer, { scalePercent, offsetXMm, offsetYMm }) => {

@@ -1,7 +1,5 @@
-import { getCapturePageUrl } from '../booth/sharing';
+import { buildTextMessage } from '../booth/sharing';
 import { getRecord } from '../database/records';
-import { getEventTitle } from '../designs/designText';
-import { getTranslator } from '../translations';
 
 export const QUEUED_TEXTS = {
   where: { status: 'queued', channel: 'sms', recipient: { not: null } },
@@ -11,13 +9,7 @@ export const QUEUED_TEXTS = {
 const buildMessage = async ({ database, publicBaseUrl }, share) => {
   const event = await getRecord(database, 'event', share.eventId);
   const capture = await getRecord(database, 'capture', share.captureId);
-  if (!event || !capture) {
-    return null;
-  }
-  return getTranslator(event.language)('share.sms.message', {
-    title: getEventTitle(event),
-    url: getCapturePageUrl(publicBaseUrl, capture),
-  });
+  return event && capture && buildTextMessage({ publicBaseUrl, event, capture });
 };
 
 /**

@@ -3,6 +3,7 @@ import { useKiosk } from '../../../tools/contexts/useKiosk';
 import { useRecordCount } from '../../../tools/contexts/useLiveQuery';
 import { formatCount } from '../../../tools/formatting';
 import Button from '../../Common/Button';
+import ButtonPair from '../../Common/ButtonPair';
 import Columns from '../../Common/Columns';
 import ListCard from '../../Common/ListCard';
 import ListRow from '../../Common/ListRow';
@@ -18,7 +19,6 @@ import {
   StorageRow,
   SyncRow,
 } from '../../ReadyCheck/DeviceRows';
-import FooterButtons from '../../ReadyCheck/FooterButtons';
 import { useExitBooth } from '../useExitBooth';
 
 const Overview = ({ navigation }) => {
@@ -34,7 +34,7 @@ const Overview = ({ navigation }) => {
       overline="Attendant menu"
       title={event.name}
       footer={
-        <FooterButtons
+        <ButtonPair
           secondary={<Button variant="danger" title="Exit booth" onPress={exitBooth} />}
           primary={<Button icon="lock-closed" title="Back to booth" onPress={navigation.goBack} />}
         />

@@ -1,12 +1,11 @@
 import { useState } from 'react';
 import { normalizeEmail, normalizePhone } from '../../../tools/addresses';
-import { composeText, getCapturePageUrl, queueShare } from '../../../tools/booth/sharing';
+import { buildTextMessage, composeText, queueShare } from '../../../tools/booth/sharing';
 import { useAccount } from '../../../tools/contexts/AccountContext';
 import { useAction } from '../../../tools/contexts/FeedbackContext';
 import { useServices } from '../../../tools/contexts/ServicesContext';
 import { useSession } from '../../../tools/contexts/SessionContext';
 import { useWorkspace } from '../../../tools/contexts/WorkspaceContext';
-import { getEventTitle } from '../../../tools/designs/designText';
 import { useGuest } from '../GuestContext';
 
 // `errorKey` and `outcomeKey` are translation keys.
@@ -34,10 +33,7 @@ export const useRecipientForm = ({ capture, channel }) => {
     if (channel === 'email') {
       return workspace.sync.getStatus().isOnline;
     }
-    const message = translate('share.sms.message', {
-      title: getEventTitle(event),
-      url: getCapturePageUrl(publicBaseUrl, capture),
-    });
+    const message = buildTextMessage({ publicBaseUrl, event, capture });
     // The composer shows the owner's contacts, so a locked booth leaves the text queued.
     return (
       !event.dropOffLock &&

@@ -85,11 +85,6 @@ export const drawInCorners = (frame, corners) => {
 export const drawInBottomCorners = (frame, drawing) =>
   drawInCorners(frame, { bottomLeft: drawing, bottomRight: drawing });
 
-export const drawInAllCorners = (frame, drawing) => [
-  drawInBottomCorners(frame, drawing),
-  drawInCorners(frame, { topLeft: drawing, topRight: drawing }),
-];
-
 /**
  * Stands figures, about 260 wide with the origin at their base, on each side of the caption.
  * A strip has them below its caption, where `center` also fits. Spread the result to give each

@@ -11,7 +11,7 @@ import seedrandom from 'seedrandom';
 // Each is about 100 units wide, centred on the origin.
 export const HEART_PATH =
   'M0 46C-22 28-52 6-52-18C-52-46-14-52 0-24C14-52 52-46 52-18C52 6 22 28 0 46Z';
-export const SPARKLE_PATH = 'M0-50Q5-5 50 0Q5 5 0 50Q-5 5-50 0Q-5-5 0-50Z';
+const SPARKLE_PATH = 'M0-50Q5-5 50 0Q5 5 0 50Q-5 5-50 0Q-5-5 0-50Z';
 
 export const GOLD = {
   colors: ['#FFF1B8', '#E9BC4B', '#B9821F', '#F3D477'],
