@@ -1,4 +1,5 @@
-import { useEffect, useMemo } from 'react';
+import { useEffect, useEffectEvent, useMemo } from 'react';
+import { useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { useGuest } from '../Guest/GuestContext';
 
@@ -14,7 +15,9 @@ const TEST_MODE_STORAGE = {
  */
 export const useCaptureStorage = (draft, waitForStepTask) => {
   const { drafts, store } = useWorkspace();
-  const { isTestMode } = useGuest();
+  const { isTestMode, translate } = useGuest();
+  const { showToast } = useFeedback();
+  const showFailure = useEffectEvent(() => showToast(translate('booth.saveDelayed'), 'warning'));
 
   const storage = useMemo(
     () => ({
@@ -33,7 +36,7 @@ export const useCaptureStorage = (draft, waitForStepTask) => {
         // After a failure the marker remains, and the next start-up recovers it.
         Promise.resolve(waitForStepTask?.())
           .then(() => storage.commitDraft({ id, eventId }))
-          .catch((error) => console.warn(`Commit of draft id=${id} failed.`, error));
+          .catch(() => showFailure());
       }
     },
     [storage, id, eventId, waitForStepTask],

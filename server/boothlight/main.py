@@ -20,7 +20,7 @@ def create_app(settings: Settings, payment_gateway: PaymentGateway | None) -> Fa
         responses={"4XX": {"model": ErrorResponse}},
         generate_unique_id_function=lambda route: route.name,
     )
-    app.state.settings = settings
+    settings.media_root.mkdir(parents=True, exist_ok=True)
     app.state.payment_gateway = payment_gateway
     app.add_middleware(BodyLimitMiddleware)
     app.add_exception_handler(413, handle_too_large_stream)

@@ -78,10 +78,12 @@ export const createCaptureDrafts = ({ database, fileSystem, store, files, clock 
     if (output) {
       const mode =
         draft.fields.mode ?? (VIDEO_EXTENSIONS.includes(output.extension) ? 'video' : 'photo');
+      // Its guest has not seen an interrupted capture, so it is kept out of public view.
+      const approved = output.role === 'output';
       await createRecordWithFile(draft, {
         entity: 'capture',
         id: draft.id,
-        fields: { ...draft.fields, mode },
+        fields: { ...draft.fields, mode, approved },
         localPath: output.localPath,
         priority: UPLOAD_PRIORITIES.capture,
       });

@@ -47,3 +47,12 @@ test('a capture that was already printed or shared is not discarded', async () =
   const [capture] = await listCapturesAfterRestart();
   expect(await workspace.fileSystem.readText(capture.localPath)).toBe('shared photo');
 });
+
+test.each([
+  ['original', false],
+  ['output', true],
+])('a draft whose last file is its %s is recovered with approved=%s', async (role, approved) => {
+  await createDraft(workspace, { roles: [role] });
+
+  expect(await listCapturesAfterRestart()).toMatchObject([{ approved }]);
+});

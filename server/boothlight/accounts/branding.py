@@ -40,6 +40,6 @@ def load_branding(session: Session, account_id: UUID, event: Event | None = None
     logo = session.get(Asset, logo_asset_id) if logo_asset_id else None
     return Branding(
         business_name=account.business_name or Branding.business_name,
-        logo_url=logo.remote_url if logo else None,
+        logo_url=logo.remote_url if logo and not logo.deleted_at else None,
         accent_color=(event.accent_color if event else None) or Branding.accent_color,
     )

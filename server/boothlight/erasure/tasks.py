@@ -10,12 +10,13 @@ from sqlalchemy import delete, select, update
 from boothlight.accounts.models import Account
 from boothlight.assets.models import Asset
 from boothlight.captures.models import Capture
-from boothlight.core.clock import get_current_time
+from boothlight.core.clock import get_current_time, to_microseconds
 from boothlight.core.database import open_transaction
 from boothlight.core.storage import resolve_media_path
 from boothlight.core.uploads import UploadedRow
 from boothlight.emails.models import OutgoingEmail
 from boothlight.erasure.service import PURGE_DELAY
+from boothlight.shares.models import Share
 
 logger = logging.getLogger(__name__)
 
@@ -23,6 +24,7 @@ PERIODIC_TASKS = {
     "erasure.purge_accounts": 3600,
     "erasure.purge_files": 3600,
     "erasure.purge_emails": 3600,
+    "erasure.purge_recipients": 3600,
 }
 MAX_ROWS_PER_RUN = 10_000
 
@@ -84,3 +86,21 @@ def purge_emails() -> None:
                 OutgoingEmail.status != "queued", OutgoingEmail.created_at <= get_purge_cutoff()
             )
         )
+
+
+@shared_task(name="erasure.purge_recipients")
+def purge_recipients() -> None:
+    """Without consent, a failed share keeps its address only while the owner may retry it."""
+    query = select(Share).where(
+        Share.status == "failed",
+        ~Share.has_consent,
+        Share.recipient.is_not(None),
+        Share.server_updated_at <= to_microseconds(get_purge_cutoff()),
+    )
+    with open_transaction() as session:
+        account_ids = set(session.scalars(query.with_only_columns(Share.account_id)))
+    for account_id in account_ids:
+        with open_transaction() as session:
+            lock_account(session, account_id)
+            for share in session.scalars(query.where(Share.account_id == account_id)):
+                share.mark_deleted()

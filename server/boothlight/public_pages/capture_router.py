@@ -4,12 +4,14 @@ from fastapi import APIRouter, Response
 from sqlalchemy import select
 from sqlalchemy.orm import Session
 
-from boothlight.accounts.branding import Branding, load_branding
+from boothlight.accounts.branding import Branding
 from boothlight.accounts.queries import select_public
 from boothlight.assets.models import Asset
 from boothlight.captures.models import Capture
 from boothlight.core.database import DatabaseSession
+from boothlight.events.guest_text import load_guest_text
 from boothlight.events.models import Event
+from boothlight.public_pages.event_pages import render_event_page
 from boothlight.public_pages.responses import (
     build_media_response,
     render_message_page,
@@ -29,7 +31,14 @@ def render_unavailable_page(session: Session, guest_token: UUID) -> Response:
     if session.scalar(select(Capture.id).where(Capture.guest_token == guest_token)):
         message = "The host has taken it down, so it can no longer be viewed or saved."
         return render_message_page("This photo was removed", message, 410)
-    return render_page("capture_processing.html", Branding(), event=None, capture=None)
+    return render_page(
+        "capture_processing.html",
+        Branding(),
+        event=None,
+        capture=None,
+        language="en",
+        text=load_guest_text("en"),
+    )
 
 
 @router.get("/{token}")
@@ -45,12 +54,11 @@ def get_capture_page(token: str, session: DatabaseSession, via: str = "") -> Res
         record_qr_share(session, capture)
 
     event = session.get_one(Event, capture.event_id)
-    branding = load_branding(session, capture.account_id, event)
     if capture.media_path is None:
-        return render_page("capture_processing.html", branding, event=event, capture=capture)
+        return render_event_page(session, event, "capture_processing.html", {"capture": capture})
     query = Asset.select_active(capture.account_id).where(Asset.capture_id == capture.id)
     assets = session.scalars(query.order_by(Asset.shot_index)).all()
-    return render_page("capture.html", branding, event=event, capture=capture, assets=assets)
+    return render_event_page(session, event, "capture.html", {"capture": capture, "assets": assets})
 
 
 @router.get("/{guest_token}/media")

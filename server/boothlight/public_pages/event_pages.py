@@ -1,8 +1,5 @@
 """What the gallery, slideshow, recap and virtual booth routes have in common."""
 
-import json
-from functools import cache
-from pathlib import Path
 from typing import Any, Literal
 from uuid import UUID
 
@@ -14,6 +11,7 @@ from sqlalchemy.orm import Session
 from boothlight.accounts.branding import load_branding
 from boothlight.accounts.queries import select_public
 from boothlight.captures.models import Capture
+from boothlight.events.guest_text import load_guest_text
 from boothlight.events.models import Event
 from boothlight.galleries.queries import select_published
 from boothlight.public_pages.responses import (
@@ -23,14 +21,6 @@ from boothlight.public_pages.responses import (
 )
 
 MediaVariant = Literal["thumbnail", "media", "download"]
-
-TEXT_DIRECTORY = Path(__file__).parent / "guest_text"
-
-
-@cache
-def load_guest_text(language: str) -> dict[str, str]:
-    text: dict[str, str] = json.loads((TEXT_DIRECTORY / f"{language}.json").read_bytes())
-    return text
 
 
 def find_event(session: Session, condition: ColumnElement[bool]) -> Event | None:

@@ -9,11 +9,11 @@ from boothlight.core.database import DatabaseSession
 from boothlight.core.errors import NotFoundError
 from boothlight.core.rate_limits import enforce_rate_limit, get_client_address
 from boothlight.core.tokens import hash_token
+from boothlight.events.guest_text import load_guest_text
 from boothlight.events.models import Event
 from boothlight.galleries.frames import load_print_frame
 from boothlight.public_pages.event_pages import (
     find_event,
-    load_guest_text,
     render_closed_page,
     render_event_page,
 )

@@ -12,6 +12,7 @@ from boothlight.core.errors import ForbiddenError, InvalidInputError, NotFoundEr
 from boothlight.core.jobs import enqueue_task
 from boothlight.core.mail import EmailContent
 from boothlight.emails.service import render_email
+from boothlight.events.guest_text import load_guest_text
 from boothlight.events.models import Event
 from boothlight.events.service import can_record_for_event
 from boothlight.shares.models import Share
@@ -63,18 +64,15 @@ def build_share_email(session: Session, share: Share) -> EmailContent | None:
     if capture is None or share.recipient is None:
         return None
     event = session.get_one(Event, share.event_id)
-    noun = "video" if capture.is_clip else "photos"
-    verb = "is" if capture.is_clip else "are"
-    default_message = (
-        f"Thanks for stopping by the booth. Your {noun} {verb} ready to save and share."
-    )
+    text = load_guest_text(event.language)
+    key_prefix = "video" if capture.is_clip else "photos"
     return render_email(
         recipient=share.recipient,
         branding=load_branding(session, share.account_id, event),
-        subject=event.email_subject or f"Your {noun} from {event.title}",
+        subject=event.email_subject or text[f"{key_prefix}From"].format(title=event.title),
         heading=event.title,
-        paragraphs=[event.email_message or default_message],
-        button_label=f"View your {noun}",
+        paragraphs=[event.email_message or text[f"{key_prefix}Ready"]],
+        button_label=text[f"{key_prefix}Link"],
         button_url=capture.page_url,
         # A clip has no poster until it is rendered, and mail clients cache a missing image.
         image_url=capture.thumbnail_url if capture.is_clip else f"{capture.page_url}/thumbnail",

@@ -100,3 +100,9 @@ def test_assigned_operator_cannot_archive_an_event(assigned_operator, ids):
     result = assigned_operator.upsert_record("event", ids["event"], {"status": "archived"})
 
     assert result["error"]["code"] == "forbidden"
+
+
+def test_assigned_operator_cannot_moderate_a_capture(assigned_operator, ids):
+    result = assigned_operator.upsert_record("capture", ids["capture"], {"approved": False})
+
+    assert result["error"]["code"] == "forbidden"

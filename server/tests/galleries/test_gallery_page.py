@@ -2,8 +2,8 @@ import re
 
 import pytest
 
+from boothlight.events.guest_text import load_guest_text
 from boothlight.public_pages import gallery_router
-from boothlight.public_pages.event_pages import load_guest_text
 from tests.support.captures import list_tile_ids, upload_capture
 from tests.support.images import build_jpeg, decode_image
 

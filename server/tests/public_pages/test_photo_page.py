@@ -49,3 +49,9 @@ def test_qr_link_counts_one_share_however_often_it_is_opened(owner, client, capt
     client.get(f"/c/{capture['guestToken']}?via=qr")
 
     assert [share["channel"] for share in owner.list_records("share")] == ["qr"]
+
+
+def test_page_is_in_the_language_of_the_event(owner, client, capture):
+    owner.upsert_record("event", capture["eventId"], {"language": "es"})
+
+    assert ">Descargar<" in client.get(f"/c/{capture['guestToken']}").text

@@ -3,6 +3,7 @@ from datetime import UTC, datetime, timedelta
 import pytest
 import time_machine
 
+from boothlight.erasure.tasks import purge_recipients
 from boothlight.shares.tasks import send_share_email
 
 
@@ -106,3 +107,22 @@ def test_line_break_in_the_event_name_adds_no_header(owner, inbox, run_tasks):
     run_tasks()
 
     assert inbox.messages[0]["Subject"] == "Your photos from Gala Bcc: other@example.com"
+
+
+def test_email_is_in_the_language_of_the_event(owner, inbox, run_tasks):
+    create_share(owner, owner.create_capture(owner.create_event(language="de")))
+
+    run_tasks()
+
+    assert inbox.messages[0]["Subject"] == "Deine Fotos von Ava & Noah"
+
+
+def test_failed_share_without_consent_is_erased_after_a_week(owner, capture, inbox, run_tasks):
+    inbox.recipient_reply = "550 No such user"
+    create_share(owner, capture)
+    run_tasks()
+
+    with time_machine.travel(timedelta(days=8)):
+        purge_recipients()
+
+    assert "ana@example.com" not in str(owner.pull_changes())

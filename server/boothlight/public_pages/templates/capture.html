@@ -1,4 +1,5 @@
 {% extends "base.html" %}
+{% block language %}{{ language }}{% endblock %}
 {% block title %}{{ event.title }}{% endblock %}
 {% block head %}
 <meta property="og:image" content="{{ capture.thumbnail_url }}">
@@ -9,27 +10,27 @@
 {% block content %}
 <article class="capture">
   {% if capture.is_clip %}
-  <video class="capture-media" src="{{ capture.remote_url }}" poster="{{ capture.thumbnail_url }}" width="{{ capture.width }}" height="{{ capture.height }}" aria-label="Your video from {{ event.title }}" controls autoplay muted loop playsinline></video>
+  <video class="capture-media" src="{{ capture.remote_url }}" poster="{{ capture.thumbnail_url }}" width="{{ capture.width }}" height="{{ capture.height }}" aria-label="{{ text.videoFrom.format(title=event.title) }}" controls autoplay muted loop playsinline></video>
   {% else %}
-  <img class="capture-media" src="{{ capture.remote_url }}" width="{{ capture.width }}" height="{{ capture.height }}" alt="Your photo from {{ event.title }}">
+  <img class="capture-media" src="{{ capture.remote_url }}" width="{{ capture.width }}" height="{{ capture.height }}" alt="{{ text.photoFrom.format(title=event.title) }}">
   {% endif %}
   <div class="capture-details" data-refreshed>
-    {% if event.date %}<p class="overline">{{ event.date | long_date }}</p>{% endif %}
+    {% if event.date %}<p class="overline">{{ event_date }}</p>{% endif %}
     <h1>{{ event.title }}</h1>
-    <a class="button" href="{{ capture.remote_url }}?download=1">Download</a>
+    <a class="button" href="{{ capture.remote_url }}?download=1">{{ text.download }}</a>
     {% if assets %}
-    <h2>{{ "From your video" if capture.is_clip else "Every shot" }}</h2>
+    <h2>{{ text.videoStills if capture.is_clip else text.everyShot }}</h2>
     <ul class="shots">
       {% for asset in assets %}
-      {% set label = "the print" if asset.kind == "print" else "photo %d" % loop.index %}
+      {% set label = text.savePrint if asset.kind == "print" else text.saveShot.format(number=loop.index) %}
       <li>
         {% if asset.remote_url %}
         <a href="{{ asset.remote_url }}?download=1">
           <img src="{{ asset.remote_url }}" alt="" loading="lazy">
-          Save {{ label }}
+          {{ label }}
         </a>
         {% else %}
-        <span class="shot-pending" data-pending>On its way</span>
+        <span class="shot-pending" data-pending>{{ text.shotPending }}</span>
         {% endif %}
       </li>
       {% endfor %}

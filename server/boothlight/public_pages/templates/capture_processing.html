@@ -1,4 +1,5 @@
 {% extends "base.html" %}
+{% block language %}{{ language }}{% endblock %}
 {% block title %}{{ event.title if event else "Your photos" }}{% endblock %}
 {% block head %}
 <script type="module" src="/static/refresh-pending.js"></script>
@@ -11,17 +12,17 @@
   <div class="blank-strip{% if render_status != "failed" %} is-developing{% endif %}" aria-hidden="true"><i></i><i></i><i></i></div>
   {% if event %}<p class="overline">{{ event.title }}</p>{% endif %}
   {% if render_status == "failed" %}
-  <h1>We couldn’t finish your video</h1>
-  <p>Your recording is saved, and {{ branding.business_name }} can try it again.</p>
+  <h1>{{ text.renderFailed }}</h1>
+  <p>{{ text.renderRetry.format(business_name=branding.business_name) }}</p>
   {% elif render_status %}
   {% set percent = (capture.render_progress * 100) | round | int %}
-  <h1>Processing</h1>
-  <progress class="render-progress" max="100" value="{{ percent }}" aria-label="Video progress"></progress>
-  <p>{% if render_status == "queued" %}Your video is in line for its finishing touches.{% else %}Finishing your video: {{ percent }}%{% endif %}</p>
+  <h1>{{ text.processingTitle }}</h1>
+  <progress class="render-progress" max="100" value="{{ percent }}" aria-label="{{ text.renderLabel }}"></progress>
+  <p>{% if render_status == "queued" %}{{ text.renderQueued }}{% else %}{{ text.renderProgress.format(percent=percent) }}{% endif %}</p>
   {% else %}
-  <h1>Processing</h1>
-  <p>Your {{ "video is" if capture and capture.is_clip else "photos are" }} safe at the booth and will appear here as soon as it has a connection.</p>
+  <h1>{{ text.processingTitle }}</h1>
+  <p>{{ text.videoWaiting if capture and capture.is_clip else text.photosWaiting }}</p>
   {% endif %}
-  <p>This page updates by itself. Keep the link to come back later.</p>
+  <p>{{ text.updatesItself }}</p>
 </section>
 {% endblock %}
