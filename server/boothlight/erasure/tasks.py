@@ -10,6 +10,7 @@ from sqlalchemy import delete, select, update
 from boothlight.accounts.models import Account
 from boothlight.assets.models import Asset
 from boothlight.captures.models import Capture
+from boothlight.core.change_tracking import lock_account
 from boothlight.core.clock import get_current_time, to_microseconds
 from boothlight.core.database import open_transaction
 from boothlight.core.storage import resolve_media_path
