@@ -30,8 +30,9 @@ def verify_password(session: Session, caller: Caller, password: str) -> User:
 
 
 def change_password(session: Session, caller: Caller, change: PasswordChange) -> None:
+    password_hash = password_context.hash(change.new_password)
     user = verify_password(session, caller, change.current_password)
-    user.password_hash = password_context.hash(change.new_password)
+    user.password_hash = password_hash
     user.password_token_hash = None
     if change.should_sign_out_other_devices:
         revoke_sessions(session, user, except_device_id=caller.device_id)
