@@ -47,7 +47,7 @@ const SignIn = () => {
     <Screen>
       <FormProvider {...form}>
         <View style={styles.form}>
-          <Welcome />
+          <Welcome isFormLong={isNewAccount} />
           {isExpired && (
             <Banner message="Your session has ended. Sign in again; everything on this device is safe." />
           )}

@@ -1,6 +1,7 @@
 import { useWindowDimensions } from 'react-native';
 
 const TABLET_MIN_EDGE = 600;
+const MIN_REGULAR_HEIGHT = 760;
 const TWO_COLUMN_MIN_WIDTH = 760;
 
 export const useScreenSize = () => {
@@ -10,6 +11,7 @@ export const useScreenSize = () => {
     height,
     isTablet: Math.min(width, height) >= TABLET_MIN_EDGE,
     isWide: width >= TWO_COLUMN_MIN_WIDTH,
+    isShort: height < MIN_REGULAR_HEIGHT,
     isLandscape: width > height,
   };
 };

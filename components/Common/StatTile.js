@@ -18,7 +18,7 @@ const styles = StyleSheet.create({
   tile: {
     gap: 0,
     paddingVertical: spacing.sm,
-    paddingLeft: spacing.md,
+    paddingLeft: 10,
     paddingRight: 0,
     borderRadius: radii.control,
   },

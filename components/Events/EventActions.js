@@ -26,9 +26,13 @@ const EventActions = ({ event }) => {
 
   const [deleteEvent] = useAction(async () => {
     const captureCount = await countRecords(database, 'capture', { where: { eventId: event.id } });
+    const contents = `its ${formatCount(captureCount, 'capture')} and its contacts`;
     const isConfirmed = await confirmAction({
       title: 'Delete this event?',
-      message: `“${event.name}”, its ${formatCount(captureCount, 'capture')} and its contacts will be deleted everywhere, and guests’ links will stop working. Archive it instead to keep them.`,
+      message:
+        captureCount === 0
+          ? `“${event.name}” and its settings will be deleted on every device.`
+          : `“${event.name}”, ${contents} will be deleted everywhere, and guests’ links will stop working. Archive it instead to keep them.`,
       confirmLabel: 'Delete event',
       isDestructive: true,
     });

@@ -11,15 +11,15 @@ const EventCard = ({ event, onPress, children }) => {
   const summary = (
     <>
       <EventCover event={event} />
-      <View style={styles.titleRow}>
-        <AppText variant="subtitle" style={styles.name}>
-          {event.name}
+      <AppText variant="subtitle" numberOfLines={onPress ? 2 : undefined} style={styles.name}>
+        {event.name}
+      </AppText>
+      <View style={styles.detailRow}>
+        <AppText variant="caption" tone="textMuted" style={styles.details}>
+          {describeDateAndVenue(event)}
         </AppText>
         <EventStatusBadge event={event} />
       </View>
-      <AppText variant="caption" tone="textMuted">
-        {describeDateAndVenue(event)}
-      </AppText>
     </>
   );
   return (
@@ -31,13 +31,9 @@ const EventCard = ({ event, onPress, children }) => {
 };
 
 const styles = StyleSheet.create({
-  titleRow: {
-    flexDirection: 'row',
-    alignItems: 'flex-start',
-    gap: spacing.md,
-    marginTop: spacing.md,
-  },
-  name: { flex: 1 },
+  name: { marginTop: spacing.md },
+  detailRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  details: { flex: 1 },
 });
 
 export default EventCard;

@@ -18,7 +18,7 @@ import SendPanel from './ShareScreen/SendPanel';
  */
 const ShareScreen = ({ capture, result, Result = ResultImage, onInteraction, onBack, onDone }) => {
   const { event, translate } = useGuest();
-  const { isTablet, isWide, isLandscape } = useScreenSize();
+  const { isTablet, isWide, isShort, isLandscape } = useScreenSize();
   const hasResultColumn = isTablet && isLandscape;
   const aspectRatio = result.width / result.height;
 
@@ -46,7 +46,14 @@ const ShareScreen = ({ capture, result, Result = ResultImage, onInteraction, onB
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, hasResultColumn && styles.resultFirst]}
       >
-        <View style={[styles.panels, isWide && styles.row, hasResultColumn && styles.fill]}>
+        <View
+          style={[
+            styles.panels,
+            isShort && styles.sendFirst,
+            isWide && styles.row,
+            hasResultColumn && styles.fill,
+          ]}
+        >
           {event.shareChannels.includes('qr') && (
             <QrPanel capture={capture} style={isWide && styles.fill} />
           )}
@@ -76,6 +83,8 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.xl },
   resultFirst: { flexDirection: 'row-reverse' },
   panels: { gap: spacing.lg },
+  // Keeps the Send button on a short screen.
+  sendFirst: { flexDirection: 'column-reverse' },
   row: { flexDirection: 'row', gap: spacing.xl },
   fill: { flex: 1 },
   sendColumn: { flex: 1.45 },

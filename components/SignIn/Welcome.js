@@ -20,12 +20,13 @@ const STRIPS = [
   },
 ];
 
-const Welcome = () => {
-  const { height } = useScreenSize();
+const Welcome = ({ isFormLong }) => {
+  const { height, isShort } = useScreenSize();
+  const strips = isShort && isFormLong ? [] : STRIPS;
   return (
     <View>
       <View style={styles.strips}>
-        {STRIPS.map(({ designId, photos, transform }) => {
+        {strips.map(({ designId, photos, transform }) => {
           const design = getBuiltInDesign(designId);
           return (
             <View key={designId} style={[styles.strip, { transform }]}>

@@ -34,13 +34,15 @@ const CaptureFields = () => {
           onChange={setCountdownS}
         />
       </ListCard>
-      <Section overline="Shown first">
-        <ChipGroup
-          options={modes.map((value) => ({ value, label: CAPTURE_MODES[value].label }))}
-          value={defaultMode}
-          onChange={setDefaultMode}
-        />
-      </Section>
+      {modes.length > 1 && (
+        <Section overline="Shown first">
+          <ChipGroup
+            options={modes.map((value) => ({ value, label: CAPTURE_MODES[value].label }))}
+            value={defaultMode}
+            onChange={setDefaultMode}
+          />
+        </Section>
+      )}
       <Section overline="Modes">
         <ListCard>
           {Object.entries(BOOTH_MODES).map(([modeId, { description, Settings }]) => {

@@ -43,7 +43,7 @@ const SurveyFields = () => {
               title: 'Move up',
               onPress: () => replaceQuestions(index - 1, 2, question, questions[index - 1]),
             },
-            { title: 'Remove', variant: 'danger', onPress: () => replaceQuestions(index, 1) },
+            { title: 'Remove', onPress: () => replaceQuestions(index, 1) },
           ]}
         >
           <ListRow
