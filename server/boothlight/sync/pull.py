@@ -1,4 +1,6 @@
-from sqlalchemy import literal, select, union_all
+from functools import lru_cache
+
+from sqlalchemy import CompoundSelect, bindparam, literal, select, union_all
 from sqlalchemy.orm import Session
 
 from boothlight.accounts.models import Account
@@ -11,17 +13,25 @@ from boothlight.sync.schemas import PullResponse
 PAGE_SIZE = 500
 
 
-def list_next_stamps(session: Session, caller: Caller, since: int) -> list[tuple[int, str]]:
-    """Return `server_updated_at` and the entity name of up to PAGE_SIZE + 1 changed rows."""
+# Building this union of every entity takes longer than running it.
+@lru_cache(maxsize=256)
+def build_stamp_query(caller: Caller, limit: int) -> CompoundSelect[int, str]:
     queries = [
         select(entity.model.server_updated_at.label("stamp"), literal(name))
-        .where(entity.build_read_filter(caller), entity.model.server_updated_at > since)
+        .where(
+            entity.build_read_filter(caller), entity.model.server_updated_at > bindparam("since")
+        )
         .order_by(entity.model.server_updated_at)
-        .limit(PAGE_SIZE + 1)
+        .limit(limit)
         for name, entity in ENTITIES_BY_NAME.items()
     ]
-    query = union_all(*queries).order_by("stamp").limit(PAGE_SIZE + 1)
-    return [(stamp, name) for stamp, name in session.execute(query)]
+    return union_all(*queries).order_by("stamp").limit(limit)
+
+
+def list_next_stamps(session: Session, caller: Caller, since: int) -> list[tuple[int, str]]:
+    """Return `server_updated_at` and the entity name of up to PAGE_SIZE + 1 changed rows."""
+    rows = session.execute(build_stamp_query(caller, PAGE_SIZE + 1), {"since": since})
+    return [(stamp, name) for stamp, name in rows]
 
 
 def pull_changes(session: Session, caller: Caller, cursor: str) -> PullResponse:
