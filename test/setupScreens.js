@@ -1,6 +1,7 @@
 import AsyncStorage from '@react-native-async-storage/async-storage';
 import { configure } from '@testing-library/react-native';
 import 'react-native-gesture-handler/jestSetup';
+import { sqlJsPromise } from './fakes/database';
 import './setupTools';
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -34,6 +35,9 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
 }));
 
 configure({ asyncUtilTimeout: 3000 });
+
+// WebAssembly compiles in real time, so a wait on fake timers could end before it has finished.
+beforeAll(() => sqlJsPromise);
 
 beforeEach(async () => {
   jest.useFakeTimers({ now: new Date('2027-06-12T19:00:00Z') });

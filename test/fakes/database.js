@@ -1,6 +1,6 @@
 import initSqlJs from 'sql.js';
 
-const sqlJsPromise = initSqlJs();
+export const sqlJsPromise = initSqlJs();
 
 const wrapConnection = (connection) => ({
   execAsync: async (sql) => connection.exec(sql),
