@@ -31,11 +31,15 @@ export const recordVideo = async (element, { durationS }) => {
     recorder.ondataavailable = ({ data }) => resolve(data);
     recorder.onerror = ({ error }) => reject(error);
   });
-  const startTime = performance.now();
-  const timer = setInterval(
-    () => drawFrame(context, element, performance.now() - startTime),
-    1000 / FRAME_RATE,
-  );
+  let startTime;
+  const timer = setInterval(() => {
+    startTime ??= performance.now();
+    const elapsedMs = performance.now() - startTime;
+    // The stop timer fires late on a busy page, and any later frame would lengthen the clip.
+    if (elapsedMs <= durationS * 1000) {
+      drawFrame(context, element, elapsedMs);
+    }
+  }, 1000 / FRAME_RATE);
   recorder.onstart = () => setTimeout(() => recorder.stop(), durationS * 1000);
   recorder.start();
   const blob = await recording.finally(() => clearInterval(timer));
