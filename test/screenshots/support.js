@@ -1,3 +1,4 @@
+import { expect } from '@playwright/test';
 import { test as baseTest } from '../e2e/support/fixtures';
 
 const ANIMATION_DURATION_MS = 700;
@@ -8,6 +9,7 @@ export const test = baseTest.extend({
     provide(
       async (name, { page = defaultPage, delay = ANIMATION_DURATION_MS, ...options } = {}) => {
         await page.waitForTimeout(delay);
+        await expect(page.getByRole('progressbar', { name: 'Loading' })).toHaveCount(0);
         await page.screenshot({
           path: `build/screenshots/${project.name}/${name}.png`,
           ...options,
