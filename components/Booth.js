@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { getTranslator } from '../tools/translations';
 import AttendantMenu from './Booth/AttendantMenu';
 import BoothSession from './Booth/BoothSession';
 import CameraAccessNeeded from './Booth/CameraAccessNeeded';
@@ -46,7 +47,12 @@ const Booth = ({ event, design, singlePhotoDesign, boothId, isPaused, isTestMode
       ) : (
         <View style={styles.guestArea}>
           {permissions && renderGuestScreen()}
-          {!visitSetup && !isTestMode && <LockButton onUnlock={() => setIsMenuOpen(true)} />}
+          {!visitSetup && !isTestMode && (
+            <LockButton
+              translate={getTranslator(event.language)}
+              onUnlock={() => setIsMenuOpen(true)}
+            />
+          )}
         </View>
       )}
       {boothId && (

@@ -31,10 +31,10 @@ const Standby = ({ reason }) => {
       <View style={styles.message}>
         <Icon name={ICONS[reason]} size={isTablet ? 72 : 48} color={theme.textColor} />
         <AppText role="heading" variant={isTablet ? 'display' : 'title'} isCentered>
-          {translate(`booth.standby.${reason}.title`)}
+          {translate(`standby.${reason}.title`)}
         </AppText>
         <AppText variant="guestLabel" tone="textSecondary" isCentered>
-          {translate(`booth.standby.${reason}.message`, { time })}
+          {translate(`standby.${reason}.message`, { time })}
         </AppText>
       </View>
     </GuestScreen>

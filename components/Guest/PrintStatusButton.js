@@ -13,20 +13,18 @@ const listTitleKeys = ({ job, printerState, isAtLimit }) => {
   switch (job?.status) {
     case 'queued':
     case 'printing':
-      return printerState === 'ready'
-        ? ['printing']
-        : [`printerProblems.${printerState}`, 'printWaiting'];
+      return printerState === 'ready' ? ['inProgress'] : [`problems.${printerState}`, 'waiting'];
     case 'done':
-      return ['printed', !isAtLimit && 'printAgain'];
+      return ['printed', !isAtLimit && 'again'];
     case 'unconfirmed':
-      return ['printUnconfirmed', !isAtLimit && 'printAgain'];
+      return ['unconfirmed', !isAtLimit && 'again'];
     case 'failed':
       return [
-        job.error in PRINTER_STATES ? `printerProblems.${job.error}` : 'printFailed',
+        job.error in PRINTER_STATES ? `problems.${job.error}` : 'failed',
         !isAtLimit && 'retry',
       ];
     default:
-      return [isAtLimit ? 'printLimitReached' : 'print'];
+      return [isAtLimit ? 'limitReached' : 'print'];
   }
 };
 
@@ -38,7 +36,7 @@ const PrintStatusButton = ({ job, isAtLimit, onPress, style }) => {
   const { theme, translate } = useGuest();
   const printerState = usePrinter().printerState ?? 'ready';
   const titleKeys = listTitleKeys({ job, printerState, isAtLimit });
-  const title = joinDetails(...titleKeys.map((key) => key && translate(`booth.${key}`)));
+  const title = joinDetails(...titleKeys.map((key) => key && translate(`printing.${key}`)));
   const isActive = ACTIVE_PRINT_STATUSES.includes(job?.status);
   const hasProblem = job?.status === 'failed' || (isActive && printerState !== 'ready');
   const icon = hasProblem ? 'alert-circle-outline' : 'print-outline';

@@ -1,11 +1,12 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { getTranslator } from '../../tools/translations';
 import IconButton from '../Common/IconButton';
 import UnlockSheet from './UnlockSheet';
 
 /** The padlock in the corner of a guest screen. It calls `onUnlock` after the correct PIN. */
-const LockButton = ({ onUnlock, onOpenChange }) => {
+const LockButton = ({ translate = getTranslator(), onUnlock, onOpenChange }) => {
   const { top, right } = useSafeAreaInsets();
   const [isOpen, setIsOpen] = useState(false);
 
@@ -19,11 +20,13 @@ const LockButton = ({ onUnlock, onOpenChange }) => {
       <IconButton
         icon="lock-closed"
         tone="textMuted"
-        label="Staff only"
+        label={translate('pin.staffOnly')}
         onPress={() => toggleSheet(true)}
         style={[styles.button, { top, right }]}
       />
-      {isOpen && <UnlockSheet onUnlock={onUnlock} onClose={() => toggleSheet(false)} />}
+      {isOpen && (
+        <UnlockSheet translate={translate} onUnlock={onUnlock} onClose={() => toggleSheet(false)} />
+      )}
     </>
   );
 };

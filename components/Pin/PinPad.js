@@ -3,12 +3,13 @@ import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, sizes, spacing } from '../../constants/theme';
 import { PIN_LENGTH } from '../../tools/booth/exitPin';
+import { getTranslator } from '../../tools/translations';
 import AppText from '../Common/AppText';
 import Grid from '../Common/Grid';
 import Icon from '../Common/Icon';
 import Touchable from '../Common/Touchable';
 
-const PinPad = ({ message, isError, disabled, onComplete }) => {
+const PinPad = ({ message, isError, disabled, translate = getTranslator(), onComplete }) => {
   const [digits, setDigits] = useState('');
 
   const appendDigit = (digit) => {
@@ -39,7 +40,11 @@ const PinPad = ({ message, isError, disabled, onComplete }) => {
       >
         {message}
       </AppText>
-      <View accessible aria-label={`${digits.length} of ${PIN_LENGTH} digits`} style={styles.dots}>
+      <View
+        accessible
+        aria-label={translate('pin.progress', { number: digits.length, total: PIN_LENGTH })}
+        style={styles.dots}
+      >
         {range(PIN_LENGTH).map((index) => (
           <View key={index} style={[styles.dot, index < digits.length && styles.filledDot]} />
         ))}
@@ -49,7 +54,7 @@ const PinPad = ({ message, isError, disabled, onComplete }) => {
         <View />
         {renderKey(0)}
         <Touchable
-          label="Delete digit"
+          label={translate('pin.deleteDigit')}
           disabled={disabled}
           onPress={() => setDigits(digits.slice(0, -1))}
           style={styles.key}

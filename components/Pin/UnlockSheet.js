@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useReducer, useState } from 'react';
+import { useReducer, useState } from 'react';
 import {
   getBlockedSeconds,
   isPinCorrect,
@@ -6,28 +6,22 @@ import {
   recordPinFailure,
 } from '../../tools/booth/exitPin';
 import { useAccount } from '../../tools/contexts/AccountContext';
+import { useInterval } from '../../tools/contexts/useInterval';
+import { useTimeout } from '../../tools/contexts/useTimeout';
 import { useDeviceSetting } from '../../tools/contexts/WorkspaceContext';
 import Sheet from '../Common/Sheet';
 import PinPad from './PinPad';
 
 const IDLE_TIMEOUT_MS = 30000;
 
-const UnlockSheet = ({ onUnlock, onClose }) => {
+const UnlockSheet = ({ translate, onUnlock, onClose }) => {
   const { exitPin } = useAccount();
   const [lockout, setLockout] = useDeviceSetting(PIN_LOCKOUT_SETTING);
   const [hasFailed, setHasFailed] = useState(false);
   const [, renderAgain] = useReducer((count) => count + 1, 0);
   const blockedSeconds = getBlockedSeconds(lockout, Date.now());
-  const closeSheet = useEffectEvent(onClose);
-
-  useEffect(() => {
-    const secondTimer = setInterval(renderAgain, 1000);
-    const idleTimer = setTimeout(() => closeSheet(), IDLE_TIMEOUT_MS);
-    return () => {
-      clearInterval(secondTimer);
-      clearTimeout(idleTimer);
-    };
-  }, [lockout]);
+  useInterval(renderAgain, 1000, lockout);
+  useTimeout(onClose, IDLE_TIMEOUT_MS, lockout);
 
   const submitPin = (pin) => {
     if (isPinCorrect(pin, exitPin)) {
@@ -40,15 +34,16 @@ const UnlockSheet = ({ onUnlock, onClose }) => {
     }
   };
 
-  const entryMessage = hasFailed ? 'Wrong PIN. Try again.' : 'For booth staff only.';
+  const entryMessage = translate(hasFailed ? 'pin.wrong' : 'pin.hint');
   return (
-    <Sheet title="Enter PIN" onClose={onClose}>
+    <Sheet title={translate('pin.title')} onClose={onClose}>
       <PinPad
         message={
-          blockedSeconds > 0 ? `Too many tries. Try again in ${blockedSeconds} s.` : entryMessage
+          blockedSeconds > 0 ? translate('pin.blocked', { seconds: blockedSeconds }) : entryMessage
         }
         isError={hasFailed || blockedSeconds > 0}
         disabled={blockedSeconds > 0}
+        translate={translate}
         onComplete={submitPin}
       />
     </Sheet>

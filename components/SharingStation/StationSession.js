@@ -13,7 +13,7 @@ import { useStationSession } from './useStationSession';
 const CaptureResult = ({ result, size }) => <CaptureMedia capture={result} style={size} />;
 
 const StationSession = ({ onUnlock }) => {
-  const { event, design, singlePhotoDesign } = useGuest();
+  const { event, design, singlePhotoDesign, translate } = useGuest();
   const { step, capture, listRef, reportInteraction, selectCapture, openStep, closeCapture } =
     useStationSession();
   // The server measures a capture, so one that is not uploaded yet takes its design's size.
@@ -29,7 +29,7 @@ const StationSession = ({ onUnlock }) => {
     <View style={styles.fill} onStartShouldSetResponderCapture={reportInteraction}>
       <View aria-hidden={step !== 'grid'} style={styles.fill}>
         <StationGrid listRef={listRef} onSelect={selectCapture} />
-        <LockButton onUnlock={onUnlock} />
+        <LockButton translate={translate} onUnlock={onUnlock} />
       </View>
       {step === 'preview' && (
         <StationPreview {...resultProps} onShare={() => openStep('share')} onBack={closeCapture} />

@@ -16,49 +16,11 @@ export default {
     saveDelayed: 'The booth couldn’t finish saving. Please tell the host.',
     storageLow: 'Storage is low: {{size}} left on this device.',
     microphoneOff: 'Videos are off because the microphone isn’t allowed.',
-    print: 'Print',
-    printing: 'Printing…',
-    printWaiting: 'In line',
-    printed: 'Printed',
-    printUnconfirmed: 'Check the printer',
-    printAgain: 'Print again',
-    printLimitReached: 'Print limit reached',
-    printFailed: 'That didn’t print',
-    retry: 'Retry',
-    printerProblems: {
-      printer_unavailable: 'Printer unavailable',
-      paper_out: 'Out of paper',
-      paper_jam: 'Paper jam',
-      ink_out: 'Out of ink',
-      cover_open: 'Printer cover open',
-    },
     cameraAccess: {
       title: 'Camera access needed',
       allow: 'Allow Boothlight to use the camera in Settings, then come back.',
       tellHost: 'Please let the host know.',
       openSettings: 'Open Settings',
-    },
-    standby: {
-      paused: {
-        title: 'Back in a moment',
-        message: 'The booth is taking a short break.',
-      },
-      storage_full: {
-        title: 'The booth needs a breather',
-        message: 'Every photo so far is safe. Please let the host know.',
-      },
-      camera_unavailable: {
-        title: 'Waking the camera…',
-        message: 'If this takes a while, please let the host know.',
-      },
-      outside_hours: {
-        title: 'See you soon',
-        message: 'The booth opens at {{time}}.',
-      },
-      finished: {
-        title: 'That’s a wrap!',
-        message: 'Thanks for all the smiles.',
-      },
     },
     modes: {
       photo: 'Photo',
@@ -92,49 +54,11 @@ export default {
     saveDelayed: 'No se pudo terminar de guardar. Avisa al anfitrión.',
     storageLow: 'Queda poco espacio: {{size}} en este dispositivo.',
     microphoneOff: 'Los vídeos están desactivados porque no hay acceso al micrófono.',
-    print: 'Imprimir',
-    printing: 'Imprimiendo…',
-    printWaiting: 'En cola',
-    printed: 'Impresa',
-    printUnconfirmed: 'Mira en la impresora',
-    printAgain: 'Imprimir otra',
-    printLimitReached: 'Límite de copias alcanzado',
-    printFailed: 'No se ha impreso',
-    retry: 'Reintentar',
-    printerProblems: {
-      printer_unavailable: 'Impresora no disponible',
-      paper_out: 'Sin papel',
-      paper_jam: 'Atasco de papel',
-      ink_out: 'Sin tinta',
-      cover_open: 'Tapa de la impresora abierta',
-    },
     cameraAccess: {
       title: 'Se necesita acceso a la cámara',
       allow: 'Permite que Boothlight use la cámara en Ajustes y vuelve aquí.',
       tellHost: 'Avisa a la organización, por favor.',
       openSettings: 'Abrir Ajustes',
-    },
-    standby: {
-      paused: {
-        title: 'Volvemos enseguida',
-        message: 'El fotomatón se toma un breve descanso.',
-      },
-      storage_full: {
-        title: 'El fotomatón necesita un respiro',
-        message: 'Todas las fotos están a salvo. Avisa a la organización, por favor.',
-      },
-      camera_unavailable: {
-        title: 'Activando la cámara…',
-        message: 'Si tarda mucho, avisa a la organización.',
-      },
-      outside_hours: {
-        title: 'Hasta pronto',
-        message: 'Hora de apertura: {{time}}.',
-      },
-      finished: {
-        title: '¡Eso es todo!',
-        message: 'Gracias por tantas sonrisas.',
-      },
     },
     modes: {
       photo: 'Foto',
@@ -168,49 +92,11 @@ export default {
     saveDelayed: 'L’enregistrement n’a pas pu aboutir. Prévenez l’organisateur.',
     storageLow: 'Il ne reste que {{size}} de stockage sur cet appareil.',
     microphoneOff: 'Les vidéos sont désactivées, car le micro n’est pas autorisé.',
-    print: 'Imprimer',
-    printing: 'Impression…',
-    printWaiting: 'En attente',
-    printed: 'Imprimé',
-    printUnconfirmed: 'Vérifiez l’imprimante',
-    printAgain: 'Réimprimer',
-    printLimitReached: 'Limite de tirages atteinte',
-    printFailed: 'L’impression a échoué',
-    retry: 'Réessayer',
-    printerProblems: {
-      printer_unavailable: 'Imprimante indisponible',
-      paper_out: 'Plus de papier',
-      paper_jam: 'Bourrage papier',
-      ink_out: 'Plus d’encre',
-      cover_open: 'Capot de l’imprimante ouvert',
-    },
     cameraAccess: {
       title: 'Accès à l’appareil photo requis',
       allow: 'Autorisez Boothlight à utiliser l’appareil photo dans les réglages, puis revenez.',
       tellHost: 'Merci de prévenir l’organisateur.',
       openSettings: 'Ouvrir les réglages',
-    },
-    standby: {
-      paused: {
-        title: 'De retour dans un instant',
-        message: 'La borne fait une petite pause.',
-      },
-      storage_full: {
-        title: 'La borne a besoin d’une pause',
-        message: 'Toutes les photos sont en sécurité. Merci de prévenir l’organisateur.',
-      },
-      camera_unavailable: {
-        title: 'L’appareil photo se réveille…',
-        message: 'Si cela dure, merci de prévenir l’organisateur.',
-      },
-      outside_hours: {
-        title: 'À bientôt',
-        message: 'La borne ouvre à {{time}}.',
-      },
-      finished: {
-        title: 'C’est fini !',
-        message: 'Merci pour tous ces sourires.',
-      },
     },
     modes: {
       photo: 'Photo',
@@ -244,49 +130,11 @@ export default {
     saveDelayed: 'Das Speichern hat nicht ganz geklappt. Bitte sag dem Gastgeber Bescheid.',
     storageLow: 'Wenig Speicher: noch {{size}} auf diesem Gerät.',
     microphoneOff: 'Videos sind aus, weil das Mikrofon nicht freigegeben ist.',
-    print: 'Drucken',
-    printing: 'Wird gedruckt…',
-    printWaiting: 'Vorgemerkt',
-    printed: 'Gedruckt',
-    printUnconfirmed: 'Schau am Drucker nach',
-    printAgain: 'Nochmal drucken',
-    printLimitReached: 'Drucklimit erreicht',
-    printFailed: 'Nicht gedruckt',
-    retry: 'Wiederholen',
-    printerProblems: {
-      printer_unavailable: 'Drucker nicht verfügbar',
-      paper_out: 'Kein Papier',
-      paper_jam: 'Papierstau',
-      ink_out: 'Keine Tinte',
-      cover_open: 'Druckerklappe offen',
-    },
     cameraAccess: {
       title: 'Kamerazugriff erforderlich',
       allow: 'Erlaube Boothlight in den Einstellungen den Kamerazugriff und komm dann zurück.',
       tellHost: 'Bitte sag den Gastgebern Bescheid.',
       openSettings: 'Einstellungen öffnen',
-    },
-    standby: {
-      paused: {
-        title: 'Gleich geht’s weiter',
-        message: 'Die Fotobox macht eine kurze Pause.',
-      },
-      storage_full: {
-        title: 'Die Fotobox braucht eine Pause',
-        message: 'Alle bisherigen Fotos sind sicher. Bitte sag den Gastgebern Bescheid.',
-      },
-      camera_unavailable: {
-        title: 'Die Kamera wacht auf…',
-        message: 'Wenn es länger dauert, sag bitte den Gastgebern Bescheid.',
-      },
-      outside_hours: {
-        title: 'Bis bald',
-        message: 'Die Fotobox öffnet um {{time}} Uhr.',
-      },
-      finished: {
-        title: 'Das war’s!',
-        message: 'Danke für jedes Lächeln.',
-      },
     },
     modes: {
       photo: 'Foto',

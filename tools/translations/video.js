@@ -37,9 +37,9 @@ export default {
     mute: 'Quitar el sonido',
     unmute: 'Activar el sonido',
     originalOnly:
-      'El video final aún no ha llegado. Puedes llevarte ya la grabación original, sin efectos, marco ni música.',
+      'El vídeo final aún no ha llegado. Puedes llevarte ya la grabación original, sin efectos, marco ni música.',
     sendOriginal: 'Enviar el original',
-    notReady: 'Estamos terminando tu video. Podrás enviarlo en cuanto esté listo.',
+    notReady: 'Estamos terminando tu vídeo. Podrás enviarlo en cuanto esté listo.',
   },
   fr: {
     recording: 'Enregistrement',

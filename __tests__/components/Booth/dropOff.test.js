@@ -5,6 +5,7 @@ import App from '../../../App';
 import photo from '../../../components/Booth/modes/photo';
 import {
   advanceSeconds,
+  enterPin,
   openAttendantMenu,
   renderBooth,
   takePhoto,
@@ -155,6 +156,16 @@ test('outside opening hours, guests see when the booth opens', async () => {
   await renderBooth({ language: 'de', openingHours: { opensAt: '18:00', closesAt: '23:00' } });
 
   expect(await screen.findByText('Die Fotobox öffnet um 18:00 Uhr.')).toBeVisible();
+});
+
+test('the PIN pad is in the event’s language', async () => {
+  await renderBooth({ language: 'es' });
+  await pressButton('Solo personal');
+
+  await enterPin('0000');
+
+  expect(screen.getByText('Introduce el PIN')).toBeVisible();
+  expect(screen.getByText('PIN incorrecto. Inténtalo de nuevo.')).toBeVisible();
 });
 
 test('the drop-off lock hides nearby transfer', async () => {

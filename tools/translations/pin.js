@@ -1,0 +1,38 @@
+export default {
+  en: {
+    staffOnly: 'Staff only',
+    title: 'Enter PIN',
+    hint: 'For booth staff only.',
+    wrong: 'Wrong PIN. Try again.',
+    blocked: 'Too many tries. Try again in {{seconds}} s.',
+    progress: '{{number}} of {{total}} digits',
+    deleteDigit: 'Delete digit',
+  },
+  es: {
+    staffOnly: 'Solo personal',
+    title: 'Introduce el PIN',
+    hint: 'Solo para el personal del fotomatón.',
+    wrong: 'PIN incorrecto. Inténtalo de nuevo.',
+    blocked: 'Demasiados intentos. Vuelve a probar en {{seconds}} s.',
+    progress: '{{number}} de {{total}} dígitos',
+    deleteDigit: 'Borrar dígito',
+  },
+  fr: {
+    staffOnly: 'Réservé au personnel',
+    title: 'Saisissez le code PIN',
+    hint: 'Réservé au personnel de la borne.',
+    wrong: 'Code incorrect. Réessayez.',
+    blocked: 'Trop d’essais. Réessayez dans {{seconds}} s.',
+    progress: 'Chiffres saisis : {{number}} sur {{total}}',
+    deleteDigit: 'Effacer le chiffre',
+  },
+  de: {
+    staffOnly: 'Nur für Personal',
+    title: 'PIN eingeben',
+    hint: 'Nur für das Fotobox-Team.',
+    wrong: 'Falsche PIN. Versuch es noch einmal.',
+    blocked: 'Zu viele Versuche. Weiter geht’s in {{seconds}} s.',
+    progress: '{{number}} von {{total}} Ziffern',
+    deleteDigit: 'Ziffer löschen',
+  },
+};
