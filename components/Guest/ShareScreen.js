@@ -1,3 +1,4 @@
+import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { fitSize } from '../../tools/fitSize';
@@ -11,6 +12,8 @@ import GuestScreen from './GuestScreen';
 import ResultImage from './ResultImage';
 import QrPanel from './ShareScreen/QrPanel';
 import SendPanel from './ShareScreen/SendPanel';
+import UnsentQuestion from './ShareScreen/UnsentQuestion';
+import { useSendChannels } from './ShareScreen/useSendChannels';
 
 /**
  * `capture` has `id`, `eventId` and `guestToken`. `result` has a local or remote `uri`, `width`
@@ -21,6 +24,35 @@ const ShareScreen = ({ capture, result, Result = ResultImage, onInteraction, onB
   const { isTablet, isWide, isShort, isLandscape } = useScreenSize();
   const hasResultColumn = isTablet && isLandscape;
   const aspectRatio = result.width / result.height;
+  const sendChannels = useSendChannels(capture);
+  const { unsentChannel, selectChannel, formsByChannel } = sendChannels;
+  // "back" or "done" while the guest is asked about a recipient that they typed and did not send.
+  const [pendingExit, setPendingExit] = useState(null);
+  const exitHandlers = { back: onBack, done: onDone };
+
+  const requestExit = (exit) => {
+    if (unsentChannel) {
+      selectChannel(unsentChannel);
+      setPendingExit(exit);
+    } else {
+      exitHandlers[exit]();
+    }
+  };
+
+  if (pendingExit) {
+    const { form, submitForm } = formsByChannel[unsentChannel];
+    return (
+      <UnsentQuestion
+        recipient={form.text.trim()}
+        onSend={() => {
+          setPendingExit(null);
+          submitForm();
+        }}
+        onEdit={() => setPendingExit(null)}
+        onDiscard={exitHandlers[pendingExit]}
+      />
+    );
+  }
 
   return (
     <GuestScreen style={styles.screen}>
@@ -29,7 +61,7 @@ const ShareScreen = ({ capture, result, Result = ResultImage, onInteraction, onB
           isLarge
           icon="chevron-back"
           label={translate('share.back')}
-          onPress={onBack}
+          onPress={() => requestExit('back')}
           style={styles.backButton}
         />
         <AppText role="heading" variant={isTablet ? 'display' : 'subtitle'} style={styles.fill}>
@@ -38,7 +70,7 @@ const ShareScreen = ({ capture, result, Result = ResultImage, onInteraction, onB
         <GuestButton
           variant="secondary"
           title={translate('booth.done')}
-          onPress={onDone}
+          onPress={() => requestExit('done')}
           style={isTablet && styles.wideButton}
         />
       </View>
@@ -59,6 +91,7 @@ const ShareScreen = ({ capture, result, Result = ResultImage, onInteraction, onB
           )}
           <SendPanel
             capture={capture}
+            sendChannels={sendChannels}
             onInteraction={onInteraction}
             style={isWide && styles.sendColumn}
           />

@@ -12,6 +12,12 @@ export default {
     sent: 'On its way!',
     queued: 'Saved! We’ll send it as soon as we can.',
     failed: 'That didn’t go through. Please try again.',
+    unsent: {
+      title: 'Not sent yet',
+      question: 'Send your photos to {{recipient}}?',
+      edit: 'Keep editing',
+      discard: 'Don’t send',
+    },
     email: {
       tab: 'Email',
       label: 'Your email',
@@ -42,6 +48,12 @@ export default {
     sent: '¡En camino!',
     queued: '¡Guardado! Lo enviaremos en cuanto podamos.',
     failed: 'No ha funcionado. Inténtalo de nuevo.',
+    unsent: {
+      title: 'Aún sin enviar',
+      question: '¿Enviamos tus fotos a {{recipient}}?',
+      edit: 'Seguir editando',
+      discard: 'No enviar',
+    },
     email: {
       tab: 'Correo',
       label: 'Tu correo electrónico',
@@ -73,6 +85,12 @@ export default {
     sent: 'C’est parti !',
     queued: 'Enregistré ! Nous l’enverrons dès que possible.',
     failed: 'Cela n’a pas fonctionné. Veuillez réessayer.',
+    unsent: {
+      title: 'Pas encore envoyé',
+      question: 'Envoyer vos photos à {{recipient}} ?',
+      edit: 'Modifier',
+      discard: 'Ne pas envoyer',
+    },
     email: {
       tab: 'E-mail',
       label: 'Votre e-mail',
@@ -103,6 +121,12 @@ export default {
     sent: 'Ist unterwegs!',
     queued: 'Gespeichert! Wir senden es so bald wie möglich.',
     failed: 'Das hat nicht geklappt. Bitte versuch es noch einmal.',
+    unsent: {
+      title: 'Noch nicht gesendet',
+      question: 'Sollen wir deine Fotos an {{recipient}} senden?',
+      edit: 'Weiter bearbeiten',
+      discard: 'Nicht senden',
+    },
     email: {
       tab: 'E-Mail',
       label: 'Deine E-Mail-Adresse',

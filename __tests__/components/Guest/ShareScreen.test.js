@@ -68,3 +68,68 @@ test('a nearby transfer is counted as a share', async () => {
 
   expect(server.listRecords('share')).toMatchObject([{ channel: 'nearby', status: 'sent' }]);
 });
+
+describe('an address that was typed and not sent', () => {
+  const leaveWithAddress = async (address, buttonName = 'Done') => {
+    const app = await renderShareScreen();
+    await fillField('Your email', address);
+    await pressButton(buttonName);
+    return app;
+  };
+
+  test.each(['Done', 'Back'])('makes %s ask first', async (buttonName) => {
+    await leaveWithAddress('ana@example.com', buttonName);
+
+    expect(screen.getByText('Send your photos to ana@example.com?')).toBeVisible();
+  });
+
+  test('can be sent from the question', async () => {
+    const { server } = await leaveWithAddress('ana@example.com');
+
+    await pressButton('Send');
+
+    expect(server.listRecords('share')).toMatchObject([{ recipient: 'ana@example.com' }]);
+    expect(screen.getByText('On its way!')).toBeVisible();
+  });
+
+  test('shows its error at the field if it is incomplete', async () => {
+    await leaveWithAddress('ana@example');
+
+    await pressButton('Send');
+
+    expect(screen.getByLabelText('Your email')).toHaveDisplayValue('ana@example');
+    expect(screen.getByText('Check that email, like name@example.com.')).toBeVisible();
+  });
+
+  test('can be discarded', async () => {
+    const { server } = await leaveWithAddress('ana@example.com');
+
+    await pressButton('Don’t send');
+
+    expect(server.listRecords('share')).toEqual([]);
+    expect(screen.getByText('Tap to start')).toBeVisible();
+  });
+
+  test('is kept while another tab is selected', async () => {
+    await renderShareScreen();
+    await fillField('Your email', 'ana@example.com');
+    await pressByRole('tab', 'Text');
+
+    await pressButton('Done');
+    await pressButton('Keep editing');
+
+    expect(screen.getByLabelText('Your email')).toHaveDisplayValue('ana@example.com');
+  });
+
+  test('is asked about in the event’s language', async () => {
+    await renderBooth({ language: 'de' });
+    await pressButton('Foto');
+    await advanceTime(4000);
+    await pressButton('Teilen');
+    await fillField('Deine E-Mail-Adresse', 'ana@example.com');
+
+    await pressButton('Fertig');
+
+    expect(screen.getByText('Noch nicht gesendet')).toBeVisible();
+  });
+});

@@ -7,7 +7,6 @@ import Touchable from '../../Common/Touchable';
 import GuestButton from '../GuestButton';
 import { useGuest } from '../GuestContext';
 import PanelMessage from './PanelMessage';
-import { useRecipientForm } from './useRecipientForm';
 
 const EMAIL_DOMAINS = ['@gmail.com', '@icloud.com', '@yahoo.com', '@outlook.com'];
 
@@ -21,12 +20,10 @@ const NO_AUTOFILL = {
   textContentType: 'none',
 };
 
-const RecipientForm = ({ capture, channel, onInteraction }) => {
+/** `recipientForm` is the result of `useRecipientForm`. */
+const RecipientForm = ({ channel, recipientForm, onInteraction }) => {
   const { theme, translate } = useGuest();
-  const { form, consentText, isSending, updateForm, submitForm } = useRecipientForm({
-    capture,
-    channel,
-  });
+  const { form, consentText, isSending, updateForm, submitForm } = recipientForm;
   const label = translate(`share.${channel}.label`);
 
   if (form.outcomeKey) {

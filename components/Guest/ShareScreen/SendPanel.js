@@ -1,9 +1,6 @@
-import intersection from 'lodash/intersection';
-import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { SHARE_CHANNELS } from '../../../constants/events';
 import { colors, radii, spacing } from '../../../constants/theme';
-import { listGuestChannels } from '../../../tools/booth/guestChannels';
 import AppText from '../../Common/AppText';
 import Card from '../../Common/Card';
 import Icon from '../../Common/Icon';
@@ -12,12 +9,10 @@ import { useGuest } from '../GuestContext';
 import NearbyForm from './NearbyForm';
 import RecipientForm from './RecipientForm';
 
-const SEND_CHANNELS = ['email', 'sms', 'nearby'];
-
-const SendPanel = ({ capture, onInteraction, style }) => {
-  const { event, isTestMode, translate } = useGuest();
-  const channels = intersection(SEND_CHANNELS, listGuestChannels({ event, isTestMode }));
-  const [selectedChannel, setSelectedChannel] = useState(channels[0]);
+/** `sendChannels` is the result of `useSendChannels`. */
+const SendPanel = ({ capture, sendChannels, onInteraction, style }) => {
+  const { translate } = useGuest();
+  const { channels, selectedChannel, selectChannel, formsByChannel } = sendChannels;
   if (channels.length === 0) {
     return null;
   }
@@ -33,7 +28,7 @@ const SendPanel = ({ capture, onInteraction, style }) => {
               key={channel}
               role="tab"
               aria-selected={isSelected}
-              onPress={() => setSelectedChannel(channel)}
+              onPress={() => selectChannel(channel)}
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Icon name={SHARE_CHANNELS[channel].icon} size={26} tone={tone} />
@@ -49,8 +44,8 @@ const SendPanel = ({ capture, onInteraction, style }) => {
       ) : (
         <RecipientForm
           key={selectedChannel}
-          capture={capture}
           channel={selectedChannel}
+          recipientForm={formsByChannel[selectedChannel]}
           onInteraction={onInteraction}
         />
       )}

@@ -55,5 +55,6 @@ export const useRecipientForm = ({ capture, channel }) => {
     () => updateForm({ errorKey: 'share.failed' }),
   );
 
-  return { form, consentText, isSending, updateForm, submitForm };
+  const hasUnsentText = form.text.trim() !== '' && !isSending;
+  return { form, consentText, hasUnsentText, isSending, updateForm, submitForm };
 };
