@@ -39,6 +39,15 @@ test('an event with no approved capture shows "Photos coming soon"', async () =>
   expect(screen.getByText('Photos coming soon')).toBeVisible();
 });
 
+test.each([
+  ['rendering', 'On its way'],
+  ['failed', 'Not available'],
+])('a clip whose render status is "%s" says "%s"', async (renderStatus, name) => {
+  await renderStation({ captures: [{ id: 'spin', mode: 'v360', mediaType: null, renderStatus }] });
+
+  expect(screen.getByRole('button', { name })).toBeDisabled();
+});
+
 test('a contact records the source "station"', async () => {
   const { server } = await renderStation();
   await openSharing();

@@ -16,6 +16,11 @@ const PENDING = {
   title: 'Arriving',
   subtitle: 'Approved, and shown as soon as it is ready.',
 };
+const RENDER_FAILED = {
+  icon: 'alert-circle-outline',
+  title: 'Failed',
+  subtitle: 'Approved, but guests can’t see it until it has a video.',
+};
 const HIDDEN = {
   icon: 'eye-off-outline',
   title: 'Hidden',
@@ -29,5 +34,8 @@ export const describeVisibility = (capture, event) => {
   if (!isApproved(capture, event)) {
     return HIDDEN;
   }
-  return hasMedia(capture) ? APPROVED : PENDING;
+  if (hasMedia(capture)) {
+    return APPROVED;
+  }
+  return capture.renderStatus === 'failed' ? RENDER_FAILED : PENDING;
 };

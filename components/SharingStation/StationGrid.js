@@ -4,16 +4,15 @@ import { usePagedRecords } from '../../tools/contexts/useLiveQuery';
 import { useSyncStatus } from '../../tools/contexts/WorkspaceContext';
 import { getDesignAspectRatio } from '../../tools/designs/geometry';
 import { buildApprovalFilter } from '../../tools/galleries/approval';
-import { getModeDesign, hasMedia } from '../../tools/galleries/captureMedia';
+import { getModeDesign } from '../../tools/galleries/captureMedia';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
-import CaptureThumbnail from '../Common/CaptureThumbnail';
 import PagedList from '../Common/PagedList';
-import Touchable from '../Common/Touchable';
 import ComingSoon from '../Guest/ComingSoon';
 import EventTitle from '../Guest/EventTitle';
 import { useGuest } from '../Guest/GuestContext';
 import GuestScreen from '../Guest/GuestScreen';
+import StationTile from './StationTile';
 
 const TILE_EDGES = { phone: 170, tablet: 270 };
 
@@ -27,21 +26,6 @@ const StationGrid = ({ listRef, onSelect }) => {
     getModeDesign(event.defaultMode, { design, singlePhotoDesign }),
   );
   const tileWidth = TILE_EDGES[isTablet ? 'tablet' : 'phone'] * Math.sqrt(aspectRatio);
-
-  const renderTile = (capture) => (
-    <Touchable
-      label={translate(hasMedia(capture) ? `booth.modes.${capture.mode}` : 'station.arriving')}
-      disabled={!hasMedia(capture)}
-      onPress={() => onSelect(capture)}
-    >
-      <CaptureThumbnail capture={capture} style={{ aspectRatio }} />
-      {!hasMedia(capture) && (
-        <AppText variant="guestBody" isCentered style={styles.arriving}>
-          {translate('station.arriving')}
-        </AppText>
-      )}
-    </Touchable>
-  );
 
   return (
     <GuestScreen style={styles.screen}>
@@ -62,7 +46,13 @@ const StationGrid = ({ listRef, onSelect }) => {
         query={query}
         columnCount={Math.max(2, Math.floor(width / tileWidth))}
         empty={<ComingSoon />}
-        renderItem={renderTile}
+        renderItem={(capture) => (
+          <StationTile
+            capture={capture}
+            aspectRatio={aspectRatio}
+            onPress={() => onSelect(capture)}
+          />
+        )}
       />
     </GuestScreen>
   );
@@ -72,7 +62,6 @@ const styles = StyleSheet.create({
   screen: { gap: spacing.xl, paddingBottom: 0 },
   header: { flexDirection: 'row', alignItems: 'center', paddingRight: sizes.target / 2 },
   headings: { flex: 1 },
-  arriving: { position: 'absolute', top: '50%', width: '100%', marginTop: spacing.xl },
 });
 
 export default StationGrid;

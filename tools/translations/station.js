@@ -8,6 +8,7 @@ export default {
     comingSoonHint: 'Visit the booth, then find yours here.',
     offline: 'New photos will appear when we’re back online.',
     arriving: 'On its way',
+    unavailable: 'Not available',
     scanForGallery: 'Scan to see every photo',
   },
   es: {
@@ -19,6 +20,7 @@ export default {
     comingSoonHint: 'Pasa por el fotomatón y busca las tuyas aquí.',
     offline: 'Las fotos nuevas aparecerán cuando vuelva la conexión.',
     arriving: 'En camino',
+    unavailable: 'No disponible',
     scanForGallery: 'Escanea para ver todas las fotos',
   },
   fr: {
@@ -30,6 +32,7 @@ export default {
     comingSoonHint: 'Passez au photobooth, puis retrouvez les vôtres ici.',
     offline: 'Les nouvelles photos s’afficheront au retour de la connexion.',
     arriving: 'En route',
+    unavailable: 'Indisponible',
     scanForGallery: 'Scannez pour voir toutes les photos',
   },
   de: {
@@ -41,6 +44,7 @@ export default {
     comingSoonHint: 'Besuche die Fotobox und finde deine Fotos dann hier.',
     offline: 'Neue Fotos erscheinen, sobald wir wieder online sind.',
     arriving: 'Unterwegs',
+    unavailable: 'Nicht verfügbar',
     scanForGallery: 'Scannen und alle Fotos ansehen',
   },
 };

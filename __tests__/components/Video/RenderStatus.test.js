@@ -26,6 +26,13 @@ test('a failed render shows its reason', async () => {
   expect(await screen.findByText(/The recording is damaged .* The original is kept/)).toBeVisible();
 });
 
+test('a failed render is not described as arriving', async () => {
+  await openSpinDetail(FAILED_RENDER);
+
+  expect(await screen.findByText(/guests can’t see it until it has a video/)).toBeVisible();
+  expect(screen.queryByText('Arriving')).toBeNull();
+});
+
 test('"Render again" keeps the template', async () => {
   const { handleRender } = await openSpinDetail(FAILED_RENDER);
 
