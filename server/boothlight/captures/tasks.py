@@ -3,6 +3,7 @@ import struct
 from uuid import UUID
 
 from celery import shared_task
+from PIL import UnidentifiedImageError
 from sqlalchemy import select
 
 from boothlight.captures.models import Capture
@@ -15,8 +16,10 @@ from boothlight.media_processing.images import write_thumbnail
 logger = logging.getLogger(__name__)
 
 PERIODIC_TASKS = {"captures.enqueue_missing_thumbnails": 30}
-# Pillow raises these for damaged metadata, so a retry would fail in the same way.
+# Pillow raises these for damaged metadata.
 METADATA_ERRORS = (IndexError, SyntaxError, TypeError, ValueError, struct.error)
+# A retry would fail in the same way. Any other OSError, such as a full disk, is retried.
+PERMANENT_ERRORS = (FileNotFoundError, UnidentifiedImageError, *METADATA_ERRORS)
 
 
 @shared_task(name="captures.generate_thumbnail")
@@ -30,7 +33,7 @@ def generate_thumbnail(capture_id: str) -> None:
     try:
         with write_atomically(thumbnail_path) as output_path:
             write_thumbnail(resolve_media_path(capture.media_path), output_path)
-    except METADATA_ERRORS:
+    except PERMANENT_ERRORS:
         logger.exception("capture_id=%s uses its full image as its thumbnail", capture_id)
         thumbnail_path = capture.media_path
 

@@ -1,3 +1,4 @@
+import logging
 import mimetypes
 import secrets
 from pathlib import Path
@@ -7,6 +8,8 @@ from fastapi.responses import FileResponse, HTMLResponse
 from boothlight.accounts.branding import Branding
 from boothlight.core.storage import resolve_media_path
 from boothlight.core.templates import render_template
+
+logger = logging.getLogger(__name__)
 
 STATIC_DIRECTORY = Path(__file__).parent / "static"
 
@@ -56,11 +59,15 @@ def render_not_found_page() -> HTMLResponse:
 
 def build_media_response(
     relative_path: str, content_type: str | None, download_name: str | None = None
-) -> FileResponse:
+) -> FileResponse | HTMLResponse:
     """`download_name` has no extension; with it, the browser saves the file."""
+    path = resolve_media_path(relative_path)
+    if not path.is_file():
+        logger.error("relative_path=%s is missing from MEDIA_ROOT", relative_path)
+        return render_not_found_page()
     extension = mimetypes.guess_extension(content_type or "") or ""
     return FileResponse(
-        resolve_media_path(relative_path),
+        path,
         media_type=content_type,
         filename=download_name + extension if download_name else None,
         headers={
