@@ -16,6 +16,7 @@ from boothlight.core.database import open_transaction
 from boothlight.core.storage import resolve_media_path
 from boothlight.core.uploads import UploadedRow
 from boothlight.emails.models import OutgoingEmail
+from boothlight.erasure.guest_links import record_purged_links
 from boothlight.erasure.service import PURGE_DELAY
 from boothlight.shares.models import Share
 
@@ -54,7 +55,8 @@ def purge_accounts() -> None:
     for account_id in account_ids:
         if remove_directory(str(account_id)):
             with open_transaction() as session:
-                # Every other table cascades from `accounts`.
+                record_purged_links(session, account_id)
+                # Every table with the account's data cascades from `accounts`.
                 session.execute(delete(Account).where(Account.id == account_id))
 
 

@@ -9,6 +9,7 @@ from boothlight.accounts.queries import select_public
 from boothlight.assets.models import Asset
 from boothlight.captures.models import Capture
 from boothlight.core.database import DatabaseSession
+from boothlight.erasure.guest_links import is_link_purged
 from boothlight.events.guest_text import load_guest_text
 from boothlight.events.models import Event
 from boothlight.public_pages.event_pages import render_event_page
@@ -28,7 +29,8 @@ def find_capture(session: Session, guest_token: UUID) -> Capture | None:
 
 
 def render_unavailable_page(session: Session, guest_token: UUID) -> Response:
-    if session.scalar(select(Capture.id).where(Capture.guest_token == guest_token)):
+    deleted_id = session.scalar(select(Capture.id).where(Capture.guest_token == guest_token))
+    if deleted_id or is_link_purged(session, guest_token):
         message = "The host has taken it down, so it can no longer be viewed or saved."
         return render_message_page("This photo was removed", message, 410)
     return render_page(
