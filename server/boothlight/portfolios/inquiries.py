@@ -10,8 +10,8 @@ from boothlight.portfolios.models import Inquiry
 from boothlight.portfolios.schemas import InquiryCreate
 
 # The visitors of a wedding fair share one address.
-ADDRESS_RATE_LIMIT = "60/hour"
-ACCOUNT_RATE_LIMIT = "300/hour"
+ADDRESS_HOURLY_LIMIT = 60
+ACCOUNT_HOURLY_LIMIT = 300
 
 
 def queue_inquiry_notice(session: Session, inquiry: Inquiry) -> None:
@@ -29,8 +29,8 @@ def create_inquiry(
     session: Session, account_id: UUID, fields: InquiryCreate, client_address: str
 ) -> None:
     """A repeat of an inquiry that the owner has not handled yet has no second effect."""
-    enforce_rate_limit(ADDRESS_RATE_LIMIT, "inquiry", str(account_id), client_address)
-    enforce_rate_limit(ACCOUNT_RATE_LIMIT, "inquiry", str(account_id))
+    enforce_rate_limit(f"{ADDRESS_HOURLY_LIMIT}/hour", "inquiry", str(account_id), client_address)
+    enforce_rate_limit(f"{ACCOUNT_HOURLY_LIMIT}/hour", "inquiry", str(account_id))
     lock_account(session, account_id)
     values = fields.model_dump()
     if session.scalar(Inquiry.select_active(account_id).filter_by(status="new", **values)):

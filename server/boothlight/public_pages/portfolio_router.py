@@ -6,7 +6,11 @@ from fastapi.responses import RedirectResponse
 from boothlight.core.database import DatabaseSession
 from boothlight.core.errors import RateLimitError
 from boothlight.core.rate_limits import get_client_address
-from boothlight.portfolios.inquiries import create_inquiry
+from boothlight.portfolios.inquiries import (
+    ACCOUNT_HOURLY_LIMIT,
+    ADDRESS_HOURLY_LIMIT,
+    create_inquiry,
+)
 from boothlight.portfolios.queries import find_featured_capture, find_visible_portfolio
 from boothlight.portfolios.schemas import InquiryCreate
 from boothlight.public_pages.form_fields import PostedForm
@@ -15,6 +19,11 @@ from boothlight.public_pages.responses import build_media_response, render_not_f
 
 # Visitors cannot see this field, so only a spam script fills it.
 HONEYPOT_FIELD = "website"
+RATE_LIMIT_MESSAGE = (
+    f"Your message wasn’t sent. This form takes {ADDRESS_HOURLY_LIMIT} messages an hour from one "
+    f"network, and {ACCOUNT_HOURLY_LIMIT} in all. What you typed is still below: send it again in "
+    "an hour."
+)
 
 router = APIRouter(prefix="/s", include_in_schema=False)
 
@@ -45,9 +54,8 @@ def submit_inquiry(
         if HONEYPOT_FIELD not in form.values:
             create_inquiry(session, portfolio.account_id, fields, get_client_address(request))
     except RateLimitError:
-        message = "We’ve had too many messages just now. Please try again in an hour."
         return render_portfolio_page(
-            session, portfolio, form=form, form_error=message, status_code=429
+            session, portfolio, form=form, form_error=RATE_LIMIT_MESSAGE, status_code=429
         )
     return RedirectResponse(f"{portfolio.page_path}?sent=1#contact", 303)
 

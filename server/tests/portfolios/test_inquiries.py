@@ -81,14 +81,22 @@ def test_unpublished_site_accepts_nothing(owner, client):
     assert submit_form(client, create_portfolio(owner)).status_code == 404
 
 
-def test_submission_past_the_rate_limit_keeps_the_message(client, portfolio, monkeypatch):
-    monkeypatch.setattr(inquiries, "ADDRESS_RATE_LIMIT", "1/hour")
+@pytest.fixture(params=["ADDRESS_HOURLY_LIMIT", "ACCOUNT_HOURLY_LIMIT"])
+def limited_response(client, portfolio, monkeypatch, request):
+    monkeypatch.setattr(inquiries, request.param, 1)
     submit_form(client, portfolio)
+    return submit_form(client, portfolio, event_date="2099-09-04", venue="Cedar Barn")
 
-    response = submit_form(client, portfolio, message="One more question")
 
-    assert response.status_code == 429
-    assert ">One more question</textarea>" in response.text
+def test_submission_past_a_rate_limit_names_the_limits(limited_response):
+    assert limited_response.status_code == 429
+    assert "60 messages an hour from one network, and 300 in all" in limited_response.text
+
+
+def test_submission_past_a_rate_limit_keeps_every_field(limited_response):
+    expected_values = [*FORM_FIELDS.values(), "2099-09-04", "Cedar Barn"]
+
+    assert [value for value in expected_values if value not in limited_response.text] == []
 
 
 def test_operator_pulls_no_inquiry(operator, client, portfolio):
