@@ -4,12 +4,14 @@ import { PROPOSAL_STATUSES } from '../../constants/proposals';
 import { spacing } from '../../constants/theme';
 import { formatMoney } from '../../tools/money';
 import { getProposalTotal } from '../../tools/proposals/pricing';
-import { getProposalStatus } from '../../tools/proposals/proposalRules';
+import { getProposalStatus, hasEmailFailed } from '../../tools/proposals/proposalRules';
 import AppText from '../Common/AppText';
 import Badge from '../Common/Badge';
 import ListCard from '../Common/ListCard';
 import ListRow from '../Common/ListRow';
 import { describeRequestedEvent } from './describeProposal';
+
+const EMAIL_FAILED_BADGE = { label: 'Email failed', tone: 'danger' };
 
 const ProposalCard = ({ proposal }) => {
   const navigation = useNavigation();
@@ -30,7 +32,9 @@ const ProposalCard = ({ proposal }) => {
             <AppText variant="bodyStrong">
               {formatMoney(getProposalTotal(proposal), proposal.currency)}
             </AppText>
-            <Badge {...PROPOSAL_STATUSES[status]} />
+            <Badge
+              {...(hasEmailFailed(proposal) ? EMAIL_FAILED_BADGE : PROPOSAL_STATUSES[status])}
+            />
           </View>
         }
       />

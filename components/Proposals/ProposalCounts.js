@@ -12,6 +12,7 @@ import QueryResult from '../Common/QueryResult';
 import Section from '../Common/Section';
 import StatTile from '../Common/StatTile';
 import Touchable from '../Common/Touchable';
+import FailedEmailBanner from './FailedEmailBanner';
 
 const TILE_STATUSES = ['sent', 'viewed', 'accepted', 'paid'];
 
@@ -38,6 +39,7 @@ const ProposalCounts = () => {
           actionTitle={`${formatMoney(openAmount, currency, { isCompact: true })} open`}
           onAction={openAmount > 0 ? () => openList(null) : undefined}
         >
+          <FailedEmailBanner />
           <Grid columnCount={TILE_STATUSES.length} gap={spacing.sm}>
             {TILE_STATUSES.map((status) => (
               <Touchable

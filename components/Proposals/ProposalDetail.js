@@ -2,6 +2,7 @@ import { openBrowserAsync } from 'expo-web-browser';
 import { useAction } from '../../tools/contexts/FeedbackContext';
 import { useLiveQuery } from '../../tools/contexts/useLiveQuery';
 import { getServerRecord, listRecords } from '../../tools/database/records';
+import { hasEmailFailed } from '../../tools/proposals/proposalRules';
 import Button from '../Common/Button';
 import Columns from '../Common/Columns';
 import EmptyState from '../Common/EmptyState';
@@ -10,6 +11,7 @@ import OfflineBanner from '../Common/OfflineBanner';
 import QueryResult from '../Common/QueryResult';
 import Screen from '../Common/Screen';
 import { useSyncRefreshControl } from '../Common/useSyncRefreshControl';
+import EmailFailure from './ProposalDetail/EmailFailure';
 import Payments from './ProposalDetail/Payments';
 import ProposalActions from './ProposalDetail/ProposalActions';
 import ProposalContents from './ProposalDetail/ProposalContents';
@@ -69,6 +71,7 @@ const ProposalDetail = ({ navigation, route }) => {
           <Columns
             first={
               <>
+                {hasEmailFailed(proposal) && <EmailFailure proposal={proposal} />}
                 <ProposalSummary proposal={proposal} payments={payments} />
                 <Timeline proposal={proposal} />
                 <Payments proposal={proposal} payments={payments} />

@@ -78,6 +78,23 @@ test('proposal list and detail', async ({ account, device, openDevice, saveScree
   await saveScreenshot('proposal-detail-payments');
 });
 
+test('failed proposal email', async ({ account, device, saveScreenshot }) => {
+  await createSentProposal(account);
+  // The SMTP sink accepts every address, so the failure is added to the pulled record.
+  await device.page.route('**/sync/pull*', async (route) => {
+    const response = await route.fetch();
+    const text = await response.text();
+    const body = text.replace('"emailError":null', '"emailError":"recipient_refused"');
+    await route.fulfill({ response, body });
+  });
+  await device.signIn(account);
+  await device.getText(/didn’t reach/).scrollIntoViewIfNeeded();
+  await saveScreenshot('dashboard-proposal-email-failed');
+  await device.pressButton('Review');
+  await saveScreenshot('proposal-detail-email-failed');
+  await device.page.unrouteAll({ behavior: 'ignoreErrors' });
+});
+
 test('proposal page', async ({ account, device: client, saveScreenshot }) => {
   const { pageUrl, previewUrl } = await createSentProposal(account, FULL_PROPOSAL);
   await client.page.goto(previewUrl);

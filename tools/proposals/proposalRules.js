@@ -1,5 +1,6 @@
 import mapValues from 'lodash/mapValues';
 import pick from 'lodash/pick';
+import { CLOSED_STATUSES } from '../../constants/proposals';
 import { updateChangedFields } from '../changedFields';
 import { getRecord } from '../database/records';
 
@@ -47,3 +48,7 @@ export const saveDraft = async ({ database, store }, { id, currency, savedValues
   await updateChangedFields(store, 'proposal', id, { savedFields, fields });
   return id;
 };
+
+/** A closed proposal cannot be emailed again, so its failure needs no action. */
+export const hasEmailFailed = ({ emailError, status }) =>
+  Boolean(emailError) && !CLOSED_STATUSES.includes(status);

@@ -5,16 +5,13 @@ import { useServerCalls } from '../../../tools/contexts/useServerCalls';
 import ListCard from '../../Common/ListCard';
 import ListRow from '../../Common/ListRow';
 import DeleteProposalRow from '../DeleteProposalRow';
+import { useProposalEmail } from './useProposalEmail';
 
 const ProposalActions = ({ proposal }) => {
   const navigation = useNavigation();
   const { callAndPull } = useServerCalls();
   const { confirmAction, showToast } = useFeedback();
-
-  const [sendEmail, isSending] = useAction(async () => {
-    await callAndPull((api) => api.proposals.resendProposal(proposal.id));
-    showToast(`Sent to ${proposal.clientEmail}`);
-  });
+  const [sendEmail, isSending] = useProposalEmail(proposal);
 
   const [replaceLink] = useAction(async () => {
     const isConfirmed = await confirmAction({

@@ -41,8 +41,8 @@ def render_email(
     )
 
 
-def queue_email(session: Session, account_id: UUID, content: EmailContent) -> None:
-    """Store the email in the transaction of `session`; a worker sends it after the commit."""
+def queue_email(session: Session, account_id: UUID, content: EmailContent) -> UUID:
+    """Store the email and return its id. A worker sends it after `session` commits."""
     email = OutgoingEmail(
         id=uuid4(),
         account_id=account_id,
@@ -51,3 +51,4 @@ def queue_email(session: Session, account_id: UUID, content: EmailContent) -> No
     )
     session.add(email)
     enqueue_task(session, "email.send_outgoing", email.id)
+    return email.id

@@ -29,6 +29,8 @@ def mark_viewed(proposal: Proposal) -> None:
     if proposal.status == "sent":
         proposal.status = "viewed"
         proposal.viewed_at = get_current_time()
+        # The client has the link, so the outcome of its email no longer matters.
+        proposal.tracked_email_id = proposal.email_error = None
 
 
 def accept_proposal(

@@ -52,6 +52,9 @@ class Proposal(SyncedRow):
     public_token: Mapped[str] = mapped_column(unique=True, default=generate_token)
     sent_at: Mapped[datetime | None]
     emailed_at: Mapped[datetime | None]
+    # The latest OutgoingEmail of the link, until its failure is copied to `email_error`.
+    tracked_email_id: Mapped[UUID | None] = mapped_column(index=True)
+    email_error: Mapped[str | None]
     expires_at: Mapped[datetime | None]
     viewed_at: Mapped[datetime | None]
     accepted_at: Mapped[datetime | None]

@@ -1,6 +1,7 @@
 """The emails of a proposal, to its client and to the owner."""
 
 from datetime import datetime
+from uuid import UUID
 from zoneinfo import ZoneInfo
 
 from sqlalchemy.orm import Session
@@ -35,9 +36,9 @@ def describe_amounts(session: Session, proposal: Proposal) -> str:
 
 def queue_client_email(
     session: Session, proposal: Proposal, heading: str, paragraphs: list[str | None]
-) -> None:
+) -> UUID | None:
     if proposal.client_email is None:
-        return
+        return None
     branding = load_branding(session, proposal.account_id)
     content = render_email(
         recipient=proposal.client_email,
@@ -49,15 +50,15 @@ def queue_client_email(
         button_url=proposal.page_url,
         reply_to=get_owner_email(session, proposal.account_id),
     )
-    queue_email(session, proposal.account_id, content)
+    return queue_email(session, proposal.account_id, content)
 
 
-def queue_proposal_email(session: Session, proposal: Proposal) -> None:
+def queue_proposal_email(session: Session, proposal: Proposal) -> UUID | None:
     account = session.get_one(Account, proposal.account_id)
     paragraphs = [proposal.message, describe_event(proposal), describe_amounts(session, proposal)]
     if proposal.expires_at and not proposal.accepted_at:
         paragraphs.append(f"Valid until {format_local_date(account, proposal.expires_at)}.")
-    queue_client_email(session, proposal, "Your proposal", paragraphs)
+    return queue_client_email(session, proposal, "Your proposal", paragraphs)
 
 
 def queue_confirmation_email(session: Session, proposal: Proposal) -> None:

@@ -44,6 +44,9 @@ class ProposalPublic(ProposalUpdate, SyncedRowPublic):
     preview_url: str
     sent_at: datetime | None
     emailed_at: datetime | None
+    email_error: str | None = Field(
+        description="Why the latest email failed: recipient_refused or mail_server_unavailable."
+    )
     expires_at: datetime | None
     viewed_at: datetime | None
     accepted_at: datetime | None

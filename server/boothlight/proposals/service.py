@@ -62,4 +62,5 @@ def email_proposal(session: Session, proposal: Proposal) -> None:
         raise InvalidInputError(f"proposal id={proposal.id} has no clientEmail.")
     enforce_rate_limit(EMAIL_RATE_LIMIT, "proposal email", str(proposal.account_id))
     proposal.emailed_at = get_current_time()
-    queue_proposal_email(session, proposal)
+    proposal.email_error = None
+    proposal.tracked_email_id = queue_proposal_email(session, proposal)
