@@ -1,50 +1,24 @@
 import { useState } from 'react';
-import { useSession } from '../tools/contexts/SessionContext';
-import { useWorkspace } from '../tools/contexts/WorkspaceContext';
-import { getGalleryUrl } from '../tools/galleries/links';
+import Screen from './Common/Screen';
 import TopTabs from './Common/TopTabs';
 import { useRouteEvent } from './Events/useRouteEvent';
-import LinkCard from './Gallery/LinkCard';
-import LinkScreen from './Gallery/LinkScreen';
+import GalleryLink from './Gallery/GalleryLink';
+import SlideshowLink from './Gallery/SlideshowLink';
 
-// `value` is the page's path below the gallery's link.
-const PAGES = [
-  {
-    value: '',
-    label: 'For guests',
-    description: 'Guests browse and download every approved capture.',
-  },
-  {
-    value: '/slideshow',
-    label: 'For a TV',
-    description: 'Open this in the browser of any TV or laptop to play the slideshow.',
-  },
+const TABS = [
+  { value: 'gallery', label: 'For guests' },
+  { value: 'slideshow', label: 'For a TV' },
 ];
 
-const OFF_STATE = {
-  title: 'The gallery is off',
-  message: 'Its link and the TV slideshow show a closed page. Guests’ own links still work.',
-};
-
-const Gallery = () => {
+const Gallery = ({ navigation }) => {
   const event = useRouteEvent();
-  const { api } = useWorkspace();
-  const galleryUrl = getGalleryUrl(useSession().profile.publicBaseUrl, event);
-  const [path, setPath] = useState('');
+  const [tab, setTab] = useState('gallery');
 
   return (
-    <LinkScreen
-      event={event}
-      enabledField="galleryEnabled"
-      offState={OFF_STATE}
-      regenerateLink={api.events.regenerateGalleryToken}
-    >
-      <TopTabs options={PAGES} value={path} onChange={setPath} />
-      <LinkCard
-        url={galleryUrl && galleryUrl + path}
-        description={PAGES.find(({ value }) => value === path).description}
-      />
-    </LinkScreen>
+    <Screen title="Gallery and TV" onBack={navigation.goBack}>
+      <TopTabs options={TABS} value={tab} onChange={setTab} />
+      {tab === 'gallery' ? <GalleryLink event={event} /> : <SlideshowLink event={event} />}
+    </Screen>
   );
 };
 

@@ -2,16 +2,37 @@ import { fireEvent, screen } from '@testing-library/react-native';
 import { renderEventDetail } from '../../test/galleryActions';
 import { fillField, flushPromises, pressButton, pressByRole } from '../../test/renderApp';
 
-test('the TV link is the gallery’s slideshow page', async () => {
-  const { services } = await renderEventDetail();
-  await pressButton(/^Online gallery/);
+const TV_URL = 'https://booth.example/tv/tv-token';
 
+/** Opens the TV tab of an event whose gallery is off, and turns its link on. */
+const renderSlideshowLink = async () => {
+  const app = await renderEventDetail({ eventFields: { galleryEnabled: false } });
+  const link = { id: 'link-id', eventId: app.event.id, pageUrl: TV_URL };
+  app.server.setRoute(`POST /events/${app.event.id}/slideshow-link`, () => ({
+    data: app.server.saveRecord('slideshowLink', link),
+  }));
+  await pressButton(/^Online gallery/);
   await pressByRole('tab', 'For a TV');
+  await pressButton('Turn on');
+  return app;
+};
+
+test('the TV link can be shared while the gallery is off', async () => {
+  const { services } = await renderSlideshowLink();
+
   await pressButton('Share');
 
-  expect(services.shareSheet.shareLink).toHaveBeenCalledWith(
-    'https://booth.example/g/gallery-token/slideshow',
-  );
+  expect(services.shareSheet.shareLink).toHaveBeenCalledWith(TV_URL);
+});
+
+test('switching the TV link off deletes it', async () => {
+  const { server } = await renderSlideshowLink();
+  await screen.findByText(TV_URL);
+
+  fireEvent(screen.getByLabelText('TV link'), 'valueChange', false);
+  await flushPromises();
+
+  expect(server.listRecords('slideshowLink')).toEqual([]);
 });
 
 test('switching the gallery off saves at once', async () => {

@@ -3,7 +3,7 @@ export const EVENT_SWITCHES = {
   galleryEnabled: {
     icon: 'images-outline',
     title: 'Online gallery',
-    subtitle: 'Anyone with its link sees the approved captures and the TV slideshow.',
+    subtitle: 'Anyone with its link can browse and download the approved captures.',
   },
   autoApprove: {
     icon: 'checkmark-done-outline',

@@ -2,6 +2,7 @@ import { readFile } from 'node:fs/promises';
 import { Jimp } from 'jimp';
 import { expect, test } from './support/fixtures';
 import {
+  createSlideshowLink,
   getAppSlide,
   getSlideshowUrl,
   getWebSlide,
@@ -100,7 +101,7 @@ test('the web slideshow keeps playing without a network', async ({ account, devi
   }
 });
 
-test('a playing slideshow closes when the gallery is switched off', async ({
+test('the gallery’s own slideshow closes when the gallery is switched off', async ({
   account,
   device,
   page,
@@ -112,4 +113,38 @@ test('a playing slideshow closes when the gallery is switched off', async ({
   await account.updateRecord('event', event.id, { galleryEnabled: false });
 
   await device.expectText('This gallery is closed');
+});
+
+test('the TV link plays on without a QR code when the gallery is switched off', async ({
+  account,
+  device,
+  page,
+}) => {
+  const event = await account.createEvent();
+  await page.goto((await createSlideshowLink(account, event)).pageUrl);
+  await device.expectText('Scan to see every photo');
+
+  await account.updateRecord('event', event.id, { galleryEnabled: false });
+  const capture = await uploadCapture(account, event);
+
+  await expect(page.getByText('Scan to see every photo')).toBeHidden();
+  await expect(getWebSlide(device, capture)).toBeVisible();
+});
+
+test('a playing TV closes when the owner switches its link off', async ({
+  account,
+  device,
+  openDevice,
+}) => {
+  await account.createEvent();
+  await openEvent(device, account, 'Online gallery');
+  await device.openTab('For a TV');
+  await device.pressButton('Turn on');
+  const television = await openDevice();
+  await television.page.goto(await device.getText(/\/tv\//).textContent());
+  await television.expectText('Photos coming soon');
+
+  await device.page.getByRole('switch', { name: 'TV link' }).click();
+
+  await television.expectText('We can’t find that page');
 });

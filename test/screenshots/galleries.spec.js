@@ -1,9 +1,9 @@
 import {
   choosePhotoFiles,
+  createSlideshowLink,
   createSurvey,
   getGalleryUrl,
   getSamplePhotoPath,
-  getSlideshowUrl,
   getVirtualBoothUrl,
   openEvent,
   sendRecap,
@@ -60,6 +60,11 @@ test('the owner’s screens', async ({ account, device, openDevice, saveScreensh
 
   await device.pressButton(/^Online gallery/);
   await saveScreenshot('gallery-link');
+  await device.openTab('For a TV');
+  await saveScreenshot('tv-link-off');
+  await device.pressButton('Turn on');
+  await device.expectText('Copy link');
+  await saveScreenshot('tv-link');
   await device.pressButton('Back');
   await device.pressButton(/^Virtual booth/);
   await device.page.getByRole('switch', { name: 'Virtual booth' }).click();
@@ -106,12 +111,13 @@ test('the slideshow and the station', async ({ account, device, openDevice, save
 test('the public pages', async ({ account, device, openDevice, page, saveScreenshot }) => {
   const surveyId = (await createSurvey(account)).id;
   const event = await account.createEvent({ ...EVENT_FIELDS, ...STRIP_DESIGN, surveyId });
+  const { pageUrl: slideshowUrl } = await createSlideshowLink(account, event);
   const saveFullPage = (name) => saveScreenshot(name, { fullPage: true });
   await (await openDevice()).signIn(account);
   await waitForDesignExport(page, event);
   await page.goto(getGalleryUrl(event));
   await saveScreenshot('page-gallery-empty');
-  await page.goto(getSlideshowUrl(event));
+  await page.goto(slideshowUrl);
   await saveScreenshot('page-slideshow-empty');
 
   await page.goto(getVirtualBoothUrl(event));
@@ -136,14 +142,17 @@ test('the public pages', async ({ account, device, openDevice, page, saveScreens
   await saveFullPage('page-gallery');
   await page.getByRole('link', { name: 'Photo' }).first().click();
   await saveScreenshot('page-gallery-viewer');
-  await page.goto(getSlideshowUrl(event));
+  await page.goto(slideshowUrl);
   await saveScreenshot('page-slideshow', { delay: 2000 });
   await page.goto((await sendRecap(account, event)).pageUrl);
   await saveFullPage('page-recap');
   await account.updateRecord('event', event.id, {
     status: 'ended',
+    galleryEnabled: false,
     name: 'The Annual Harbor Lights Charity Fundraiser and Silent Auction Evening',
   });
   await page.goto(getVirtualBoothUrl(event));
   await saveScreenshot('page-virtual-closed-long-name');
+  await page.goto(slideshowUrl);
+  await saveScreenshot('page-slideshow-gallery-off', { delay: 2000 });
 });

@@ -7,9 +7,8 @@ from fastapi import APIRouter, Depends, Response
 
 from boothlight.core.database import DatabaseSession
 from boothlight.core.errors import NotFoundError
-from boothlight.core.settings import build_public_url
 from boothlight.events.models import Event
-from boothlight.galleries.frames import load_single_photo_frame
+from boothlight.galleries.links import get_gallery_url
 from boothlight.galleries.queries import list_published
 from boothlight.public_pages.event_pages import (
     MediaVariant,
@@ -19,11 +18,11 @@ from boothlight.public_pages.event_pages import (
     serve_published_media,
 )
 from boothlight.public_pages.responses import render_not_found_page
+from boothlight.public_pages.slideshow_page import build_slides_response, render_slideshow_page
 
 router = APIRouter(prefix="/g/{token}", include_in_schema=False)
 
 PAGE_SIZE = 48
-MAX_SLIDE_COUNT = 500
 
 
 def find_gallery_event(token: str, session: DatabaseSession) -> Event | None:
@@ -40,10 +39,6 @@ def require_open_gallery(event: GalleryEvent) -> Event:
 
 
 OpenGalleryEvent = Annotated[Event, Depends(require_open_gallery)]
-
-
-def get_gallery_url(event: Event) -> str:
-    return build_public_url(f"/g/{event.gallery_token}")
 
 
 @router.get("")
@@ -71,21 +66,17 @@ def get_gallery_media(
 
 
 @router.get("/slideshow")
-def get_slideshow_page(event: GalleryEvent, session: DatabaseSession) -> Response:
+def get_gallery_slideshow_page(event: GalleryEvent, session: DatabaseSession) -> Response:
     if event is None:
         return render_not_found_page()
     if not event.gallery_enabled:
         return render_closed_page(session, event, "galleryClosed")
-    context = {"page_url": get_gallery_url(event), "frame": load_single_photo_frame(session, event)}
-    return render_event_page(session, event, "slideshow.html", context)
+    return render_slideshow_page(session, event, get_gallery_url(event))
 
 
 @router.get("/slides")
-def list_slide_ids(
-    event: OpenGalleryEvent, session: DatabaseSession, response: Response
-) -> list[UUID]:
-    response.headers["Cache-Control"] = "no-store"
-    return [capture.id for capture in list_published(session, event.id, MAX_SLIDE_COUNT)]
+def list_gallery_slide_ids(event: OpenGalleryEvent, session: DatabaseSession) -> Response:
+    return build_slides_response(session, event)
 
 
 @router.get("/qr.svg")

@@ -8,12 +8,12 @@ from fastapi.responses import StreamingResponse
 from boothlight.accounts.queries import select_public
 from boothlight.core.database import DatabaseSession
 from boothlight.events.models import Event
+from boothlight.galleries.links import find_open_gallery_url
 from boothlight.public_pages.event_pages import (
     MediaVariant,
     render_event_page,
     serve_published_media,
 )
-from boothlight.public_pages.gallery_router import get_gallery_url
 from boothlight.public_pages.responses import render_not_found_page
 from boothlight.recaps.archive import stream_archive
 from boothlight.recaps.models import Recap
@@ -38,7 +38,7 @@ def get_recap_page(recap: LinkedRecap, session: DatabaseSession) -> Response:
     event = session.get_one(Event, recap.event_id)
     context = {
         "page_url": recap.page_url,
-        "gallery_url": get_gallery_url(event) if event.gallery_enabled else None,
+        "gallery_url": find_open_gallery_url(event),
         "captures": list_highlights(session, event.id, HIGHLIGHT_COUNT),
         "engagement": measure_engagement(session, event),
     }

@@ -1,6 +1,6 @@
 import pytest
 
-OWNER_ROUTES = ["gallery-token", "virtual-slug", "recap"]
+OWNER_ROUTES = ["gallery-token", "virtual-slug", "recap", "slideshow-link", "slideshow-token"]
 RECAP_BODY = {"recipient": "client@example.com"}
 
 

@@ -120,7 +120,12 @@ def create_every_record(owner):
         if entity == "proposal":
             call_route(owner, ROUTES["send_proposal"], ids).raise_for_status()
     owner.upload_file("captures", {"id": ids["capture"]}, build_jpeg())
-    for route_name in ("create_portfolio", "report_booth_status", "send_recap"):
+    for route_name in (
+        "create_portfolio",
+        "create_slideshow_link",
+        "report_booth_status",
+        "send_recap",
+    ):
         call_route(owner, ROUTES[route_name], ids).raise_for_status()
     with open_transaction() as session:
         session.add(Inquiry(account_id=UUID(owner.account_id), name="Ana", email="ana@example.com"))

@@ -62,6 +62,7 @@ class ExampleRequests:
             "password": self.issue_password_token(),
             "r": get_last_segment(self.records["recap"]["pageUrl"]),
             "s": self.records["portfolio"]["slug"],
+            "tv": get_last_segment(self.records["slideshowLink"]["pageUrl"]),
             "v": self.records["event"]["virtualSlug"],
         }
         self.visit_id = generate_id()

@@ -46,6 +46,9 @@ export const createSurvey = (account) =>
     ],
   });
 
+export const createSlideshowLink = async (account, event) =>
+  (await account.http.post(`/events/${event.id}/slideshow-link`)).data;
+
 export const sendRecap = async (account, event) =>
   (await account.http.post(`/events/${event.id}/recap`, { recipient: 'ava@example.com' })).data;
 

@@ -1562,6 +1562,11 @@ export interface ProposalPublic {
   sentAt: string | null;
   /** Emailedat */
   emailedAt: string | null;
+  /**
+   * Emailerror
+   * Why the latest email failed: recipient_refused or mail_server_unavailable.
+   */
+  emailError: string | null;
   /** Expiresat */
   expiresAt: string | null;
   /** Viewedat */
@@ -1871,6 +1876,38 @@ export interface ShareUpdate {
    * @default "queued"
    */
   status?: "queued" | "sent" | "failed";
+}
+/** SlideshowLinkPublic */
+export interface SlideshowLinkPublic {
+  /**
+   * Id
+   * @format uuid
+   */
+  id: string;
+  /**
+   * Accountid
+   * @format uuid
+   */
+  accountId: string;
+  /**
+   * Createdat
+   * @format date-time
+   */
+  createdAt: string;
+  /**
+   * Updatedat
+   * @format date-time
+   */
+  updatedAt: string;
+  /** Serverupdatedat */
+  serverUpdatedAt: string;
+  /**
+   * Eventid
+   * @format uuid
+   */
+  eventId: string;
+  /** Pageurl */
+  pageUrl: string;
 }
 /** SoundtrackPublic */
 export interface SoundtrackPublic {
@@ -3152,6 +3189,32 @@ export declare class Api<
       data: RecapCreate,
       params?: RequestParams,
     ) => Promise<AxiosResponse<RecapPublic>>;
+    /**
+     * @description A repeated call returns the existing link.
+     *
+     * @tags events
+     * @name CreateSlideshowLink
+     * @summary Create Slideshow Link
+     * @request POST:/events/{event_id}/slideshow-link
+     * @secure
+     */
+    createSlideshowLink: (
+      eventId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<SlideshowLinkPublic>>;
+    /**
+     * No description
+     *
+     * @tags events
+     * @name RegenerateSlideshowToken
+     * @summary Regenerate Slideshow Token
+     * @request POST:/events/{event_id}/slideshow-token
+     * @secure
+     */
+    regenerateSlideshowToken: (
+      eventId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<SlideshowLinkPublic>>;
   };
   operators: {
     /**

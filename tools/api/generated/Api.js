@@ -436,6 +436,40 @@ export class Api extends HttpClient {
         format: "json",
         ...params,
       }),
+    /**
+     * @description A repeated call returns the existing link.
+     *
+     * @tags events
+     * @name CreateSlideshowLink
+     * @summary Create Slideshow Link
+     * @request POST:/events/{event_id}/slideshow-link
+     * @secure
+     */
+    createSlideshowLink: (eventId, params = {}) =>
+      this.request({
+        path: `/events/${eventId}/slideshow-link`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
+    /**
+     * No description
+     *
+     * @tags events
+     * @name RegenerateSlideshowToken
+     * @summary Regenerate Slideshow Token
+     * @request POST:/events/{event_id}/slideshow-token
+     * @secure
+     */
+    regenerateSlideshowToken: (eventId, params = {}) =>
+      this.request({
+        path: `/events/${eventId}/slideshow-token`,
+        method: "POST",
+        secure: true,
+        format: "json",
+        ...params,
+      }),
   };
   operators = {
     /**

@@ -14,7 +14,7 @@ export const fetchWithTimeout = async (url, timeoutMs, readBody) => {
   }
 };
 
-export const createMediaCache = (galleryUrl) => {
+export const createMediaCache = (baseUrl) => {
   // Capture id to `{url, type, size}`, oldest download first.
   const entries = new Map();
 
@@ -33,7 +33,7 @@ export const createMediaCache = (galleryUrl) => {
     /** Resolves to whether the capture is now cached. No id of `pinnedIds` is evicted. */
     downloadEntry: async (id, pinnedIds) => {
       const blob = await fetchWithTimeout(
-        `${galleryUrl}/captures/${id}/media`,
+        `${baseUrl}/captures/${id}/media`,
         DOWNLOAD_TIMEOUT_MS,
         (response) => (response.ok ? response.blob() : null),
       ).catch(() => null);

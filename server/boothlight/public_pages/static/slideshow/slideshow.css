@@ -91,6 +91,9 @@ body::before {
   font-size: 1.5em;
   -webkit-line-clamp: 3;
 }
+.is-title-only h1 {
+  font-size: 2.2em;
+}
 .sign p {
   margin: 0;
   line-height: 1.3;
@@ -119,13 +122,15 @@ body::before {
     padding: 5vw;
   }
   .sign {
+    font-size: calc(8px + 2.2vw);
+  }
+  .sign:not(.is-title-only) {
     grid-template-columns: 38vw 1fr;
     gap: 5vw;
     align-items: center;
-    font-size: calc(8px + 2.2vw);
     text-align: left;
   }
-  .sign .brand {
+  .sign:not(.is-title-only) .brand {
     justify-content: flex-start;
   }
 }

@@ -5,30 +5,30 @@ import { createPlayer } from './player.js';
 const REFRESH_INTERVAL_MS = 10000;
 
 const root = document.querySelector('.slideshow');
-const { galleryUrl } = root.dataset;
+const { baseUrl, galleryUrl } = root.dataset;
 const setSlideIds = createPlayer({
   container: root.querySelector('.slide'),
   emptyState: root.querySelector('.empty-frame'),
-  cache: createMediaCache(galleryUrl),
+  cache: createMediaCache(baseUrl),
 });
 
 const applySlides = async (response) => {
-  if (response.ok) {
-    setSlideIds(await response.json());
-  } else if ((await response.json()).error.code === 'not_found') {
-    // The gallery was switched off or its link was replaced; the page says which.
+  const body = await response.json();
+  const isLinkClosed = !response.ok && body.error.code === 'not_found';
+  const isQrCodeStale = response.ok && (response.headers.get('Gallery-Url') || '') !== galleryUrl;
+  if (isLinkClosed || isQrCodeStale) {
     location.reload();
+  } else if (response.ok) {
+    setSlideIds(body);
   }
 };
 
 // Without a network, the cached slides keep playing.
 const refreshSlides = () =>
-  fetchWithTimeout(`${galleryUrl}/slides`, REFRESH_INTERVAL_MS, applySlides).catch(() => {});
+  fetchWithTimeout(`${baseUrl}/slides`, REFRESH_INTERVAL_MS, applySlides).catch(() => {});
 
-const drawFrames = async () => {
-  const frame = await loadFrame(root);
+const drawGallerySign = (frame) => {
   const [{ x, y, w, h, rotation }] = frame.slots;
-  drawFrame(root.querySelector('.empty-frame img'), frame);
   drawFrame(root.querySelector('.sign-frame > img'), frame, null);
   Object.assign(root.querySelector('.sign-slot').style, {
     left: `${(100 * x) / frame.width}%`,
@@ -37,6 +37,14 @@ const drawFrames = async () => {
     height: `${(100 * h) / frame.height}%`,
     transform: `rotate(${rotation}deg)`,
   });
+};
+
+const drawFrames = async () => {
+  const frame = await loadFrame(root);
+  drawFrame(root.querySelector('.empty-frame img'), frame);
+  if (galleryUrl) {
+    drawGallerySign(frame);
+  }
 };
 
 const offerFullScreen = () => {
