@@ -19,6 +19,7 @@ from boothlight.galleries.queries import select_published
 logger = logging.getLogger(__name__)
 
 BATCH_SIZE = 200
+MIN_CHUNK_BYTES = 512 * 1024
 
 
 @dataclass(frozen=True)
@@ -66,7 +67,7 @@ def iterate_entries(event_id: UUID) -> Iterator[ArchiveEntry]:
                 yield ArchiveEntry(original_stem, original.upload_path, original.content_type)
 
 
-def stream_archive(event_id: UUID) -> Iterator[bytes]:
+def iterate_zip_parts(event_id: UUID) -> Iterator[bytes]:
     archive = ZipStream()
     for entry in iterate_entries(event_id):
         path = resolve_media_path(entry.media_path)
@@ -76,3 +77,14 @@ def stream_archive(event_id: UUID) -> Iterator[bytes]:
         else:
             logger.warning("media_path=%s was erased during the download", entry.media_path)
     yield from archive.footer()
+
+
+def stream_archive(event_id: UUID) -> Iterator[bytes]:
+    """Yield large chunks, because a response switches threads for each one."""
+    chunk = bytearray()
+    for part in iterate_zip_parts(event_id):
+        chunk += part
+        if len(chunk) >= MIN_CHUNK_BYTES:
+            yield bytes(chunk)
+            chunk.clear()
+    yield bytes(chunk)
