@@ -1,20 +1,46 @@
 import { isScreenAllowed } from '../../constants/access';
+import Analytics from '../Analytics';
+import EventAnalytics from '../Analytics/EventAnalytics';
 import Booth from '../Booth';
+import Contacts from '../Contacts';
 import Dashboard from '../Dashboard';
+import DesignEditor from '../DesignEditor';
 import Designs from '../Designs';
+import DesignDetail from '../Designs/DesignDetail';
+import Devices from '../Devices';
 import Events from '../Events';
 import EventDetail from '../Events/EventDetail';
 import EventEditor from '../Events/EventEditor';
+import Gallery from '../Gallery';
+import Handover from '../Handover';
+import Help from '../Help';
+import HelpGuide from '../Help/HelpGuide';
+import SupportForm from '../Help/SupportForm';
+import Inquiries from '../Inquiries';
+import Moderation from '../Moderation';
+import CaptureDetail from '../Moderation/CaptureDetail';
 import More from '../More';
+import Portfolio from '../Portfolio';
+import Printer from '../Printer';
+import PrinterAlignment from '../Printer/PrinterAlignment';
+import PrintQueue from '../Printer/PrintQueue';
 import Proposals from '../Proposals';
+import ProposalBuilder from '../Proposals/ProposalBuilder';
+import ProposalDetail from '../Proposals/ProposalDetail';
+import ReadyCheck from '../ReadyCheck';
+import Settings from '../Settings';
+import BusinessProfile from '../Settings/BusinessProfile';
+import ChangePassword from '../Settings/ChangePassword';
+import DeleteAccount from '../Settings/DeleteAccount';
 import SharingStation from '../SharingStation';
-import { ACCOUNT_SCREENS } from './accountScreens';
-import { BOOKING_SCREENS } from './bookingScreens';
-import { BOOTH_SCREENS } from './boothScreens';
-import { DESIGN_SCREENS } from './designScreens';
-import { GALLERY_SCREENS } from './galleryScreens';
-import { INSIGHT_SCREENS } from './insightScreens';
-import { VIDEO_SCREENS } from './videoScreens';
+import Slideshow from '../Slideshow';
+import Storage from '../Storage';
+import Sync from '../Sync';
+import Team from '../Team';
+import TextsToSend from '../TextsToSend';
+import VideoTemplateEditor from '../VideoTemplateEditor';
+import VideoTemplates from '../VideoTemplates';
+import VirtualBooth from '../VirtualBooth';
 
 // Each `icon` is outlined at rest and filled when its tab is active.
 const TABS = [
@@ -26,15 +52,41 @@ const TABS = [
 ];
 
 const STACK_SCREENS = {
+  Analytics,
+  BusinessProfile,
+  CaptureDetail,
+  ChangePassword,
+  Contacts,
+  DeleteAccount,
+  DesignDetail,
+  DesignEditor,
+  Devices,
+  EventAnalytics,
   EventDetail,
   EventEditor,
-  ...ACCOUNT_SCREENS,
-  ...BOOKING_SCREENS,
-  ...BOOTH_SCREENS,
-  ...DESIGN_SCREENS,
-  ...GALLERY_SCREENS,
-  ...INSIGHT_SCREENS,
-  ...VIDEO_SCREENS,
+  Gallery,
+  Handover,
+  Help,
+  HelpGuide,
+  Inquiries,
+  Moderation,
+  Portfolio,
+  PrintQueue,
+  Printer,
+  PrinterAlignment,
+  ProposalBuilder,
+  ProposalDetail,
+  ReadyCheck,
+  Settings,
+  Slideshow,
+  Storage,
+  SupportForm,
+  Sync,
+  Team,
+  TextsToSend,
+  VideoTemplateEditor,
+  VideoTemplates,
+  VirtualBooth,
 };
 
 export const KIOSK_SCREENS = { Booth, SharingStation };

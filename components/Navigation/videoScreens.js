@@ -1,4 +1,0 @@
-import VideoTemplateEditor from '../VideoTemplateEditor';
-import VideoTemplates from '../VideoTemplates';
-
-export const VIDEO_SCREENS = { VideoTemplates, VideoTemplateEditor };
