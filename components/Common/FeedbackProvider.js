@@ -1,28 +1,33 @@
-import { useMemo, useState } from 'react';
-import { StyleSheet, View } from 'react-native';
-import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { colors, radii, shadows, spacing } from '../../constants/theme';
+import { useCallback, useMemo, useState } from 'react';
+import { AccessibilityInfo } from 'react-native';
 import { FeedbackContext } from '../../tools/contexts/FeedbackContext';
 import { useTimeout } from '../../tools/contexts/useTimeout';
-import AppText from './AppText';
-import Banner from './Banner';
-import Button from './Button';
-import Sheet from './Sheet';
+import ConfirmSheet from './ConfirmSheet';
+import Toast from './Toast';
+import { ToastContext } from './ToastOutlet';
 
 const TOAST_DURATIONS_MS = { success: 2500, warning: 6000, danger: 8000 };
 
 const FeedbackProvider = ({ children }) => {
-  const insets = useSafeAreaInsets();
   const [toast, setToast] = useState(null);
   const [question, setQuestion] = useState(null);
+  const [outletIds, setOutletIds] = useState([]);
 
   const feedback = useMemo(
     () => ({
-      showToast: (message, tone = 'success') => setToast({ message, tone }),
+      showToast: (message, tone = 'success') => {
+        setToast({ message, tone });
+        AccessibilityInfo.announceForAccessibility(message);
+      },
       confirmAction: (options) => new Promise((resolve) => setQuestion({ ...options, resolve })),
     }),
     [],
   );
+
+  const registerOutlet = useCallback((outletId) => {
+    setOutletIds((ids) => [...ids, outletId]);
+    return () => setOutletIds((ids) => ids.filter((id) => id !== outletId));
+  }, []);
 
   useTimeout(() => setToast(null), toast && TOAST_DURATIONS_MS[toast.tone], toast);
 
@@ -33,42 +38,13 @@ const FeedbackProvider = ({ children }) => {
 
   return (
     <FeedbackContext value={feedback}>
-      {children}
-      {question && (
-        <Sheet title={question.title} onClose={() => answerQuestion(false)}>
-          <AppText tone="textSecondary">{question.message}</AppText>
-          <Button
-            variant={question.isDestructive ? 'danger' : 'primary'}
-            title={question.confirmLabel}
-            onPress={() => answerQuestion(true)}
-          />
-          <Button
-            variant="secondary"
-            title={question.cancelLabel ?? 'Cancel'}
-            onPress={() => answerQuestion(false)}
-          />
-        </Sheet>
-      )}
-      {toast && (
-        <View style={[styles.toast, { top: insets.top + spacing.sm }]}>
-          <Banner {...toast} icon={toast.tone === 'success' ? 'checkmark-circle' : undefined} />
-        </View>
-      )}
+      <ToastContext value={{ toast, activeOutletId: outletIds.at(-1), registerOutlet }}>
+        {children}
+        {question && <ConfirmSheet question={question} onAnswer={answerQuestion} />}
+        {toast && outletIds.length === 0 && <Toast {...toast} />}
+      </ToastContext>
     </FeedbackContext>
   );
 };
-
-const styles = StyleSheet.create({
-  toast: {
-    position: 'absolute',
-    width: '92%',
-    maxWidth: 480,
-    alignSelf: 'center',
-    borderRadius: radii.control,
-    backgroundColor: colors.surfaceRaised,
-    boxShadow: shadows.print,
-    pointerEvents: 'none',
-  },
-});
 
 export default FeedbackProvider;

@@ -12,6 +12,7 @@ import { colors, spacing } from '../../constants/theme';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from './AppText';
 import IconButton from './IconButton';
+import ToastOutlet from './ToastOutlet';
 
 const CORNER_RADIUS = 24;
 
@@ -58,6 +59,7 @@ const Sheet = ({ title, onClose, isScrollable = true, children }) => {
           )}
         </View>
       </KeyboardAvoidingView>
+      <ToastOutlet />
     </Modal>
   );
 };
