@@ -19,7 +19,7 @@ const Checklist = () => {
   const { logoAssetId, exitPin } = useAccount();
   const [printer] = useDeviceSetting(PRINTER_SETTING);
   const steps = [
-    { title: 'Add your logo', isDone: Boolean(logoAssetId), screenName: 'Settings' },
+    { title: 'Add your logo', isDone: Boolean(logoAssetId), screenName: 'BusinessProfile' },
     { title: 'Create an event', isDone: useHasRecord('event'), screenName: 'EventEditor' },
     { title: 'Choose an exit PIN', isDone: Boolean(exitPin), screenName: 'Settings' },
     {

@@ -1,10 +1,8 @@
 import { useState } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
-import AppText from '../Common/AppText';
-import Badge from '../Common/Badge';
+import { Platform } from 'react-native';
 import Button from '../Common/Button';
 import ListRow from '../Common/ListRow';
+import NumberedSteps from '../Common/NumberedSteps';
 import Sheet from '../Common/Sheet';
 
 const GUIDED_ACCESS = {
@@ -42,24 +40,12 @@ const AppPinningRow = () => {
       />
       {isOpen && (
         <Sheet title={title} onClose={() => setIsOpen(false)}>
-          {steps.map((step, index) => (
-            <View key={step} style={styles.step}>
-              <Badge label={index + 1} tone="link" />
-              <AppText tone="textSecondary" style={styles.stepText}>
-                {step}
-              </AppText>
-            </View>
-          ))}
+          <NumberedSteps steps={steps} />
           <Button title="Got it" onPress={() => setIsOpen(false)} />
         </Sheet>
       )}
     </>
   );
 };
-
-const styles = StyleSheet.create({
-  step: { flexDirection: 'row', alignItems: 'flex-start', gap: spacing.md },
-  stepText: { flex: 1 },
-});
 
 export default AppPinningRow;
