@@ -149,3 +149,11 @@ test('search ignores case and accents', async () => {
   expect(screen.getByText('Zoë at the Café')).toBeOnTheScreen();
   expect(screen.queryByText('Ava & Noah')).toBeNull();
 });
+
+test('a set-up row opens its section of the editor', async () => {
+  await renderDetail();
+
+  await pressButton(/^Edit printing/);
+
+  expect(screen.getByText('Auto-print')).toBeVisible();
+});

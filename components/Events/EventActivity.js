@@ -20,7 +20,9 @@ const EventActivity = ({ event }) => {
   const { data: printCount = 0 } = useRecordCount('printJob', {
     where: { ...where, status: SENT_PRINT_STATUSES },
   });
-  const { data: shareCount = 0 } = useRecordCount('share', { where });
+  const { data: shareCount = 0 } = useRecordCount('share', {
+    where: { ...where, status: { not: 'failed' } },
+  });
   const { data: captures = [] } = useRecords('capture', { where, limit: RECENT_CAPTURE_COUNT });
 
   return (

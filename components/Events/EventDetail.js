@@ -5,25 +5,23 @@ import Card from '../Common/Card';
 import Columns from '../Common/Columns';
 import EmptyState from '../Common/EmptyState';
 import IconButton from '../Common/IconButton';
-import ListCard from '../Common/ListCard';
-import ListRow from '../Common/ListRow';
 import OfflineBanner from '../Common/OfflineBanner';
 import QueryResult from '../Common/QueryResult';
 import Screen from '../Common/Screen';
 import Section from '../Common/Section';
 import { useSyncRefreshControl } from '../Common/useSyncRefreshControl';
-import { describeModes, describePrinting, describeSharing } from './describeEvent';
 import EventActions from './EventActions';
 import EventActivity from './EventActivity';
 import EventAudience from './EventAudience';
 import EventCard from './EventCard';
+import EventRecords from './EventRecords';
+import EventSetup from './EventSetup';
 import StartBoothButton from './StartBoothButton';
 
 const EventDetail = ({ navigation, route }) => {
   const eventQuery = useRecord('event', route.params.eventId);
   const event = eventQuery.data;
   const isOwner = useIsOwner();
-  const openScreen = (screenName) => navigation.navigate(screenName, { eventId: event.id });
 
   return (
     <Screen
@@ -61,27 +59,7 @@ const EventDetail = ({ navigation, route }) => {
               <>
                 <EventCard event={event} />
                 <EventActivity event={event} />
-                <ListCard>
-                  {isOwner && (
-                    <ListRow
-                      icon="bar-chart-outline"
-                      title="Event analytics"
-                      onPress={() => openScreen('EventAnalytics')}
-                    />
-                  )}
-                  {isOwner && (
-                    <ListRow
-                      icon="id-card-outline"
-                      title="Event contacts"
-                      onPress={() => openScreen('Contacts')}
-                    />
-                  )}
-                  <ListRow
-                    icon="print-outline"
-                    title="Print queue"
-                    onPress={() => openScreen('PrintQueue')}
-                  />
-                </ListCard>
+                <EventRecords event={event} />
               </>
             }
             second={
@@ -96,30 +74,7 @@ const EventDetail = ({ navigation, route }) => {
                   </Section>
                 )}
                 <EventAudience event={event} />
-                <Section title="Booth set-up">
-                  <ListCard>
-                    <ListRow
-                      icon="camera-outline"
-                      title="Capture"
-                      subtitle={describeModes(event)}
-                    />
-                    <ListRow
-                      icon="print-outline"
-                      title="Printing"
-                      subtitle={describePrinting(event)}
-                    />
-                    <ListRow
-                      icon="share-outline"
-                      title="Sharing"
-                      subtitle={describeSharing(event)}
-                    />
-                    <ListRow
-                      icon="lock-closed-outline"
-                      title="Drop-off lock"
-                      subtitle={event.dropOffLock ? 'On' : 'Off'}
-                    />
-                  </ListCard>
-                </Section>
+                <EventSetup event={event} />
                 {isOwner && <EventActions event={event} />}
               </>
             }

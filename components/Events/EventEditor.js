@@ -17,14 +17,16 @@ import BasicFields from './EventEditor/BasicFields';
 import SectionRow from './EventEditor/SectionRow';
 import { EDITOR_SECTIONS } from './EventEditor/sections';
 
-/** Route params: `event` to edit, or `initialFields` for a new one. */
+/** Route params: `event` to edit, or `initialFields` for a new one, and `sectionTitle` to open. */
 const EventEditor = ({ navigation, route }) => {
-  const { event, initialFields } = route.params ?? {};
+  const { event, initialFields, sectionTitle } = route.params ?? {};
   const { database, store } = useWorkspace();
   const { isWide } = useScreenSize();
   const [initialValues] = useState(() => getEditableFields(event ?? initialFields));
   const form = useForm({ defaultValues: initialValues });
-  const [openedSection, setOpenedSection] = useState(null);
+  const [openedSection, setOpenedSection] = useState(
+    EDITOR_SECTIONS.find(({ title }) => title === sectionTitle),
+  );
   const section = openedSection ?? (isWide ? EDITOR_SECTIONS[0] : null);
   const allowLeaving = useUnsavedChangesGuard(form.formState.isDirty);
 
