@@ -4,8 +4,8 @@ import { useAction } from '../tools/contexts/FeedbackContext';
 import { useSession } from '../tools/contexts/SessionContext';
 import { useWorkspace } from '../tools/contexts/WorkspaceContext';
 import { getDeviceRegion } from '../tools/regions';
+import { useScreenSize } from '../tools/screenSize';
 import BusinessFields from './BusinessSetup/BusinessFields';
-import AppText from './Common/AppText';
 import Button from './Common/Button';
 import Screen from './Common/Screen';
 
@@ -22,18 +22,15 @@ const BusinessSetup = () => {
 
   return (
     <Screen
-      isNarrow
+      isNarrow={!useScreenSize().isLandscape}
       overline="Welcome to Boothlight"
       title="Set up your business"
       footer={
         <Button title="Continue" isLoading={isSaving} onPress={form.handleSubmit(saveBusiness)} />
       }
     >
-      <AppText tone="textSecondary">
-        Guests and clients see your name and logo on every email and page.
-      </AppText>
       <FormProvider {...form}>
-        <BusinessFields />
+        <BusinessFields note="Guests and clients see your name and logo on every email and page." />
       </FormProvider>
       <Button variant="plain" title="Use another account" onPress={signOut} />
     </Screen>

@@ -21,6 +21,9 @@ export const colors = {
   transparent: '#01091400',
 };
 
+// The public pages' ground and text, as in the server's base.css.
+export const pageColors = { background: '#FAF8F4', text: '#15181F' };
+
 /** `color` is #RRGGBB and `opacity` is from 0 to 1. */
 export const applyOpacity = (color, opacity) =>
   color +

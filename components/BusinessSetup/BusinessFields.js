@@ -7,13 +7,20 @@ import {
   listCurrencyOptions,
   listTimeZoneOptions,
 } from '../../tools/regions';
+import { useScreenSize } from '../../tools/screenSize';
+import AppText from '../Common/AppText';
+import Columns from '../Common/Columns';
 import FormTextField from '../Common/FormTextField';
 import ListCard from '../Common/ListCard';
 import LogoRow from '../Common/LogoRow';
 import SelectRow from '../Common/SelectRow';
 import { useFormValue } from '../Common/useFormValue';
+import GuestPagePreview from './GuestPagePreview';
 
-const BusinessFields = () => {
+/** The business's fields, with `note` under them, and a preview that follows the form. */
+const BusinessFields = ({ note }) => {
+  const [businessName] = useFormValue('businessName');
+  const { isLandscape } = useScreenSize();
   const [logoAssetId, setLogoAssetId] = useFormValue('logoAssetId');
   const [country, setCountry] = useFormValue('country');
   const [currency, setCurrency] = useFormValue('currency');
@@ -24,7 +31,7 @@ const BusinessFields = () => {
     setCurrency(getCountryCurrency(countryCode) ?? currency);
   };
 
-  return (
+  const fields = (
     <>
       <FormTextField
         name="businessName"
@@ -59,7 +66,18 @@ const BusinessFields = () => {
           onChange={setTimeZone}
         />
       </ListCard>
+      <AppText variant="caption" tone="textMuted">
+        {note}
+      </AppText>
     </>
+  );
+
+  return (
+    <Columns
+      isStacked={!isLandscape}
+      first={fields}
+      second={<GuestPagePreview businessName={businessName} logoAssetId={logoAssetId} />}
+    />
   );
 };
 

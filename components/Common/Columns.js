@@ -2,13 +2,19 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useScreenSize } from '../../tools/screenSize';
 
-/** Side by side on a wide screen, otherwise stacked. */
-const Columns = ({ first, second }) => {
-  const { isWide } = useScreenSize();
+/** Side by side on a wide screen, unless `isStacked`. */
+const Columns = ({ first, second, isStacked }) => {
+  const isRow = useScreenSize().isWide && !isStacked;
   return (
-    <View style={[styles.stack, isWide && styles.row]}>
-      <View style={[styles.stack, isWide && styles.column]}>{first}</View>
-      <View style={[styles.stack, isWide && styles.column]}>{second}</View>
+    <View style={[styles.stack, isRow && styles.row]}>
+      {[first, second].map(
+        (content, index) =>
+          (isRow || content) && (
+            <View key={index} style={[styles.stack, isRow && styles.column]}>
+              {content}
+            </View>
+          ),
+      )}
     </View>
   );
 };

@@ -6,6 +6,7 @@ const NextEventCard = ({ event }) => {
   const navigation = useNavigation();
   return (
     <EventCard
+      isHero
       event={event}
       onPress={() => navigation.navigate('EventDetail', { eventId: event.id })}
     >

@@ -22,7 +22,7 @@ const NoEventCard = ({ isFirstEvent }) => {
   }
   return (
     <Card>
-      <EventCover event={{ ...buildNewEvent(), name: 'Your event' }} />
+      <EventCover isHero event={{ ...buildNewEvent(), name: 'Your event' }} />
       <AppText role="heading" variant="subtitle">
         {isFirstEvent ? 'Create your first event' : 'Plan your next event'}
       </AppText>

@@ -6,10 +6,11 @@ import CameraAccessNeeded from '../Booth/CameraAccessNeeded';
 import { useBoothPermissions } from '../Booth/useBoothPermissions';
 import Button from '../Common/Button';
 import ButtonPair from '../Common/ButtonPair';
-import Columns from '../Common/Columns';
+import HeroLayout from '../Common/HeroLayout';
 import ListCard from '../Common/ListCard';
 import OfflineBanner from '../Common/OfflineBanner';
 import Screen from '../Common/Screen';
+import Section from '../Common/Section';
 import Skeleton from '../Common/Skeleton';
 import { GuestProvider } from '../Guest/GuestContext';
 import { usePinRequirement } from '../Pin/usePinRequirement';
@@ -54,24 +55,32 @@ const Checklist = ({ event, designs, navigation, onStartTest }) => {
       }
     >
       <OfflineBanner message={describeOfflineDelays(event)} />
-      <Columns
-        first={<EventSummary event={event} design={designs.singlePhotoDesign} />}
-        second={
+      <HeroLayout
+        hero={<EventSummary event={event} design={designs.singlePhotoDesign} />}
+        first={
           permissions ? (
+            <Section overline="This device">
+              <ListCard>
+                <CameraRow />
+                <MicrophoneRow event={event} hasMicrophone={permissions.hasMicrophone} />
+                {event.printSize !== 'none' && <PrinterRow navigation={navigation} />}
+                <StorageRow navigation={navigation} />
+                <BatteryRow />
+              </ListCard>
+            </Section>
+          ) : (
+            <Skeleton />
+          )
+        }
+        second={
+          <Section overline="This event">
             <ListCard>
-              <CameraRow />
-              <MicrophoneRow event={event} hasMicrophone={permissions.hasMicrophone} />
-              {event.printSize !== 'none' && <PrinterRow navigation={navigation} />}
               <AssetsRow event={event} designs={designs} />
-              <StorageRow navigation={navigation} />
-              <BatteryRow />
               {event.openingHours && <OpeningHoursRow event={event} />}
               <PinRow event={event} />
               <AppPinningRow />
             </ListCard>
-          ) : (
-            <Skeleton />
-          )
+          </Section>
         }
       />
       {pinSheet}

@@ -10,7 +10,7 @@ const PREVIEW_BOUNDS = { width: 108, height: 72 };
 
 const EventSummary = ({ event, design }) =>
   useScreenSize().isWide ? (
-    <EventCard event={event} />
+    <EventCard isHero event={event} />
   ) : (
     <View style={styles.row}>
       <DesignPreview design={design} event={event} bounds={PREVIEW_BOUNDS} />

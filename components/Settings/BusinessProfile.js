@@ -3,8 +3,8 @@ import { FormProvider, useForm } from 'react-hook-form';
 import { useAccount } from '../../tools/contexts/AccountContext';
 import { useAction } from '../../tools/contexts/FeedbackContext';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
+import { useScreenSize } from '../../tools/screenSize';
 import BusinessFields from '../BusinessSetup/BusinessFields';
-import AppText from '../Common/AppText';
 import Button from '../Common/Button';
 import Screen from '../Common/Screen';
 import { useUnsavedChangesGuard } from '../Common/useUnsavedChangesGuard';
@@ -28,17 +28,14 @@ const BusinessProfile = ({ navigation }) => {
 
   return (
     <Screen
-      isNarrow
+      isNarrow={!useScreenSize().isLandscape}
       title="Business profile"
       onBack={navigation.goBack}
       footer={<Button title="Save" isLoading={isSaving} onPress={form.handleSubmit(saveProfile)} />}
     >
       <FormProvider {...form}>
-        <BusinessFields />
+        <BusinessFields note="Events end at midnight in this time zone. A proposal you’ve already sent keeps its currency." />
       </FormProvider>
-      <AppText variant="caption" tone="textMuted">
-        Events end at midnight in this time zone. A proposal you’ve already sent keeps its currency.
-      </AppText>
     </Screen>
   );
 };
