@@ -1,7 +1,8 @@
 import { Gyroscope } from 'expo-sensors';
 
-// Android 12 and later need an extra permission for intervals below 200 ms.
-const UPDATE_INTERVAL_MS = 200;
+// Android 12 and later sample every 200 ms, and expo-sensors drops a sample that is not later than
+// this interval, so a value of 200 would drop every other one.
+const UPDATE_INTERVAL_MS = 180;
 
 export const motionSensor = {
   isAvailable: () => Gyroscope.isAvailableAsync(),
