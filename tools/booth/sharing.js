@@ -54,8 +54,10 @@ export const composeText = async ({ store, smsComposer }, { shareId, recipient, 
   if (!(await smsComposer.isAvailable())) {
     return false;
   }
+  // The composer rejects on iOS when sending fails, and on Android when no messaging app is set.
+  const result = await smsComposer.composeMessage(recipient, message).catch(() => 'failed');
   // Android reports "unknown" whether or not the message was sent.
-  const isSent = (await smsComposer.composeMessage(recipient, message)) !== 'cancelled';
+  const isSent = result === 'sent' || result === 'unknown';
   if (isSent) {
     await store.updateRecord('share', shareId, { status: 'sent' });
   }
