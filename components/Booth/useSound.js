@@ -1,5 +1,6 @@
 import { useAudioPlayer } from 'expo-audio';
 import { useCallback } from 'react';
+import { playAudio } from '../../tools/playAudio';
 
 /** Returns a function that plays `source` from its start. */
 export const useSound = (source) => {
@@ -7,6 +8,6 @@ export const useSound = (source) => {
   const player = useAudioPlayer(source, { keepAudioSessionActive: true });
   return useCallback(() => {
     player.seekTo(0);
-    player.play();
+    playAudio(player);
   }, [player]);
 };

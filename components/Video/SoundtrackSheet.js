@@ -5,6 +5,7 @@ import { describeError } from '../../tools/api/errors';
 import { useAction } from '../../tools/contexts/FeedbackContext';
 import { useLiveQuery } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
+import { playAudio } from '../../tools/playAudio';
 import {
   createSoundtrack,
   deleteSoundtrack,
@@ -37,7 +38,7 @@ const SoundtrackSheet = ({ selectedId, isOptional, onSelect, onClose }) => {
   const startPreview = ({ id, source }) => {
     player.replace(source);
     player.loop = true;
-    player.play();
+    playAudio(player);
     setPlayingId(id);
   };
 

@@ -1,5 +1,6 @@
 import { createAudioPlayer } from 'expo-audio';
 import memoize from 'lodash/memoize';
+import { playAudio } from '../../tools/playAudio';
 
 const CUE_SOURCES = {
   start: require('../../assets/sounds/record-start.wav'),
@@ -14,5 +15,5 @@ const getCuePlayer = memoize((name) =>
 export const playRecordingCue = (name) => {
   const player = getCuePlayer(name);
   player.seekTo(0);
-  player.play();
+  playAudio(player);
 };

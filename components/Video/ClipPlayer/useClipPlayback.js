@@ -1,6 +1,7 @@
 import { useAudioPlayer } from 'expo-audio';
 import { useVideoPlayer } from 'expo-video';
 import { useEffect, useState } from 'react';
+import { playAudio } from '../../../tools/playAudio';
 import { useReversedFrames } from './useReversedFrames';
 
 // A timer that is later than this was suspended with the app, and the missed steps are not replayed.
@@ -62,9 +63,9 @@ export const useClipPlayback = ({ uri, playback, startsMuted }) => {
     const playStep = (index, startTime) => {
       const segmentIndex = index % timeline.length;
       const segment = timeline[segmentIndex];
-      if (segmentIndex === 0) {
-        activeMusic?.seekTo(firstBeatS);
-        activeMusic?.play();
+      if (segmentIndex === 0 && activeMusic) {
+        activeMusic.seekTo(firstBeatS);
+        playAudio(activeMusic);
       }
       applySegment(video, segment, timeline[segmentIndex - 1]);
       setStepIndex(index);
