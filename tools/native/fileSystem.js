@@ -1,6 +1,6 @@
-import { randomUUID } from 'expo-crypto';
 import { Directory, File, Paths, UploadType } from 'expo-file-system';
 import { Image } from 'react-native';
+import { getTemporaryFile } from './temporaryFiles';
 
 const getFile = (path) => new File(Paths.document, path);
 
@@ -8,9 +8,6 @@ const createParentDirectory = (file) => {
   file.parentDirectory.create({ intermediates: true, idempotent: true });
   return file;
 };
-
-const getTemporaryFile = (fileName) =>
-  createParentDirectory(new File(Paths.cache, randomUUID(), fileName));
 
 const deleteIfPresent = (entry) => entry.exists && entry.delete();
 
