@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import App from './App';
 import { API_URL } from './config';
+import { configurePlayback } from './tools/native/audioSession';
 import { battery } from './tools/native/battery';
 import { camera } from './tools/native/camera';
 import { database } from './tools/native/database';
@@ -13,6 +14,7 @@ import { printer } from './tools/native/printer';
 import { secureStore } from './tools/native/secureStore';
 import { shareSheet } from './tools/native/shareSheet';
 import { smsComposer } from './tools/native/smsComposer';
+import { deleteTemporaryFiles } from './tools/native/temporaryFiles';
 import { videoFrameExtractor } from './tools/native/videoFrameExtractor';
 import { viewCapture } from './tools/native/viewCapture';
 
@@ -20,6 +22,9 @@ import { viewCapture } from './tools/native/viewCapture';
 if (!__DEV__ && !API_URL?.startsWith('https://')) {
   throw new Error(`A release build requires an HTTPS URL, but EXPO_PUBLIC_API_URL=${API_URL}.`);
 }
+
+deleteTemporaryFiles();
+configurePlayback();
 
 const services = {
   apiUrl: API_URL,

@@ -1,16 +1,8 @@
-import { setAudioModeAsync } from 'expo-audio';
 import { useMemo, useRef } from 'react';
 import { useVideoOutput } from 'react-native-vision-camera';
+import { enableMicrophone } from './audioSession';
 
 const CONFIGURATION_TIMEOUT_MS = 2000;
-
-// On iOS, expo-video sets the audio session to playback only, which silences the microphone.
-const enableMicrophone = () =>
-  setAudioModeAsync({
-    allowsRecording: true,
-    playsInSilentMode: true,
-    interruptionMode: 'mixWithOthers',
-  });
 
 const describeRecording = (uri, frameRate) => ({ uri, frameRate, extension: uri.split('.').pop() });
 
