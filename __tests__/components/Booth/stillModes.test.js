@@ -2,7 +2,7 @@ import { fireEvent, screen, within } from '@testing-library/react-native';
 import { Image } from 'react-native';
 import { renderBooth } from '../../../test/boothActions';
 import { createBands, decodeImage, encodeJpeg, getColor } from '../../../test/effectImages';
-import { advanceTime, pressButton, pressByRole } from '../../../test/renderApp';
+import { advanceTime, flushPromises, pressButton, pressByRole } from '../../../test/renderApp';
 import { loadSkia } from '../../../test/skia';
 
 const STRIP_DESIGN = { printSize: '2x6', designId: 'builtin:eucalyptus:strip-3' };
@@ -43,7 +43,7 @@ const renderStillBooth = async (modeId, eventFields) => {
 };
 
 // Jest has no layout engine.
-const layOutViews = () =>
+const layOutViews = async () => {
   screen.root
     .findAll(({ type, props }) => type === 'View' && props.onLayout)
     .forEach((view) =>
@@ -52,6 +52,8 @@ const layOutViews = () =>
         nativeEvent: { layout: { x: 0, y: 0, width: 360, height: 480 } },
       }),
     );
+  await flushPromises();
+};
 
 beforeAll(loadSkia);
 
@@ -85,7 +87,7 @@ describe('Best of', () => {
     const app = await renderStillBooth('multi', eventFields);
     await pressButton('Best of');
     await advanceTime(15500);
-    layOutViews();
+    await layOutViews();
     return app;
   };
 
@@ -110,7 +112,7 @@ describe('Best of', () => {
 
     await pressButton('Retake photo 2');
     await advanceTime(3500);
-    layOutViews();
+    await layOutViews();
     await pickPhotos([1, 2, 3]);
 
     expect(renders[0].map(getShotNumber)).toEqual([1, 6, 3]);
@@ -152,7 +154,7 @@ describe('an effect mode', () => {
     );
 
     await pressButton('Glam');
-    layOutViews();
+    await layOutViews();
     await advanceTime(250);
 
     expect(screen.UNSAFE_queryByType('SkiaPictureView')).not.toBeNull();
