@@ -1,4 +1,5 @@
 from dataclasses import dataclass
+from typing import Protocol
 from uuid import UUID
 
 from PIL import ImageColor
@@ -6,7 +7,6 @@ from sqlalchemy.orm import Session
 
 from boothlight.accounts.models import Account
 from boothlight.assets.models import Asset
-from boothlight.events.models import Event
 
 # Above this WCAG relative luminance, black text has more contrast than white text.
 BLACK_TEXT_LUMINANCE = 0.179
@@ -34,12 +34,24 @@ class Branding:
         return "#000000" if is_light else "#FFFFFF"
 
 
-def load_branding(session: Session, account_id: UUID, event: Event | None = None) -> Branding:
+class BrandingOverrides(Protocol):
+    """A record with its own logo and colour, such as an event. None keeps the default."""
+
+    @property
+    def logo_asset_id(self) -> UUID | None: ...
+
+    @property
+    def accent_color(self) -> str | None: ...
+
+
+def load_branding(
+    session: Session, account_id: UUID, overrides: BrandingOverrides | None = None
+) -> Branding:
     account = session.get_one(Account, account_id)
-    logo_asset_id = (event.logo_asset_id if event else None) or account.logo_asset_id
+    logo_asset_id = (overrides.logo_asset_id if overrides else None) or account.logo_asset_id
     logo = session.get(Asset, logo_asset_id) if logo_asset_id else None
     return Branding(
         business_name=account.business_name or Branding.business_name,
         logo_url=logo.remote_url if logo and not logo.deleted_at else None,
-        accent_color=(event.accent_color if event else None) or Branding.accent_color,
+        accent_color=(overrides.accent_color if overrides else None) or Branding.accent_color,
     )
