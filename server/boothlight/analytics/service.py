@@ -10,8 +10,8 @@ from boothlight.analytics.measures import CAPTURES, MEASURES_BY_FIELD, SHARED_CA
 from boothlight.analytics.schemas import AccountAnalytics, EventAnalytics, MonthTotals
 from boothlight.analytics.survey_results import list_survey_results
 from boothlight.captures.models import Capture
-from boothlight.core.errors import NotFoundError
 from boothlight.events.models import Event
+from boothlight.events.service import get_event
 from boothlight.proposals.models import Proposal
 from boothlight.shares.models import Share
 
@@ -23,19 +23,18 @@ def extract_local(
 
 
 def get_event_analytics(session: Session, account: Account, event_id: UUID) -> EventAnalytics:
-    if session.scalar(Event.select_active(account.id).where(Event.id == event_id)) is None:
-        raise NotFoundError(f"event_id={event_id} does not exist.")
+    event = get_event(session, account.id, event_id)
     totals = {
-        field: measure.sum_for_event(session, event_id)
+        field: measure.sum_for_event(session, event.id)
         for field, measure in {**MEASURES_BY_FIELD, "shared_capture_count": SHARED_CAPTURES}.items()
     }
     hour = extract_local("hour", Capture.created_at, account)
     return EventAnalytics(
         **totals,
-        captures_by_mode=CAPTURES.sum_by(session, Capture.mode, Capture.event_id == event_id),
-        captures_by_hour=CAPTURES.sum_by(session, hour, Capture.event_id == event_id),
-        shares_by_channel=SHARES.sum_by(session, Share.channel, Share.event_id == event_id),
-        survey_results=list_survey_results(session, event_id),
+        captures_by_mode=CAPTURES.sum_by(session, Capture.mode, Capture.event_id == event.id),
+        captures_by_hour=CAPTURES.sum_by(session, hour, Capture.event_id == event.id),
+        shares_by_channel=SHARES.sum_by(session, Share.channel, Share.event_id == event.id),
+        survey_results=list_survey_results(session, event.id),
     )
 
 

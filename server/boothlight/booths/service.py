@@ -13,8 +13,7 @@ from boothlight.core.caller import Caller
 from boothlight.core.change_tracking import lock_account, lock_and_refresh
 from boothlight.core.clock import get_current_time
 from boothlight.core.errors import ForbiddenError, NotFoundError
-from boothlight.events.models import Event
-from boothlight.events.service import can_record_for_event
+from boothlight.events.service import can_record_for_event, get_event
 
 RETENTION_PERIOD = timedelta(days=3)
 
@@ -38,9 +37,8 @@ def store_report(
     session: Session, caller: Caller, booth_id: UUID, report: BoothReport
 ) -> BoothStatus:
     lock_account(session, caller.account_id)
-    if not session.scalar(Event.select_active(caller.account_id).filter_by(id=report.event_id)):
-        raise NotFoundError(f"eventId={report.event_id} does not exist.")
-    if not can_record_for_event(session, caller, report.event_id):
+    event = get_event(session, caller.account_id, report.event_id)
+    if not can_record_for_event(session, caller, event.id):
         raise ForbiddenError(f"eventId={report.event_id} is not assigned to the caller.")
     status = session.get(BoothStatus, booth_id) or create_status(
         session, caller, booth_id, report.event_id

@@ -5,6 +5,7 @@ from sqlalchemy.orm import Session
 
 from boothlight.core.caller import Caller
 from boothlight.core.column_values import to_column_values
+from boothlight.core.errors import NotFoundError
 from boothlight.events.models import Event
 from boothlight.events.schemas import EventUpdate
 
@@ -22,6 +23,13 @@ def normalize_event(event: Event) -> None:
 def build_event(account_id: UUID, fields: EventUpdate) -> Event:
     event = Event(id=uuid4(), account_id=account_id, **to_column_values(fields))
     normalize_event(event)
+    return event
+
+
+def get_event(session: Session, account_id: UUID, event_id: UUID) -> Event:
+    event = session.scalar(Event.select_active(account_id).where(Event.id == event_id))
+    if event is None:
+        raise NotFoundError(f"event_id={event_id} does not exist.")
     return event
 
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from boothlight.core.database import DatabaseSession
 from boothlight.core.rate_limits import enforce_rate_limit
-from boothlight.events.router import OwnedEvent
+from boothlight.events.dependencies import OwnedEvent
 from boothlight.recaps import service
 from boothlight.recaps.schemas import RecapCreate, RecapPublic
 

@@ -2,7 +2,7 @@ from fastapi import APIRouter
 
 from boothlight.core.database import DatabaseSession
 from boothlight.core.tokens import generate_token
-from boothlight.events.router import OwnedEvent
+from boothlight.events.dependencies import OwnedEvent
 from boothlight.slideshows.schemas import SlideshowLinkPublic
 from boothlight.slideshows.service import ensure_link
 
