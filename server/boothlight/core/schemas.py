@@ -16,6 +16,7 @@ from pydantic.alias_generators import to_camel
 ADDRESS_CHARACTER = r'[^\s@<>()\[\],;:"\\.\x00-\x1f]'
 DOTTED_NAME = rf"{ADDRESS_CHARACTER}+(\.{ADDRESS_CHARACTER}+)*"
 MAX_EMAIL_LENGTH = 254
+MAX_NAME_LENGTH = 80
 
 
 def check_email_length(address: str) -> str:
@@ -35,7 +36,9 @@ EmailAddress = Annotated[
     ),
     AfterValidator(check_email_length),
 ]
-Name = Annotated[str, StringConstraints(strip_whitespace=True, min_length=1, max_length=80)]
+Name = Annotated[
+    str, StringConstraints(strip_whitespace=True, min_length=1, max_length=MAX_NAME_LENGTH)
+]
 ShortText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=200)]
 LongText = Annotated[str, StringConstraints(strip_whitespace=True, max_length=20_000)]
 Instant = Annotated[

@@ -4,6 +4,7 @@ from uuid import UUID, uuid4, uuid5
 from sqlalchemy import ColumnElement, Text, cast, exists
 
 from boothlight.core.caller import Caller
+from boothlight.core.schemas import MAX_NAME_LENGTH
 from boothlight.core.sync_entity import SyncEntity, WriteContext
 from boothlight.designs.models import Design
 from boothlight.designs.schemas import DesignPublic, DesignUpdate
@@ -12,7 +13,6 @@ from boothlight.events.service import build_assignment_filter
 from boothlight.videos.models import VideoTemplate
 
 COPY_SUFFIX = " (copy)"
-MAX_NAME_LENGTH = 80
 
 
 def get_copy_name(name: str) -> str:
