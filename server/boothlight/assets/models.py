@@ -6,7 +6,7 @@ from sqlalchemy.orm import Mapped, mapped_column
 
 from boothlight.core.settings import build_public_url
 from boothlight.core.tokens import generate_token
-from boothlight.core.uploads import UploadedRow
+from boothlight.core.uploaded_row import UploadedRow
 
 AssetKind = Literal["original", "print", "logo", "designImage", "composition", "music"]
 # Kinds that belong to a capture: its shots, and the print layout of a GIF or a clip.

@@ -7,7 +7,8 @@ from boothlight.core.caller import Caller
 from boothlight.core.change_tracking import lock_account
 from boothlight.core.errors import ForbiddenError, NotFoundError
 from boothlight.core.jobs import enqueue_task
-from boothlight.core.uploads import StoredUpload, UploadResult, UploadRules
+from boothlight.core.uploaded_row import StoredUpload
+from boothlight.core.uploads import UploadResult, UploadRules
 from boothlight.events.service import can_record_for_event
 from boothlight.media_processing.images import MAX_IMAGE_MEGABYTES, prepare_image
 from boothlight.media_processing.music import MAX_MUSIC_MEGABYTES, prepare_music

@@ -6,7 +6,7 @@ from sqlalchemy import Index, text
 from sqlalchemy.orm import Mapped, mapped_column
 
 from boothlight.core.settings import build_public_url
-from boothlight.core.uploads import UploadedRow
+from boothlight.core.uploaded_row import UploadedRow
 from boothlight.events.models import CaptureMode, EventRow
 
 CLIP_MODE_NAMES = ("boomerang", "slowmo", "video", "v360")

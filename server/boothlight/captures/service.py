@@ -8,7 +8,8 @@ from boothlight.core.change_tracking import lock_account
 from boothlight.core.clock import get_current_time
 from boothlight.core.errors import ForbiddenError, InvalidInputError, NotFoundError
 from boothlight.core.jobs import enqueue_task
-from boothlight.core.uploads import StoredUpload, UploadResult, UploadRules
+from boothlight.core.uploaded_row import StoredUpload
+from boothlight.core.uploads import UploadResult, UploadRules
 from boothlight.events.service import can_record_for_event
 from boothlight.media_processing.video.recording import MAX_VIDEO_MEGABYTES, prepare_recording
 

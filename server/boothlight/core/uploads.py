@@ -6,16 +6,14 @@ from pathlib import Path
 from typing import Any
 
 from fastapi import Request
-from sqlalchemy import BigInteger
-from sqlalchemy.orm import Mapped, mapped_column
 from starlette.concurrency import run_in_threadpool
 from starlette.datastructures import UploadFile
 
 from boothlight.core.body_limit import MEGABYTE, exceeds_content_length
-from boothlight.core.change_tracking import SyncedRow
 from boothlight.core.errors import ConflictError, InvalidInputError, TooLargeError
 from boothlight.core.schemas import CamelModel
 from boothlight.core.storage import write_atomically
+from boothlight.core.uploaded_row import StoredUpload, UploadedRow
 from boothlight.media_processing.media_info import MediaError, MediaInfo
 
 # Routes parse the form themselves: an UploadFile parameter is read before authentication.
@@ -49,39 +47,6 @@ class UploadRules:
     max_megabytes: int
     # Validates the file in place, or raises MediaError.
     prepare_file: Callable[[Path], MediaInfo]
-
-
-@dataclass(frozen=True)
-class StoredUpload:
-    path: str
-    md5: str
-    byte_size: int
-    info: MediaInfo
-
-
-class UploadedRow(SyncedRow):
-    """A synced row with one immutable file."""
-
-    __abstract__ = True
-
-    upload_path: Mapped[str | None]
-    md5: Mapped[str | None]
-    content_type: Mapped[str | None]
-    byte_size: Mapped[int | None] = mapped_column(BigInteger)
-    width: Mapped[int | None]
-    height: Mapped[int | None]
-
-    @property
-    def media_directory(self) -> str:
-        return f"{self.account_id}/{self.__tablename__}/{self.id}"
-
-    def attach_upload(self, upload: StoredUpload) -> None:
-        self.upload_path = upload.path
-        self.md5 = upload.md5
-        self.byte_size = upload.byte_size
-        self.content_type = upload.info.content_type
-        self.width = upload.info.width
-        self.height = upload.info.height
 
 
 def check_upload_size(is_too_large: bool, rules: UploadRules) -> None:

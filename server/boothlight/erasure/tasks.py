@@ -14,7 +14,7 @@ from boothlight.core.change_tracking import lock_account
 from boothlight.core.clock import get_current_time, to_microseconds
 from boothlight.core.database import open_transaction
 from boothlight.core.storage import resolve_media_path
-from boothlight.core.uploads import UploadedRow
+from boothlight.core.uploaded_row import UploadedRow
 from boothlight.emails.models import OutgoingEmail
 from boothlight.erasure.guest_links import record_purged_links
 from boothlight.erasure.service import PURGE_DELAY
