@@ -15,11 +15,20 @@ from boothlight.events.service import get_event
 from boothlight.proposals.models import Proposal
 from boothlight.shares.models import Share
 
+# PostgreSQL reads these zone names as abbreviations, which have no daylight saving time.
+CANONICAL_ZONES = {
+    "CET": "Europe/Brussels",
+    "EET": "Europe/Athens",
+    "MET": "Europe/Brussels",
+    "WET": "Europe/Lisbon",
+}
+
 
 def extract_local(
     field: str, instant: SQLColumnExpression[datetime | None], account: Account
 ) -> SQLColumnExpression[int]:
-    return extract(field, func.timezone(account.time_zone, instant))
+    zone_name = CANONICAL_ZONES.get(account.time_zone, account.time_zone)
+    return extract(field, func.timezone(zone_name, instant))
 
 
 def get_event_analytics(session: Session, account: Account, event_id: UUID) -> EventAnalytics:

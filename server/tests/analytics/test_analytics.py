@@ -74,6 +74,13 @@ def test_hours_are_in_the_time_zone_of_the_account(owner, event):
     assert get_event_figures(owner, event)["capturesByHour"] == {"21": 1}
 
 
+def test_zone_named_like_an_abbreviation_has_daylight_saving_time(owner, event):
+    owner.upsert_record("account", owner.account_id, {"timeZone": "CET"})
+    create_capture_at(owner, event, "2026-07-01T18:30:00Z")
+
+    assert get_event_figures(owner, event)["capturesByHour"] == {"20": 1}
+
+
 def test_new_years_eve_belongs_to_december_in_the_time_zone_of_the_account(owner, event):
     create_capture_at(owner, event, "2026-01-01T07:30:00Z")
 
