@@ -1,5 +1,6 @@
 import hashlib
 import shutil
+import struct
 from collections.abc import Callable
 from dataclasses import dataclass
 from pathlib import Path
@@ -15,6 +16,9 @@ from boothlight.core.schemas import CamelModel
 from boothlight.core.storage import write_atomically
 from boothlight.core.uploaded_row import StoredUpload, UploadedRow
 from boothlight.media_processing.media_info import MediaError, MediaInfo
+
+# Decoders raise these for damage that they do not detect. An OSError may be the server's fault.
+DECODER_ERRORS = (ArithmeticError, EOFError, LookupError, SyntaxError, ValueError, struct.error)
 
 # Routes parse the form themselves: an UploadFile parameter is read before authentication.
 UPLOAD_OPENAPI: dict[str, Any] = {
@@ -73,6 +77,8 @@ def store_upload(
             info = rules.prepare_file(temporary_path)
         except MediaError as error:
             raise InvalidInputError(str(error), "unreadable_file") from error
+        except DECODER_ERRORS as error:
+            raise InvalidInputError(f"file is damaged: {error}", "unreadable_file") from error
         return StoredUpload(path, md5, temporary_path.stat().st_size, info)
 
 
