@@ -5,17 +5,21 @@ import resource
 import struct
 import sys
 import zlib
+from contextlib import closing
+from http.client import HTTPConnection
 from itertools import repeat
 from pathlib import Path
 
 import httpx
 import numpy as np
 import pytest
+from PIL import Image
 
 from dev.deployment import Deployment
 from tests.support.api_user import build_operation, generate_email, generate_id, register_owner
 from tests.support.clips import draw_numbered_frame, encode_clip
 from tests.support.example_account import PHOTO_LAYER, build_payloads
+from tests.support.images import build_jpeg, encode_image
 from tests.support.portfolios import publish_portfolio
 
 MEGABYTE = 1024 * 1024
@@ -68,6 +72,22 @@ def build_decompression_bomb(edge):
     )
 
 
+def build_animation_bomb(frame_count):
+    """Return a GIF of one-pixel frames, each of which decodes to a 25 megapixel canvas."""
+    frames = [Image.new("L", (1, 1), 255 * (index % 2)) for index in range(frame_count)]
+    content = encode_image(frames[0], "GIF", save_all=True, append_images=frames[1:])
+    return content[:6] + struct.pack("<HH", 5000, 5000) + content[10:]
+
+
+def announce_body(owner, path, byte_count):
+    """Send only the headers of a POST. A server that waited for the body would time out."""
+    url = owner.client.base_url
+    with closing(HTTPConnection(url.host, url.port, timeout=30)) as connection:
+        connection.request("POST", path, headers=owner.headers | {"Content-Length": byte_count})
+        response = connection.getresponse()
+        return httpx.Response(response.status, content=response.read())
+
+
 def upload_capture(owner, mode, content):
     capture = owner.create_capture(owner.create_event(), mode=mode)
     return owner.upload_file("captures", capture, content)
@@ -96,8 +116,8 @@ def test_push_over_500_operations_is_refused(owner):
 
 
 @pytest.mark.parametrize("path", ["/sync/push", "/password/upload"])
-def test_body_over_5_mb_is_refused(owner, path):
-    assert_refusal(owner.post(path, content=bytes(5 * MEGABYTE + 1)), 413, "5 MB")
+def test_body_over_5_mb_is_refused_before_it_is_sent(owner, path):
+    assert_refusal(announce_body(owner, path, 5 * MEGABYTE + 1), 413, "5 MB")
 
 
 def test_push_over_5_mb_without_a_content_length_is_refused(owner):
@@ -106,8 +126,40 @@ def test_push_over_5_mb_without_a_content_length_is_refused(owner):
     assert_refusal(response, 413, "5 MB")
 
 
-def test_image_over_40_mb_is_refused(owner):
-    assert_refusal(upload_capture(owner, "photo", bytes(40 * MEGABYTE + 1)), 413, "40 MB")
+@pytest.mark.parametrize(("mode", "megabytes"), [("photo", 40), ("video", 500)])
+def test_capture_past_its_size_limit_is_refused_before_it_is_sent(owner, mode, megabytes):
+    capture = owner.create_capture(owner.create_event(), mode=mode)
+
+    response = announce_body(owner, f"/captures/{capture['id']}/upload", megabytes * MEGABYTE + 1)
+
+    assert_refusal(response, 413, f"{megabytes} MB")
+
+
+@pytest.mark.parametrize("kind", ["logo", "music"])
+def test_asset_over_40_mb_is_refused_before_it_is_sent(owner, kind):
+    asset = owner.create_record("asset", kind=kind)
+
+    response = announce_body(owner, f"/assets/{asset['id']}/upload", 40 * MEGABYTE + 1)
+
+    assert_refusal(response, 413, "40 MB")
+
+
+@pytest.mark.parametrize(("mode", "megabytes"), [("photo", 40), ("video", 500)])
+def test_capture_past_its_size_limit_without_a_content_length_is_refused(owner, mode, megabytes):
+    capture = owner.create_capture(owner.create_event(), mode=mode)
+    part = b'--x\r\nContent-Disposition: form-data; name="%s\r\n\r\n'
+    chunks = [
+        part % b'md5"' + b"0\r\n" + part % b'file"; filename="file"',
+        *[bytes(MEGABYTE)] * (megabytes + 1),
+        b"\r\n--x--\r\n",
+    ]
+    headers = owner.headers | {"Content-Type": "multipart/form-data; boundary=x"}
+
+    response = owner.client.post(
+        f"/captures/{capture['id']}/upload", content=iter(chunks), headers=headers
+    )
+
+    assert_refusal(response, 413, f"{megabytes} MB")
 
 
 def test_decompression_bomb_is_refused(owner):
@@ -116,14 +168,20 @@ def test_decompression_bomb_is_refused(owner):
     assert_refusal(response, 422, "100 megapixels")
 
 
-def test_video_over_500_mb_is_refused(owner, tmp_path):
-    capture = owner.create_capture(owner.create_event(), mode="video")
+def test_animated_decompression_bomb_is_refused(owner):
+    response = upload_capture(owner, "gif", build_animation_bomb(1000))
 
-    with (tmp_path / "sparse.mp4").open("w+b") as file:
-        file.truncate(500 * MEGABYTE + 1)
-        response = owner.upload_file("captures", capture, file, md5="0" * 32)
+    assert_refusal(response, 422, "100 megapixels")
 
-    assert_refusal(response, 413, "500 MB")
+
+def test_virtual_booth_refuses_a_huge_photo_from_its_header(owner):
+    event = owner.create_event(date="2099-06-12", virtualEnabled=True)
+    content = build_jpeg((16, 16)).replace(
+        struct.pack(">BHH", 8, 16, 16), struct.pack(">BHH", 8, 9000, 9000)
+    )
+    path = f"/v/{event['virtualSlug']}/visits/{generate_id()}/photo"
+
+    assert_refusal(owner.client.post(path, files={"file": content}), 422, "1920 pixels")
 
 
 def test_video_over_120_seconds_is_refused(owner):
@@ -164,11 +222,28 @@ def test_repeated_request_for_one_email_is_rate_limited(client, path, limit):
     assert_refusal(response, 429, f"{limit}/minute")
 
 
-def test_virtual_booth_is_rate_limited(owner):
-    event = owner.create_event(date="2099-06-12", virtualEnabled=True)
-    path = f"/v/{event['virtualSlug']}/visits/{generate_id()}/photo"
+@pytest.mark.parametrize(("path", "limit"), [("/auth/login", 120), ("/auth/password-reset", 60)])
+def test_repeated_request_from_one_address_is_rate_limited(client, path, limit):
+    # The proxy's header gives these requests an address that no other test shares.
+    options = {
+        "json": {"email": generate_email(), "password": "incorrect"},
+        "headers": {"X-Forwarded-For": "192.0.2.1"},
+    }
 
-    assert_refusal(post_until_rate_limited(owner.client, path, 120), 429, "120/minute")
+    responses = [client.post(path, **options) for _ in range(limit + 1)]
+
+    assert f"{limit}/minute" not in responses[-2].text
+    assert_refusal(responses[-1], 429, f"{limit}/minute")
+
+
+def test_virtual_booth_admits_120_requests_a_minute_from_one_venue(owner):
+    event = owner.create_event(date="2099-06-12", virtualEnabled=True)
+    path = f"/v/{event['virtualSlug']}/visits/{generate_id()}/email"
+
+    responses = [owner.client.post(path) for _ in range(121)]
+
+    assert 429 not in [response.status_code for response in responses[:120]]
+    assert_refusal(responses[120], 429, "120/minute")
 
 
 def test_contact_form_is_rate_limited(owner):
@@ -178,4 +253,4 @@ def test_contact_form_is_rate_limited(owner):
     response = post_until_rate_limited(owner.client, path, 60, data=fields)
 
     assert response.status_code == 429
-    assert "try again in an hour" in response.text
+    assert "60 messages an hour" in response.text
