@@ -2,6 +2,7 @@ import pytest
 from fastapi.testclient import TestClient
 
 from boothlight.auth.credentials import password_context
+from boothlight.core.database import get_engine
 from boothlight.core.redis_client import get_redis
 from dev.app import api
 from dev.database import prepare_database
@@ -13,6 +14,11 @@ from tests.support.inbox import Inbox, serve_smtp
 @pytest.fixture(scope="session", autouse=True)
 def database():
     prepare_database(should_reset=True)
+    # No test outlives a crash of PostgreSQL, so a commit need not wait for the disk.
+    with get_engine().begin() as connection:
+        name = connection.dialect.identifier_preparer.quote(connection.engine.url.database)
+        connection.exec_driver_sql(f"ALTER DATABASE {name} SET synchronous_commit = off")
+    get_engine().dispose()
     password_context.update(bcrypt_sha256__rounds=4)
 
 
