@@ -2,6 +2,7 @@ import os
 import tempfile
 
 import pytest
+from hypothesis import HealthCheck, settings
 
 from dev.ports import allocate_port
 
@@ -15,6 +16,21 @@ os.environ.update(
     MEDIA_ROOT=media_directory.name,
     PUBLIC_BASE_URL="http://testserver",
 )
+
+# Each example makes requests, and resets the state of the fixtures that it shares.
+settings.register_profile(
+    "seeded",
+    derandomize=True,
+    max_examples=4,
+    stateful_step_count=8,
+    deadline=None,
+    report_multiple_bugs=False,
+    suppress_health_check=list(HealthCheck),
+)
+settings.register_profile(
+    "deep", settings.get_profile("seeded"), derandomize=False, max_examples=100, print_blob=True
+)
+settings.load_profile("seeded")
 
 pytest.register_assert_rewrite("tests.support.api_user")
 pytest_plugins = ["tests.support.fixtures"]

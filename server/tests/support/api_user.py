@@ -2,7 +2,7 @@ import hashlib
 from datetime import UTC, datetime
 from uuid import UUID, uuid4
 
-from boothlight.auth.credentials import password_context
+from boothlight.auth.credentials import encode_access_token, password_context
 from boothlight.auth.models import User
 from boothlight.core.database import open_transaction
 
@@ -41,6 +41,11 @@ class ApiUser:
         profile = self.get("/auth/profile").json()
         self.user_id = profile["user"]["id"]
         self.account_id = profile["account"]["id"]
+        self.session_id = profile["deviceId"]
+
+    def renew_access_token(self):
+        access_token = encode_access_token(self.user_id, self.session_id)
+        self.headers = {"Authorization": f"Bearer {access_token}"}
 
     def get(self, path, **options):
         return self.client.get(path, headers=self.headers, **options)

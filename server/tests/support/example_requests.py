@@ -1,130 +1,210 @@
-"""A valid request for every route, including the public pages, in which a test replaces a part."""
+"""A valid request for every route, including the public pages, and the schemas of its parts."""
 
+import hashlib
 import json
-from datetime import timedelta
-from uuid import UUID
+import time
+from collections import defaultdict
+from dataclasses import dataclass
+from functools import cache
+from typing import Annotated
+from urllib.parse import quote
 
-from boothlight.auth.models import User
-from boothlight.auth.passwords import issue_password_link
-from boothlight.core.database import open_transaction
-from tests.support.api_user import (
-    PASSWORD,
-    build_operation,
-    generate_email,
-    generate_id,
-    register_owner,
-)
-from tests.support.example_account import (
-    build_route_bodies,
-    create_every_record,
-    find_referenced_id,
-)
+from fastapi.routing import APIRoute
+from pydantic import TypeAdapter
+
+from boothlight.core.discovery import import_domain_modules
+from boothlight.payments.signatures import build_signature_header
+from boothlight.portfolios.schemas import InquiryCreate
+from boothlight.proposals.schemas import ProposalAcceptance, ProposalDecline
+from dev.payments.fake_gateway import SIGNATURE_HEADER, WEBHOOK_SECRET, WebhookBody
+from tests.support.api_user import PASSWORD, build_operation, generate_id
+from tests.support.example_account import build_route_bodies, find_referenced_id
 from tests.support.images import build_jpeg
-from tests.support.portfolios import set_published
-from tests.support.proposals import create_sent_proposal
 
-FORMS = {
-    "accept_proposal": {"name": "Priya"},
-    "decline_proposal": {"reason": "The date moved."},
-    "save_virtual_photo": {"file": "", "joinsGallery": "true"},
-    "submit_inquiry": {
-        "name": "Ana",
-        "email": "ana@example.com",
-        "eventDate": "2099-06-12",
-        "venue": "The Barn",
-        "message": "Are you free?",
-    },
-    "submit_password": {"password": PASSWORD, "confirmation": PASSWORD},
-    "upload_asset": {"file": "", "md5": ""},
-    "upload_capture": {"file": "", "md5": ""},
+# openapi.json omits the public pages, so the routes come from the routers.
+ALL_ROUTES = [route for module in import_domain_modules("router") for route in module.router.routes]
+# A key has the form "GET /g/{token}".
+HTTP_ROUTES = {
+    f"{method} {route.path}": route
+    for route in ALL_ROUTES
+    if isinstance(route, APIRoute)
+    for method in route.methods
+}
+
+URLENCODED_ROUTE_NAMES = {
+    "accept_proposal",
+    "decline_proposal",
+    "submit_inquiry",
+    "submit_password",
+}
+MULTIPART_ROUTE_NAMES = {"save_virtual_photo", "upload_asset", "upload_capture"}
+PHOTO = build_jpeg((60, 40))
+
+
+def build_object_schema(**field_types):
+    return {"properties": {name: {"type": type_name} for name, type_name in field_types.items()}}
+
+
+# The bodies that a route parses itself, and the one whose declared schema includes its file.
+BODY_SCHEMAS = {
+    "accept_proposal": ProposalAcceptance.model_json_schema(),
+    "decline_proposal": ProposalDecline.model_json_schema(),
+    "receive_payment_webhook": WebhookBody.model_json_schema(),
+    "save_virtual_photo": build_object_schema(joinsGallery="boolean"),
+    "submit_inquiry": InquiryCreate.model_json_schema(),
+    "upload_asset": build_object_schema(md5="string"),
+    "upload_capture": build_object_schema(md5="string"),
 }
 
 
-def get_last_segment(url):
-    return url.rpartition("/")[2]
+@cache
+def get_body_schema(route_key):
+    route = HTTP_ROUTES[route_key]
+    if route.name in BODY_SCHEMAS or route.body_field is None:
+        return BODY_SCHEMAS.get(route.name)
+    return route.body_field.field_info.annotation.model_json_schema()
 
 
-class ExampleRequests:
-    def __init__(self, client):
-        self.owner = register_owner(client)
-        self.ids = create_every_record(self.owner)
-        self.owner.upsert_record("event", self.ids["event"], {"surveyId": self.ids["survey"]})
-        set_published(self.owner, True)
-        self.cursor = "0"
-        # Entity name to the example record as it was created.
-        self.records = {change["entity"]: change["payload"] for change in self.pull_new_changes()}
-        # The first path segment of each public page to the token or slug that follows it.
-        self.link_tokens = {
-            "a": "unknown",
-            "c": self.records["capture"]["guestToken"],
-            "g": self.records["event"]["galleryToken"],
-            "p": self.records["proposal"]["publicToken"],
-            "password": self.issue_password_token(),
-            "r": get_last_segment(self.records["recap"]["pageUrl"]),
-            "s": self.records["portfolio"]["slug"],
-            "tv": get_last_segment(self.records["slideshowLink"]["pageUrl"]),
-            "v": self.records["event"]["virtualSlug"],
+def list_parameter_fields(dependant):
+    inherited_fields = [
+        field for child in dependant.dependencies for field in list_parameter_fields(child)
+    ]
+    return [*dependant.path_params, *dependant.query_params, *inherited_fields]
+
+
+@cache
+def get_parameter_schema(route_key):
+    properties = {}
+    for field in list_parameter_fields(HTTP_ROUTES[route_key].dependant):
+        annotation = Annotated[field.field_info.annotation, None, *field.field_info.metadata]
+        properties[field.alias] = TypeAdapter(annotation).json_schema()
+    return {"properties": properties}
+
+
+def quote_value(value):
+    text = value if isinstance(value, str) else json.dumps(value)
+    return quote(text, safe="", errors="surrogatepass")
+
+
+def encode_fields(fields):
+    return "&".join(f"{quote_value(name)}={quote_value(value)}" for name, value in fields.items())
+
+
+@dataclass(frozen=True)
+class RouteRequest:
+    route_key: str
+    # Path and query parameters.
+    parameters: dict
+    body: dict | None
+
+    def build_url(self):
+        route = HTTP_ROUTES[self.route_key]
+        segments = {name: quote_value(value) for name, value in self.parameters.items()}
+        query = {
+            name: value
+            for name, value in self.parameters.items()
+            if name not in route.param_convertors
         }
-        self.visit_id = generate_id()
-        photo_path = f"/v/{self.link_tokens['v']}/visits/{self.visit_id}/photo"
-        client.post(photo_path, files={"file": build_jpeg()}).raise_for_status()
+        return f"{route.path.format_map(defaultdict(str, segments))}?{encode_fields(query)}"
 
-    def issue_password_token(self):
-        with open_transaction() as session:
-            operator = session.get_one(User, UUID(self.ids["user"]))
-            return get_last_segment(issue_password_link(operator, timedelta(days=1)))
+    def encode_body(self):
+        """Return keyword arguments of the client's `request`."""
+        route_name = HTTP_ROUTES[self.route_key].name
+        if route_name in MULTIPART_ROUTE_NAMES:
+            fields = {name: quote_value(value) for name, value in self.body.items()}
+            return {"data": fields, "files": {"file": PHOTO}, "headers": {}}
+        if route_name in URLENCODED_ROUTE_NAMES:
+            headers = {"Content-Type": "application/x-www-form-urlencoded"}
+            return {"content": encode_fields(self.body), "headers": headers}
+        content = json.dumps(self.body).encode()
+        headers = {"Content-Type": "application/json"}
+        if route_name == "receive_payment_webhook":
+            signature = build_signature_header(WEBHOOK_SECRET, content, int(time.time()))
+            headers[SIGNATURE_HEADER] = signature
+        return {"content": content, "headers": headers}
 
-    def renew_link(self, route_name):
-        """Replace the link of a form that accepts only one submission."""
-        if route_name == "submit_password":
-            self.link_tokens["password"] = self.issue_password_token()
-        elif route_name in ("accept_proposal", "decline_proposal"):
-            self.link_tokens["p"] = create_sent_proposal(self.owner)["publicToken"]
+    def send_as(self, user, **body_options):
+        method = self.route_key.split()[0]
+        options = body_options or self.encode_body()
+        options["headers"] = user.headers | options["headers"]
+        return user.client.request(method, self.build_url(), **options)
 
-    def pull_new_changes(self):
-        page = self.owner.get("/sync/pull", params={"since": self.cursor}).raise_for_status().json()
-        self.cursor = page["cursor"]
-        return page["changes"] + (self.pull_new_changes() if page["hasMore"] else [])
 
-    def build_bodies(self):
-        device = {"installationId": generate_id(), "label": "Booth", "kind": "tablet"}
-        credentials = {"email": self.owner.email, "password": PASSWORD, "device": device}
-        operation = build_operation("event", generate_id(), {"name": "Gala"}, baseUpdatedAt="1")
-        question_id = self.records["survey"]["questions"][0]["id"]
-        return build_route_bodies(self.ids) | {
-            # The correct password would change or delete the account that later requests use.
-            "change_password": {"currentPassword": "incorrect", "newPassword": PASSWORD},
-            "delete_account": {"password": "incorrect"},
-            "email_virtual_photo": {"email": "ana@example.com", "hasConsent": True},
-            "push_operations": {"deviceId": self.owner.device_id, "ops": [operation]},
-            "refresh_session": {"refreshToken": self.owner.tokens["refreshToken"]},
-            "register_owner": credentials | {"name": "Maya", "email": generate_email()},
-            "render_capture": {"templateId": None, "composition": None},
-            "request_password_reset": {"email": self.owner.email},
-            "save_virtual_answers": {"answers": {question_id: "5"}},
-            "set_portfolio_slug": {"slug": self.link_tokens["s"]},
-            "sign_in": credentials,
-            "sign_out": {"refreshToken": "unknown"},
-        }
+def build_body(business, route_name):
+    owner = business.owner
+    device = {"installationId": generate_id(), "label": "Booth", "kind": "tablet"}
+    credentials = {"email": owner.email, "password": PASSWORD, "device": device}
+    operation = build_operation("event", generate_id(), {"name": "Gala"}, baseUpdatedAt="1")
+    question_id = business.records["survey"]["questions"][0]["id"]
+    checksum = {"md5": hashlib.md5(PHOTO).hexdigest()}
+    bodies = build_route_bodies(business.ids) | {
+        "accept_proposal": {"name": "Priya"},
+        "change_password": {"currentPassword": PASSWORD, "newPassword": PASSWORD},
+        "decline_proposal": {"reason": "The date moved."},
+        "email_virtual_photo": {"email": "ana@example.com", "hasConsent": True},
+        "push_operations": {"deviceId": owner.device_id, "ops": [operation]},
+        "receive_payment_webhook": {
+            "reference": business.checkout_reference,
+            "outcome": "succeeded",
+            "amountCents": 12500,
+            "currency": "USD",
+        },
+        "refresh_session": {"refreshToken": owner.tokens["refreshToken"]},
+        "register_owner": credentials | {"name": "Maya", "email": "new.owner@example.com"},
+        "render_capture": {"composition": business.composition},
+        "request_password_reset": {"email": owner.email},
+        "save_virtual_answers": {"answers": {question_id: "5"}},
+        "save_virtual_photo": {"joinsGallery": True},
+        "sign_in": credentials,
+        "sign_out": {"refreshToken": owner.tokens["refreshToken"]},
+        "submit_inquiry": {"name": "Ana", "email": "ana@example.com", "eventDate": "2099-06-12"},
+        "submit_password": {"password": PASSWORD, "confirmation": PASSWORD},
+        "upload_asset": checksum,
+        "upload_capture": checksum,
+    }
+    return bodies.get(route_name)
 
-    def get_parameter(self, route, name):
+
+def get_link_token(business, route):
+    """Return the token or slug that follows the first path segment of a public page."""
+    records = business.records
+    links = {
+        "a": business.logo_url,
+        "c": records["capture"]["guestToken"],
+        "g": records["event"]["galleryToken"],
+        "p": records["proposal"]["publicToken"],
+        "password": business.password_url,
+        "r": records["recap"]["pageUrl"],
+        "s": records["portfolio"]["slug"],
+        "tv": records["slideshowLink"]["pageUrl"],
+        "v": records["event"]["virtualSlug"],
+    }
+    return links[route.path.split("/")[1]].rpartition("/")[2]
+
+
+def build_parameters(business, route):
+    parameters = {}
+    for name in route.param_convertors:
         if name.endswith(("token", "slug")):
-            return self.link_tokens[route.path.split("/")[1]]
-        if name.endswith("_id"):
-            return find_referenced_id(self.ids | {"visit": self.visit_id}, name)
-        return {"variant": "media", "year": "2099"}.get(name)
+            parameters[name] = get_link_token(business, route)
+        elif name == "variant":
+            parameters[name] = "media"
+        else:
+            parameters[name] = find_referenced_id(business.ids | {"visit": business.visit_id}, name)
+    overrides = {
+        "get_account_analytics": {"year": 2099},
+        "open_checkout": {"token": business.accepted_proposal["publicToken"]},
+        "render_capture": {"capture_id": business.clip["id"]},
+        "save_virtual_photo": {"visit_id": generate_id()},
+        "send_proposal": {"proposal_id": business.draft["id"]},
+        "upload_asset": {"asset_id": business.empty_asset["id"]},
+        "upload_capture": {"capture_id": business.empty_capture["id"]},
+    }
+    return parameters | overrides.get(route.name, {})
 
-    def send_request(self, route, *, parameters=None, body=None, form=None):
-        """`parameters` and `form` are already percent-encoded, and `body` is JSON text."""
-        query_names = [field.alias for field in route.dependant.query_params]
-        names = [*route.param_convertors, *query_names]
-        values = {name: self.get_parameter(route, name) for name in names} | (parameters or {})
-        query = "&".join(f"{key}={values[key]}" for key in query_names if values[key] is not None)
-        content_type = "application/x-www-form-urlencoded" if form else "application/json"
-        (method,) = route.methods
-        return self.owner.client.request(
-            method,
-            f"{route.path.format_map(values)}?{query}",
-            content=form or body or json.dumps(self.build_bodies().get(route.name)),
-            headers=self.owner.headers | {"Content-Type": content_type},
-        )
+
+def build_example_request(business, route_key):
+    route = HTTP_ROUTES[route_key]
+    return RouteRequest(
+        route_key, build_parameters(business, route), build_body(business, route.name)
+    )
