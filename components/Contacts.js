@@ -2,7 +2,7 @@ import { useState } from 'react';
 import { loadContactRows, removeDuplicateContacts } from '../tools/contacts';
 import { useAccount } from '../tools/contexts/AccountContext';
 import { useCsvExport } from '../tools/contexts/useCsvExport';
-import { usePagedRecords, useRecords } from '../tools/contexts/useLiveQuery';
+import { usePagedRecords, useRecord } from '../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../tools/contexts/WorkspaceContext';
 import { useScreenSize } from '../tools/screenSize';
 import Button from './Common/Button';
@@ -11,10 +11,9 @@ import EmptyState from './Common/EmptyState';
 import PagedList from './Common/PagedList';
 import Screen from './Common/Screen';
 import SearchField from './Common/SearchField';
-import SelectSheet from './Common/SelectSheet';
 import { useSyncRefreshControl } from './Common/useSyncRefreshControl';
 import ContactCard from './Contacts/ContactCard';
-import { describeDateAndVenue } from './Events/describeEvent';
+import EventFilterSheet from './Contacts/EventFilterSheet';
 
 /** Route params: `eventId`, to start with one event's contacts. */
 const Contacts = ({ navigation, route }) => {
@@ -27,8 +26,7 @@ const Contacts = ({ navigation, route }) => {
   const query = { search, where: eventId ? { eventId } : {} };
   const contactsQuery = usePagedRecords('contact', query);
   const contacts = removeDuplicateContacts(contactsQuery.data);
-  const { data: events = [] } = useRecords('event', { orderBy: '-date' });
-  const getEventName = (id) => events.find((event) => event.id === id)?.name;
+  const selectedEvent = useRecord('event', eventId).data;
   const [exportContacts, isExporting] = useCsvExport('contacts.csv', () =>
     loadContactRows(database, query, timeZone),
   );
@@ -55,7 +53,7 @@ const Contacts = ({ navigation, route }) => {
           <Button
             variant="secondary"
             icon="funnel-outline"
-            title={getEventName(eventId) ?? 'All events'}
+            title={selectedEvent?.name ?? 'All events'}
             onPress={() => setIsChoosingEvent(true)}
           />
         }
@@ -64,9 +62,7 @@ const Contacts = ({ navigation, route }) => {
         query={{ ...contactsQuery, data: contacts }}
         columnCount={isWide ? 2 : 1}
         refreshControl={useSyncRefreshControl()}
-        renderItem={(contact) => (
-          <ContactCard contact={contact} eventName={getEventName(contact.eventId)} />
-        )}
+        renderItem={(contact) => <ContactCard contact={contact} />}
         empty={
           search ? (
             <EmptyState
@@ -84,16 +80,7 @@ const Contacts = ({ navigation, route }) => {
         }
       />
       {isChoosingEvent && (
-        <SelectSheet
-          title="Event"
-          options={[
-            { value: null, label: 'All events' },
-            ...events.map((event) => ({
-              value: event.id,
-              label: event.name,
-              detail: describeDateAndVenue(event),
-            })),
-          ]}
+        <EventFilterSheet
           value={eventId}
           onChange={setEventId}
           onClose={() => setIsChoosingEvent(false)}

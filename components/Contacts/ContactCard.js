@@ -5,6 +5,7 @@ import { formatPhone } from '../../tools/addresses';
 import { deletePerson, getContactAddress } from '../../tools/contacts';
 import { useAccount } from '../../tools/contexts/AccountContext';
 import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
+import { useRecord } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { formatDateTime } from '../../tools/dates';
 import { joinDetails } from '../../tools/formatting';
@@ -13,8 +14,9 @@ import Card from '../Common/Card';
 import IconButton from '../Common/IconButton';
 import ListRow from '../Common/ListRow';
 
-const ContactCard = ({ contact, eventName }) => {
+const ContactCard = ({ contact }) => {
   const { email, phone, source, consentAt, consentText } = contact;
+  const event = useRecord('event', contact.eventId).data;
   const workspace = useWorkspace();
   const { timeZone } = useAccount();
   const { confirmAction } = useFeedback();
@@ -37,7 +39,7 @@ const ContactCard = ({ contact, eventName }) => {
       <ListRow
         icon={email ? 'mail-outline' : 'call-outline'}
         title={joinDetails(email, phone && formatPhone(phone))}
-        subtitle={joinDetails(eventName, GUEST_SOURCES[source])}
+        subtitle={joinDetails(event?.name, GUEST_SOURCES[source])}
         trailing={
           <IconButton
             icon="trash-outline"
