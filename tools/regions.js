@@ -27,20 +27,21 @@ export const listCountryOptions = () =>
     'label',
   );
 
-export const listCurrencyOptions = () => {
-  const countryCodes = Object.keys(countries);
-  return uniq(countryCodes.map(getCountryCurrency).filter(Boolean))
+// A currency code starts with its issuer's country code, and that country is listed first.
+const listCurrencyCountries = (currency) =>
+  sortBy(
+    Object.keys(countries).filter((code) => getCountryCurrency(code) === currency),
+    (code) => !currency.startsWith(code),
+  );
+
+export const listCurrencyOptions = () =>
+  uniq(Object.keys(countries).map(getCountryCurrency).filter(Boolean))
     .sort()
     .map((value) => ({
       value,
       label: value,
-      detail: countryCodes
-        .filter((code) => getCountryCurrency(code) === value)
-        .sort((code) => (value.startsWith(code) ? -1 : 0))
-        .map(getCountryName)
-        .join(', '),
+      detail: listCurrencyCountries(value).map(getCountryName).join(', '),
     }));
-};
 
 export const listTimeZoneOptions = () => {
   const timeZones = uniq(moment.tz.countries().flatMap((code) => moment.tz.zonesForCountry(code)));
