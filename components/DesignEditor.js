@@ -1,4 +1,3 @@
-import { useEffect } from 'react';
 import { useLiveQuery } from '../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../tools/contexts/WorkspaceContext';
 import { getBaseVersion } from '../tools/designEditor/designStorage';
@@ -19,9 +18,6 @@ const DesignEditor = ({ navigation, route }) => {
     const source = await loadDesign(database, designId);
     return { source, baseUpdatedAt: source && getBaseVersion(queue, source) };
   });
-
-  // iOS's swipe to go back would take over a drag on the canvas.
-  useEffect(() => navigation.setOptions({ gestureEnabled: false }), [navigation]);
 
   return query.data ? (
     <EditorSession params={{ designId, shouldImport }} {...query.data} />

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import range from 'lodash/range';
 import { buildDesign } from '../../test/designFactories';
 import { buildEvent } from '../../test/factories';
 import { fillField, openTab, pressButton, pressByRole, renderApp } from '../../test/renderApp';
@@ -91,6 +92,31 @@ test('an existing event takes the design and its print size', async () => {
   expect(server.listRecords('event')).toMatchObject([
     { designId: 'builtin:desert-arch:portrait-1', printSize: '4x6', accentColor: '#A9532F' },
   ]);
+});
+
+test('upcoming events beyond the first ten appear on request', async () => {
+  const events = range(11, 22).map((day) =>
+    buildEvent({ name: `Party ${day}`, date: `2027-07-${day}` }),
+  );
+  await renderGallery({ event: events });
+  await pressButton(/^Desert Arch/);
+  await pressButton('Use for an event');
+  expect(screen.queryByText('Party 21')).toBeNull();
+
+  await pressButton('Show more');
+
+  expect(screen.getByText('Party 21')).toBeVisible();
+});
+
+test('the preview of an owner’s design counts the events that use it', async () => {
+  const design = buildDesign({ name: 'Harbor Hall House Style' });
+  const events = [buildEvent({ designId: design.id, printSize: '4x6' }), buildEvent()];
+  await renderGallery({ design: [design], event: events });
+  await pressByRole('tab', 'Mine');
+
+  await pressButton(/^Harbor Hall/);
+
+  expect(screen.getByText('Used by 1 event')).toBeVisible();
 });
 
 test('an owner’s design can be deleted from its preview', async () => {

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { SAMPLE_PHOTOS } from '../../constants/samplePhotos';
 import { shadows } from '../../constants/theme';
 import { getDesignAspectRatio } from '../../tools/designs/geometry';
+import { listSamplePhotos } from '../../tools/designs/samplePhotos';
 import { fitSize } from '../../tools/fitSize';
 import DesignCanvas from './DesignCanvas';
 import { useLayerImageUris } from './useLayerImageUris';
 
-/** Draws `design` as large as fits in `bounds`, by default with the sample photos. */
-const DesignPreview = ({ design, event, bounds, photos = SAMPLE_PHOTOS, style }) => {
+/** Draws `design` as large as fits in `bounds`, by default with sample photos that suit it. */
+const DesignPreview = ({ design, event, bounds, photos = listSamplePhotos(design), style }) => {
   const imageUris = useLayerImageUris(design, event);
   const { width } = fitSize(getDesignAspectRatio(design), bounds);
   return (

@@ -42,7 +42,7 @@ const RendererProvider = ({ children }) => {
 
   return (
     <RendererContext value={renderDesign}>
-      <View style={[StyleSheet.absoluteFill, styles.backstage]}>
+      <View style={[StyleSheet.absoluteFill, styles.hiddenStages]}>
         {jobs.map((job) => (
           <RenderStage key={job.id} job={job} />
         ))}
@@ -53,7 +53,7 @@ const RendererProvider = ({ children }) => {
 };
 
 const styles = StyleSheet.create({
-  backstage: { overflow: 'hidden', pointerEvents: 'none' },
+  hiddenStages: { overflow: 'hidden', pointerEvents: 'none' },
   app: { flex: 1, backgroundColor: colors.background },
 });
 

@@ -7,6 +7,7 @@ import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { ARTWORK_FORMATS, ArtworkError } from '../../tools/designEditor/artworkFile';
 import { importArtwork } from '../../tools/designEditor/artworkImport';
 import { getDesignDimensions } from '../../tools/designs/geometry';
+import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
 import Banner from '../Common/Banner';
 import Button from '../Common/Button';
@@ -34,6 +35,7 @@ const FormatRow = ({ format }) => {
 const ArtworkImport = ({ onImport }) => {
   const workspace = useWorkspace();
   const { showToast } = useFeedback();
+  const { isLandscape } = useScreenSize();
   const [errorMessage, setErrorMessage] = useState(null);
 
   const [importFile, isImporting] = useAction(
@@ -54,6 +56,7 @@ const ArtworkImport = ({ onImport }) => {
 
   return (
     <Columns
+      isStacked={!isLandscape}
       first={
         <>
           {errorMessage ? (

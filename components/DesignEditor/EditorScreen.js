@@ -4,7 +4,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { colors } from '../../constants/theme';
 import { useScreenSize } from '../../tools/screenSize';
 import Sheet from '../Common/Sheet';
-import { EditorContext, useEditorState } from './EditorContext';
+import { EditorContext } from './EditorContext';
 import EditorHeader from './EditorHeader';
 import BottomPanel from './Inspector/BottomPanel';
 import SidePanel from './Inspector/SidePanel';
@@ -14,12 +14,13 @@ import Stage from './Stage/Stage';
 import TextSheet from './TextSheet';
 import Toolbar from './Toolbar';
 import { useDesignPersistence } from './useDesignPersistence';
+import { useEditorState } from './useEditorState';
 
 const EditorScreen = ({ source, initialDraft, storeDraft }) => {
   const insets = useSafeAreaInsets();
-  const { isWide, isLandscape } = useScreenSize();
-  const hasSidePanel = isWide || isLandscape;
-  const editor = useEditorState(initialDraft, source?.sampleTitle);
+  // Upright, a side panel would leave even a tablet's canvas no wider than a phone's.
+  const { isLandscape: hasSidePanel } = useScreenSize();
+  const editor = useEditorState(initialDraft, source);
   const { baseUpdatedAt } = initialDraft;
   const persistence = useDesignPersistence({ editor, source, baseUpdatedAt, storeDraft });
   const [sheetName, setSheetName] = useState(null);

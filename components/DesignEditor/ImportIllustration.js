@@ -2,12 +2,14 @@ import { StyleSheet, View } from 'react-native';
 import Svg, { Defs, Path, Pattern, Rect } from 'react-native-svg';
 import { colors, spacing } from '../../constants/theme';
 import { getBuiltInDesign, getBuiltInDesignId } from '../../tools/designs/builtInDesigns';
+import { useScreenSize } from '../../tools/screenSize';
 import Icon from '../Common/Icon';
 import DesignCanvas from '../DesignCanvas/DesignCanvas';
 import DesignPreview from '../DesignCanvas/DesignPreview';
-import { useSampleEvent } from './EditorContext';
+import { useSampleEvent } from './useSampleEvent';
 
-const BOUNDS = { width: 112, height: 168 };
+const PHONE_BOUNDS = { width: 112, height: 168 };
+const TABLET_BOUNDS = { width: 200, height: 300 };
 
 const Checkerboard = () => (
   <Svg width="100%" height="100%">
@@ -25,16 +27,17 @@ const Checkerboard = () => (
 const ImportIllustration = () => {
   const design = getBuiltInDesign(getBuiltInDesignId('confetti-pop', 'portrait-2'));
   const event = useSampleEvent(design.sampleTitle);
+  const bounds = useScreenSize().isTablet ? TABLET_BOUNDS : PHONE_BOUNDS;
   return (
     <View style={styles.row}>
       <DesignCanvas
         design={design}
         event={event}
-        width={BOUNDS.width}
+        width={bounds.width}
         photoContent={<Checkerboard />}
       />
       <Icon name="arrow-forward" tone="link" />
-      <DesignPreview design={design} event={event} bounds={BOUNDS} />
+      <DesignPreview design={design} event={event} bounds={bounds} />
     </View>
   );
 };

@@ -1,5 +1,4 @@
 import { StyleSheet, View } from 'react-native';
-import { SAMPLE_PHOTOS } from '../../constants/samplePhotos';
 import IconTile from '../Common/IconTile';
 import LayerContent from '../DesignCanvas/LayerContent';
 import { useEditor } from './EditorContext';
@@ -8,7 +7,7 @@ const SIZE = 40;
 const ICONS = { text: 'text-outline', logo: 'ribbon-outline' };
 
 const LayerThumbnail = ({ layer }) => {
-  const { design, imageUris } = useEditor();
+  const { design, photos, imageUris } = useEditor();
   if (ICONS[layer.type]) {
     return <IconTile icon={ICONS[layer.type]} size={SIZE} />;
   }
@@ -17,7 +16,7 @@ const LayerThumbnail = ({ layer }) => {
   return (
     <View aria-hidden style={styles.tile}>
       <View style={{ width: layer.w * scale, height: layer.h * scale, backgroundColor }}>
-        <LayerContent layer={layer} scale={scale} photos={SAMPLE_PHOTOS} imageUris={imageUris} />
+        <LayerContent layer={layer} scale={scale} photos={photos} imageUris={imageUris} />
       </View>
     </View>
   );

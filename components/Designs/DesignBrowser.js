@@ -2,7 +2,6 @@ import some from 'lodash/some';
 import { useDeferredValue, useEffect, useState } from 'react';
 import { View } from 'react-native';
 import { DESIGN_CATEGORIES } from '../../constants/designCategories';
-import { DESIGN_SIZES } from '../../constants/designSizes';
 import { BUILT_IN_CATALOG } from '../../tools/designs/builtInDesigns';
 import { useScreenSize } from '../../tools/screenSize';
 import ChipGroup from '../Common/ChipGroup';
@@ -12,24 +11,20 @@ import Screen from '../Common/Screen';
 import SearchField from '../Common/SearchField';
 import TopTabs from '../Common/TopTabs';
 import { useSyncRefreshControl } from '../Common/useSyncRefreshControl';
+import { SIZE_OPTIONS } from './describeDesign';
 import DesignTile from './DesignTile';
 import NoDesigns from './NoDesigns';
 import { useDesignSearch } from './useDesignSearch';
 
-const listOptions = (table) =>
-  Object.entries(table).map(([value, { label }]) => ({ value, label }));
-
 const listSizeOptions = (requiredFields) => [
   { value: null, label: 'All' },
-  ...listOptions(DESIGN_SIZES).filter(({ value }) =>
-    some(BUILT_IN_CATALOG, { ...requiredFields, size: value }),
-  ),
+  ...SIZE_OPTIONS.filter(({ value }) => some(BUILT_IN_CATALOG, { ...requiredFields, size: value })),
 ];
 
 const COLLECTION_OPTIONS = [
   { value: 'featured', label: 'Featured' },
   { value: 'mine', label: 'Mine' },
-  ...listOptions(DESIGN_CATEGORIES),
+  ...Object.entries(DESIGN_CATEGORIES).map(([value, { label }]) => ({ value, label })),
 ];
 // `searchText` is null while the search field is closed.
 const DEFAULT_FILTERS = { collection: 'featured', size: null, searchText: null };

@@ -17,21 +17,16 @@ import Screen from '../Common/Screen';
 import TextField from '../Common/TextField';
 import { useDeleteDesign } from '../DesignEditor/useDeleteDesign';
 import AssignDesignSheet from './AssignDesignSheet';
-import { describeDesign } from './describeDesign';
+import { describeDesign, SIZE_DESCRIPTIONS } from './describeDesign';
+import DesignEvents from './DesignEvents';
 import DesignSample from './DesignSample';
 import LayoutChooser from './LayoutChooser';
-
-const SIZE_NOTES = {
-  '2x6': 'Prints as two strips on one sheet of 4×6 paper.',
-  '4x6': 'Prints on one sheet of 4×6 paper.',
-  square: 'For sharing: GIFs, group shots and videos.',
-  story: 'For sharing: fills a phone’s screen.',
-};
 
 /** Route params: `designId`, of a built-in design or the owner's own. */
 const DesignDetail = ({ navigation, route }) => {
   const { designId } = route.params;
-  const { height, isWide } = useScreenSize();
+  const { height, isWide, isLandscape } = useScreenSize();
+  const hasColumns = isWide && isLandscape;
   const [isSheetOpen, setIsSheetOpen] = useState(false);
   const [name, setName] = useState('');
   const query = useLiveQuery(['design'], designId, (database) => loadDesign(database, designId));
@@ -55,7 +50,7 @@ const DesignDetail = ({ navigation, route }) => {
         <AppText variant="heading">
           {joinDetails(describeDesign(design), DESIGN_CATEGORIES[design.category]?.label)}
         </AppText>
-        <AppText tone="textMuted">{SIZE_NOTES[design.size]}</AppText>
+        <AppText tone="textMuted">{SIZE_DESCRIPTIONS[design.size]}</AppText>
       </View>
       <TextField
         label="Try a name"
@@ -67,11 +62,13 @@ const DesignDetail = ({ navigation, route }) => {
         autoCapitalize="words"
         maxLength={MAX_NAME_LENGTH}
       />
-      {design.isBuiltIn && (
+      {design.isBuiltIn ? (
         <LayoutChooser
           design={design}
           onSelect={({ id }) => navigation.setParams({ designId: id })}
         />
+      ) : (
+        <DesignEvents designId={designId} />
       )}
     </>
   );
@@ -100,13 +97,14 @@ const DesignDetail = ({ navigation, route }) => {
       >
         {() => (
           <Columns
+            isStacked={!hasColumns}
             first={
               <DesignSample
                 isTwoUp
                 design={design}
                 event={{ name }}
                 padding={spacing.lg}
-                style={{ height: height * (isWide ? 0.72 : 0.46) }}
+                style={{ height: height * (hasColumns ? 0.72 : 0.46) }}
               />
             }
             second={renderDetails()}

@@ -1,23 +1,12 @@
 import { useMemo } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { DESIGN_CATEGORIES } from '../../constants/designCategories';
-import { SAMPLE_PHOTOS } from '../../constants/samplePhotos';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useAccount } from '../../tools/contexts/AccountContext';
 import { getToday } from '../../tools/dates';
-import { listPhotoLayers } from '../../tools/designs/geometry';
 import MeasuredView from '../Common/MeasuredView';
 import DesignPreview from '../DesignCanvas/DesignPreview';
 
 const DEFAULT_TITLE = 'Your Event';
-
-// A tall slot would crop a group of three, so it starts with the photo of two people.
-const listSamplePhotos = (design) => {
-  const [pairIndex, ...groupIndexes] = DESIGN_CATEGORIES[design.category ?? 'wedding'].photoIndexes;
-  const [{ w, h }] = listPhotoLayers(design);
-  const indexes = h > w ? [pairIndex, ...groupIndexes] : [...groupIndexes, pairIndex];
-  return indexes.map((index) => SAMPLE_PHOTOS[index]);
-};
 
 /**
  * A card that shows `design` with sample photos, and with sample text where `event` has none.
@@ -26,19 +15,10 @@ const listSamplePhotos = (design) => {
 const DesignSample = ({ design, event = {}, padding = spacing.md, isTwoUp, isSelected, style }) => {
   const { name, printedTitle, date, language, logoAssetId } = event;
   const today = getToday(useAccount().timeZone);
-  const previewProps = useMemo(
-    () => ({
-      design,
-      photos: listSamplePhotos(design),
-      event: {
-        name: name?.trim() || design.sampleTitle || DEFAULT_TITLE,
-        date: date ?? today,
-        printedTitle,
-        language,
-        logoAssetId,
-      },
-    }),
-    [design, name, printedTitle, date, today, language, logoAssetId],
+  const sampleName = name?.trim() || design.sampleTitle || DEFAULT_TITLE;
+  const sampleEvent = useMemo(
+    () => ({ name: sampleName, date: date ?? today, printedTitle, language, logoAssetId }),
+    [sampleName, date, today, printedTitle, language, logoAssetId],
   );
 
   const renderPreviews = ({ width, height }) => {
@@ -48,11 +28,12 @@ const DesignSample = ({ design, event = {}, padding = spacing.md, isTwoUp, isSel
       width: isPair ? (innerWidth - spacing.sm) / 2 : innerWidth,
       height: height - 2 * padding,
     };
+    const preview = <DesignPreview design={design} event={sampleEvent} bounds={bounds} />;
     // The key keeps a recycled list cell from showing the images of its previous design.
     return (
       <View key={design.id} style={styles.row}>
-        <DesignPreview {...previewProps} bounds={bounds} />
-        {isPair && <DesignPreview {...previewProps} bounds={bounds} />}
+        {preview}
+        {isPair && preview}
       </View>
     );
   };

@@ -1,5 +1,4 @@
 import { drawWindows } from '../artwork';
-import { buildDesignFields } from '../designFactories';
 import {
   chooseFile,
   createPointMapper,
@@ -7,9 +6,10 @@ import {
   startDrag,
   startNewDesign,
 } from '../e2e/support/designEditor';
+import { buildFinishedDesignFields } from './finishedDesign';
 import { test } from './support';
 
-// A wide screen shows every section and the layer list at once.
+// A landscape screen shows every section and the layer list at once.
 const clickIfVisible = async (locator) => (await locator.isVisible()) && locator.click();
 
 test('design editor', async ({ account, device, page, saveScreenshot }) => {
@@ -77,7 +77,7 @@ test('new design and artwork import', async ({ account, device, saveScreenshot }
 });
 
 test('deleting a design', async ({ account, device, saveScreenshot }) => {
-  const design = await account.createRecord('design', buildDesignFields());
+  const design = await account.createRecord('design', buildFinishedDesignFields('Garden party'));
   await account.createEvent({ designId: design.id });
   await device.signIn(account);
   await openOwnDesign(device, 'Garden party');

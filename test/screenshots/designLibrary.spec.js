@@ -1,4 +1,4 @@
-import { buildDesignFields } from '../designFactories';
+import { buildFinishedDesignFields } from './finishedDesign';
 import { test } from './support';
 
 const LONG_NAME = 'Zoë & José’s Extraordinarily Long Midsummer Celebration 🎉 結婚式 Свадьба';
@@ -15,7 +15,8 @@ test('design gallery', async ({ account, device, page, saveScreenshot }) => {
   await page.getByRole('radio', { name: 'All' }).click();
   await device.openTab('Mine');
   await saveScreenshot('designs-mine-empty');
-  await account.createRecord('design', buildDesignFields({ name: LONG_NAME }));
+  const design = await account.createRecord('design', buildFinishedDesignFields(LONG_NAME));
+  await account.createEvent({ name: 'Harbor Hall Gala', designId: design.id });
   await device.expectText('4×6 · 1 photo');
   await saveScreenshot('designs-mine');
   await device.pressButton(/^Zoë/);

@@ -9,7 +9,7 @@ const MAX_EDGE = 3600;
 
 export const NO_GUIDES = { x: null, y: null };
 
-const placeFrame = (frame, center, { w, h }) => ({
+const centerFrame = (frame, center, { w, h }) => ({
   ...frame,
   x: center.x - w / 2,
   y: center.y - h / 2,
@@ -23,7 +23,7 @@ const scaleFrame = (frame, requestedFactor) => {
   const maxFactor = Math.max(1, MAX_EDGE / Math.max(w, h));
   const factor = clampValue(requestedFactor, minFactor, maxFactor);
   return {
-    ...placeFrame(frame, getCenter(frame), { w: w * factor, h: h * factor }),
+    ...centerFrame(frame, getCenter(frame), { w: w * factor, h: h * factor }),
     fontSize: fontSize && fontSize * factor,
   };
 };
@@ -37,7 +37,7 @@ const moveFrame = ({ frame, translation, scale, rotation }, scene) => {
   };
   const scaledFrame = scaleFrame(frame, scale);
   const movedFrame = {
-    ...placeFrame(scaledFrame, center, scaledFrame),
+    ...centerFrame(scaledFrame, center, scaledFrame),
     rotation: rotation === 0 ? frame.rotation : snapAngle(frame.rotation + rotation),
   };
   const snap = findSnap(getAlignmentLines(movedFrame), frame.id, scene);
@@ -65,7 +65,7 @@ const anchorFrame = (resizedFrame, { frame, handle }) => {
     },
     frame.rotation,
   );
-  return placeFrame(resizedFrame, { x: center.x + shift.x, y: center.y + shift.y }, resizedFrame);
+  return centerFrame(resizedFrame, { x: center.x + shift.x, y: center.y + shift.y }, resizedFrame);
 };
 
 const resizeProportionally = (gesture) => {

@@ -5,10 +5,9 @@ import { SWATCH_COLORS } from '../../constants/designEditor';
 import { SAFE_MARGIN } from '../../constants/designSizes';
 import { DATE_FIELD, fillTextFields, TITLE_FIELD } from '../designs/designText';
 import { fitText, LINE_HEIGHT, measureText } from '../designs/fitText';
-import { getDesignDimensions } from '../designs/geometry';
+import { getDesignDimensions, isPrintable } from '../designs/geometry';
 import { getBoundingBox, getCenter, rotateVector } from './frameGeometry';
 
-const PRINTED_SIZES = ['2x6', '4x6'];
 const ALIGNMENT_SIDES = { left: -1, center: 0, right: 1 };
 
 /** Each field's stored `token`, and the `placeholder` that stands for it while an owner types. */
@@ -65,7 +64,6 @@ export const hasTextOutsideSafeArea = (design, event) => {
     return Math.round(Math.min(x, y, width - x - w, height - y - h)) < SAFE_MARGIN;
   };
   return (
-    PRINTED_SIZES.includes(design.size) &&
-    design.layers.some((layer) => layer.type === 'text' && isOutside(layer))
+    isPrintable(design) && design.layers.some((layer) => layer.type === 'text' && isOutside(layer))
   );
 };

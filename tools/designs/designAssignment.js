@@ -1,6 +1,5 @@
 import { getDesignFields } from '../events/eventRules';
-
-const isPrintable = ({ size }) => size === '2x6' || size === '4x6';
+import { isPrintable } from './geometry';
 
 /** Returns the fields that make `event` use `design`. Without `event`, they start a new one. */
 export const getAssignmentFields = (design, event) => {

@@ -11,6 +11,8 @@ export const getDesignAspectRatio = (design) => {
   return width / height;
 };
 
+export const isPrintable = ({ size }) => size === '2x6' || size === '4x6';
+
 export const listPhotoLayers = (design) =>
   sortBy(
     design.layers.filter(({ type }) => type === 'photo'),

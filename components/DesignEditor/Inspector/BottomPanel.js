@@ -1,6 +1,6 @@
 import { useState } from 'react';
 import { ScrollView, StyleSheet, View } from 'react-native';
-import { colors, spacing } from '../../../constants/theme';
+import { colors, sizes, spacing } from '../../../constants/theme';
 import TopTabs from '../../Common/TopTabs';
 import { useEditor } from '../EditorContext';
 import LayerActions from '../LayerActions';
@@ -9,7 +9,7 @@ import { listSections } from './sections';
 // The height is fixed, so that selecting a layer never moves the canvas under a finger.
 const PANEL_HEIGHT = 164;
 
-/** A phone's controls for the selected layer, one section at a time. */
+/** An upright screen's controls for the selected layer, one section at a time. */
 const BottomPanel = ({ onEditText }) => {
   const { layer } = useEditor();
   const [openedTitle, setOpenedTitle] = useState(null);
@@ -40,7 +40,7 @@ const BottomPanel = ({ onEditText }) => {
 };
 
 const styles = StyleSheet.create({
-  panel: { height: PANEL_HEIGHT },
+  panel: { width: '100%', maxWidth: sizes.formWidth, height: PANEL_HEIGHT, alignSelf: 'center' },
   header: {
     flexDirection: 'row',
     paddingLeft: spacing.lg,

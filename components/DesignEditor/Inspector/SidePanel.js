@@ -8,7 +8,7 @@ import LayerActions from '../LayerActions';
 import LayerList from '../LayerList';
 import { listSections } from './sections';
 
-/** A wide screen's controls for the selected layer, above the layer list. */
+/** A landscape screen's controls for the selected layer, above the layer list. */
 const SidePanel = ({ onEditText }) => {
   const { layer } = useEditor();
   return (

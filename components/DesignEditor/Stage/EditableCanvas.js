@@ -14,7 +14,7 @@ const CANVAS_MARGIN = spacing.lg + spacing.xs;
 
 /** Gestures cover all of `bounds`, so a handle beside the canvas can still be dragged. */
 const EditableCanvas = ({ bounds, onEditText }) => {
-  const { design, event, imageUris, layer: selectedLayer } = useEditor();
+  const { design, event, photos, imageUris, layer: selectedLayer } = useEditor();
   const { width, height } = getDesignDimensions(design);
   const size = fitSize(width / height, {
     width: bounds.width - 2 * CANVAS_MARGIN,
@@ -37,6 +37,7 @@ const EditableCanvas = ({ bounds, onEditText }) => {
                 layer={layer}
                 scale={scale}
                 event={event}
+                photos={photos}
                 imageUris={imageUris}
                 activeFrame={activeFrame}
               />

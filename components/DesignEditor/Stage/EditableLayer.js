@@ -1,7 +1,6 @@
 import { memo } from 'react';
 import { StyleSheet, View } from 'react-native';
 import Animated from 'react-native-reanimated';
-import { SAMPLE_PHOTOS } from '../../../constants/samplePhotos';
 import { applyOpacity, colors, spacing } from '../../../constants/theme';
 import Icon from '../../Common/Icon';
 import LayerContent from '../../DesignCanvas/LayerContent';
@@ -25,7 +24,7 @@ const EditableLayer = ({ activeFrame, ...contentProps }) => {
           <Icon name={placeholderIcon} size={iconSize} tone="white" />
         </View>
       ) : (
-        <LayerContent photos={SAMPLE_PHOTOS} {...contentProps} />
+        <LayerContent {...contentProps} />
       )}
     </Animated.View>
   );
