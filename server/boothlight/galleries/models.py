@@ -2,7 +2,7 @@ from sqlalchemy import Index, and_
 
 from boothlight.captures.models import Capture
 
-# A capture that the gallery, the slideshow and the recap show.
+# A capture that the gallery, the slideshow, the recap and the portfolio may show.
 IS_PUBLISHED = and_(Capture.approved, Capture.deleted_at.is_(None), Capture.media_path.is_not(None))
 
 # A page reads only its own rows, however many of the event's captures are hidden.

@@ -63,7 +63,7 @@ def compute_onset_strengths(samples: Samples) -> NDArray[np.float64]:
     return np.asarray(rises @ (1 / np.arange(1, rises.shape[1] + 1)))
 
 
-def find_beat(samples: Samples) -> tuple[float | None, float]:
+def estimate_beat_grid(samples: Samples) -> tuple[float | None, float]:
     """Return the tempo and first beat of the grid whose points have the strongest onsets."""
     strengths = compute_onset_strengths(samples)
     times = (np.arange(len(strengths)) * HOP_SIZE + WINDOW_SIZE - HOP_SIZE) / SAMPLE_RATE
@@ -86,4 +86,4 @@ def find_beat(samples: Samples) -> tuple[float | None, float]:
 def analyze_music(path: Path) -> MusicAnalysis:
     with open_container(path) as container:
         duration_s = (container.duration or 0) / av.time_base
-    return MusicAnalysis(duration_s, *find_beat(decode_audio(path, ANALYZED_DURATION_S)))
+    return MusicAnalysis(duration_s, *estimate_beat_grid(decode_audio(path, ANALYZED_DURATION_S)))

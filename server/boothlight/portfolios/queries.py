@@ -6,6 +6,7 @@ from sqlalchemy.orm import Session
 
 from boothlight.accounts.queries import select_public
 from boothlight.captures.models import Capture
+from boothlight.galleries.models import IS_PUBLISHED
 from boothlight.portfolios.models import Portfolio
 
 
@@ -19,7 +20,7 @@ def list_featured_captures(session: Session, portfolio: Portfolio) -> list[Captu
     """Return the selected captures that are approved, processed and not deleted, in order."""
     capture_ids = [UUID(capture_id) for capture_id in portfolio.featured_capture_ids]
     query = Capture.select_active(portfolio.account_id).where(
-        Capture.id.in_(capture_ids), Capture.approved, Capture.media_path.is_not(None)
+        Capture.id.in_(capture_ids), IS_PUBLISHED
     )
     return sorted(session.scalars(query), key=lambda capture: capture_ids.index(capture.id))
 

@@ -22,17 +22,17 @@ def create_portfolio(caller: CurrentOwner, session: DatabaseSession) -> Portfoli
 
 @router.put("/slug")
 def set_portfolio_slug(
-    request: PortfolioSlugUpdate, caller: CurrentOwner, session: DatabaseSession
+    body: PortfolioSlugUpdate, caller: CurrentOwner, session: DatabaseSession
 ) -> PortfolioLink:
     portfolio = service.ensure_portfolio(session, caller.account_id)
-    service.set_slug(session, portfolio, request.slug)
+    service.set_slug(session, portfolio, body.slug)
     return PortfolioLink.model_validate(portfolio)
 
 
 @router.put("/publication")
 def set_portfolio_publication(
-    request: PortfolioPublicationUpdate, caller: CurrentOwner, session: DatabaseSession
+    body: PortfolioPublicationUpdate, caller: CurrentOwner, session: DatabaseSession
 ) -> PortfolioLink:
     portfolio = service.ensure_portfolio(session, caller.account_id)
-    portfolio.published = request.published
+    portfolio.published = body.published
     return PortfolioLink.model_validate(portfolio)

@@ -17,7 +17,7 @@ from boothlight.portfolios.schemas import MAX_SLUG_LENGTH, MIN_SLUG_LENGTH, Port
 FALLBACK_SLUG = "photo-booth"
 
 
-def choose_slug(session: Session, business_name: str) -> str:
+def generate_slug(session: Session, business_name: str) -> str:
     """Derive a slug from `business_name`, with a random suffix if it is taken."""
     suffix = f"-{secrets.token_hex(3)}"
     ascii_name = unicodedata.normalize("NFKD", business_name).encode("ascii", "ignore").decode()
@@ -45,5 +45,5 @@ def ensure_portfolio(session: Session, account_id: UUID) -> Portfolio:
     if portfolio is None:
         business_name = session.get_one(Account, account_id).business_name or ""
         portfolio = Portfolio(account_id=account_id, **to_column_values(PortfolioUpdate()))
-        set_slug(session, portfolio, choose_slug(session, business_name))
+        set_slug(session, portfolio, generate_slug(session, business_name))
     return portfolio

@@ -13,12 +13,12 @@ router = APIRouter(prefix="/proposals", tags=["proposals"])
 
 @router.post("/{proposal_id}/send")
 def send_proposal(
-    proposal_id: UUID, request: ProposalSendRequest, caller: CurrentOwner, session: DatabaseSession
+    proposal_id: UUID, body: ProposalSendRequest, caller: CurrentOwner, session: DatabaseSession
 ) -> ProposalLink:
     """A repeated call has no second effect."""
     proposal = service.lock_proposal(session, caller, proposal_id)
     service.mark_sent(proposal)
-    if request.channel == "email" and proposal.emailed_at is None:
+    if body.channel == "email" and proposal.emailed_at is None:
         service.email_proposal(session, proposal)
     return ProposalLink.model_validate(proposal)
 

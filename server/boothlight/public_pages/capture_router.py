@@ -12,9 +12,9 @@ from boothlight.core.database import DatabaseSession
 from boothlight.erasure.guest_links import is_link_purged
 from boothlight.events.guest_text import load_guest_text
 from boothlight.events.models import Event
+from boothlight.public_pages.capture_media import serve_capture_media
 from boothlight.public_pages.event_pages import render_event_page
 from boothlight.public_pages.responses import (
-    build_media_response,
     render_message_page,
     render_not_found_page,
     render_page,
@@ -68,15 +68,9 @@ def get_capture_media(
     guest_token: UUID, session: DatabaseSession, download: bool = False
 ) -> Response:
     capture = find_capture(session, guest_token)
-    if capture is None or capture.media_path is None:
-        return render_not_found_page()
-    download_name = f"booth-{capture.id.hex[:8]}" if download else None
-    return build_media_response(capture.media_path, capture.media_type, download_name)
+    return serve_capture_media(capture, "download" if download else "media")
 
 
 @router.get("/{guest_token}/thumbnail")
 def get_capture_thumbnail(guest_token: UUID, session: DatabaseSession) -> Response:
-    capture = find_capture(session, guest_token)
-    if capture and capture.thumbnail_path:
-        return build_media_response(capture.thumbnail_path, "image/jpeg")
-    return get_capture_media(guest_token, session)
+    return serve_capture_media(find_capture(session, guest_token), "thumbnail")

@@ -1,7 +1,6 @@
 """What the gallery, slideshow, recap and virtual booth routes have in common."""
 
-from typing import Any, Literal
-from uuid import UUID
+from typing import Any
 
 from babel.dates import format_date
 from fastapi import Response
@@ -10,17 +9,11 @@ from sqlalchemy.orm import Session
 
 from boothlight.accounts.branding import load_branding
 from boothlight.accounts.queries import select_public
-from boothlight.captures.models import Capture
 from boothlight.events.guest_text import load_guest_text
 from boothlight.events.models import Event
-from boothlight.galleries.queries import select_published
 from boothlight.public_pages.responses import (
-    build_media_response,
-    render_not_found_page,
     render_page,
 )
-
-MediaVariant = Literal["thumbnail", "media", "download"]
 
 
 def find_event(session: Session, condition: ColumnElement[bool]) -> Event | None:
@@ -52,15 +45,3 @@ def render_event_page(
 
 def render_closed_page(session: Session, event: Event, text_key: str) -> Response:
     return render_event_page(session, event, "closed.html", {"text_key": text_key}, status_code=410)
-
-
-def serve_published_media(
-    session: Session, event_id: UUID, capture_id: UUID, variant: MediaVariant
-) -> Response:
-    capture = session.scalar(select_published(event_id).where(Capture.id == capture_id))
-    if capture is None:
-        return render_not_found_page()
-    if variant == "thumbnail" and capture.thumbnail_path:
-        return build_media_response(capture.thumbnail_path, "image/jpeg")
-    download_name = f"booth-{capture.id.hex[:8]}" if variant == "download" else None
-    return build_media_response(str(capture.media_path), capture.media_type, download_name)

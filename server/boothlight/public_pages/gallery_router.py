@@ -10,13 +10,8 @@ from boothlight.core.errors import NotFoundError
 from boothlight.events.models import Event
 from boothlight.galleries.links import get_gallery_url
 from boothlight.galleries.queries import list_published
-from boothlight.public_pages.event_pages import (
-    MediaVariant,
-    find_event,
-    render_closed_page,
-    render_event_page,
-    serve_published_media,
-)
+from boothlight.public_pages.capture_media import MediaVariant, serve_published_media
+from boothlight.public_pages.event_pages import find_event, render_closed_page, render_event_page
 from boothlight.public_pages.responses import render_not_found_page
 from boothlight.public_pages.slideshow_page import build_slides_response, render_slideshow_page
 

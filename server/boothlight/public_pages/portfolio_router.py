@@ -13,9 +13,10 @@ from boothlight.portfolios.inquiries import (
 )
 from boothlight.portfolios.queries import find_featured_capture, find_visible_portfolio
 from boothlight.portfolios.schemas import InquiryCreate
+from boothlight.public_pages.capture_media import serve_capture_media
 from boothlight.public_pages.form_fields import PostedForm
 from boothlight.public_pages.portfolio_page import render_portfolio_page
-from boothlight.public_pages.responses import build_media_response, render_not_found_page
+from boothlight.public_pages.responses import render_not_found_page
 
 # Visitors cannot see this field, so only a spam script fills it.
 HONEYPOT_FIELD = "website"
@@ -64,10 +65,7 @@ def submit_inquiry(
 def get_portfolio_media(
     slug: str, capture_id: UUID, session: DatabaseSession, preview: str = ""
 ) -> Response:
-    capture = find_featured_capture(session, slug, preview, capture_id)
-    if capture is None or capture.media_path is None:
-        return render_not_found_page()
-    return build_media_response(capture.media_path, capture.media_type)
+    return serve_capture_media(find_featured_capture(session, slug, preview, capture_id), "media")
 
 
 @router.get("/{slug}/media/{capture_id}/thumbnail")
@@ -75,6 +73,4 @@ def get_portfolio_thumbnail(
     slug: str, capture_id: UUID, session: DatabaseSession, preview: str = ""
 ) -> Response:
     capture = find_featured_capture(session, slug, preview, capture_id)
-    if capture and capture.thumbnail_path:
-        return build_media_response(capture.thumbnail_path, "image/jpeg")
-    return get_portfolio_media(slug, capture_id, session, preview)
+    return serve_capture_media(capture, "thumbnail")

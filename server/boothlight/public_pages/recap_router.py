@@ -9,15 +9,12 @@ from boothlight.accounts.queries import select_public
 from boothlight.core.database import DatabaseSession
 from boothlight.events.models import Event
 from boothlight.galleries.links import find_open_gallery_url
-from boothlight.public_pages.event_pages import (
-    MediaVariant,
-    render_event_page,
-    serve_published_media,
-)
+from boothlight.public_pages.capture_media import MediaVariant, serve_published_media
+from boothlight.public_pages.event_pages import render_event_page
 from boothlight.public_pages.responses import render_not_found_page
 from boothlight.recaps.archive import stream_archive
 from boothlight.recaps.models import Recap
-from boothlight.recaps.summary import list_highlights, measure_engagement
+from boothlight.recaps.summary import compute_engagement, list_highlights
 
 router = APIRouter(prefix="/r/{token}", include_in_schema=False)
 
@@ -40,7 +37,7 @@ def get_recap_page(recap: LinkedRecap, session: DatabaseSession) -> Response:
         "page_url": recap.page_url,
         "gallery_url": find_open_gallery_url(event),
         "captures": list_highlights(session, event.id, HIGHLIGHT_COUNT),
-        "engagement": measure_engagement(session, event),
+        "engagement": compute_engagement(session, event),
     }
     return render_event_page(session, event, "recap.html", context, language="en")
 

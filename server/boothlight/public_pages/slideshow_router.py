@@ -7,7 +7,7 @@ from boothlight.accounts.queries import select_public
 from boothlight.core.database import DatabaseSession
 from boothlight.core.errors import NotFoundError
 from boothlight.events.models import Event
-from boothlight.public_pages.event_pages import serve_published_media
+from boothlight.public_pages.capture_media import serve_published_media
 from boothlight.public_pages.responses import render_not_found_page
 from boothlight.public_pages.slideshow_page import build_slides_response, render_slideshow_page
 from boothlight.slideshows.models import SlideshowLink

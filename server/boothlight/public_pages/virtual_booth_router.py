@@ -36,7 +36,7 @@ def find_booth_event(slug: str, session: DatabaseSession) -> Event | None:
 BoothEvent = Annotated[Event | None, Depends(find_booth_event)]
 
 
-def admit_request(event: BoothEvent, request: Request) -> Event:
+def authorize_booth_request(event: BoothEvent, request: Request) -> Event:
     """Require an open booth, and count the request against its route's rate limits."""
     if event is None or not service.is_booth_open(event):
         raise NotFoundError("slug does not belong to an open virtual booth.", "booth_closed")
@@ -47,7 +47,7 @@ def admit_request(event: BoothEvent, request: Request) -> Event:
     return event
 
 
-OpenBoothEvent = Annotated[Event, Depends(admit_request)]
+OpenBoothEvent = Annotated[Event, Depends(authorize_booth_request)]
 
 
 def get_consent_text(session: Session, event: Event) -> str:

@@ -35,8 +35,8 @@ class ArchiveEntry:
 
 def iterate_captures(event_id: UUID) -> Iterator[tuple[Capture, list[Asset]]]:
     """Yield captures with their shots, oldest first. No connection is held during a yield."""
-    first_query = select_published(event_id).order_by(Capture.created_at, Capture.id)
-    query = first_query
+    base_query = select_published(event_id).order_by(Capture.created_at, Capture.id)
+    query = base_query
     while True:
         shots = defaultdict(list)
         with open_transaction() as session:
@@ -52,7 +52,7 @@ def iterate_captures(event_id: UUID) -> Iterator[tuple[Capture, list[Asset]]]:
             return
         yield from ((capture, shots[capture.id]) for capture in captures)
         cursor = (captures[-1].created_at, captures[-1].id)
-        query = first_query.where(tuple_(Capture.created_at, Capture.id) > cursor)
+        query = base_query.where(tuple_(Capture.created_at, Capture.id) > cursor)
 
 
 def iterate_entries(event_id: UUID) -> Iterator[ArchiveEntry]:

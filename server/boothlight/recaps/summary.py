@@ -66,7 +66,7 @@ def count_captures_by_hour(session: Session, event: Event) -> dict[int, int]:
     return {hour: counts[hour] for hour in hours}
 
 
-def measure_engagement(session: Session, event: Event) -> Engagement:
+def compute_engagement(session: Session, event: Event) -> Engagement:
     captures_by_hour = count_captures_by_hour(session, event)
     return Engagement(
         session_count=SESSIONS.sum_for_event(session, event.id),

@@ -61,8 +61,8 @@ def get_visit_capture(session: Session, event: Event, visit_id: UUID) -> Capture
 def save_photo(
     session: Session, event: Event, visit_id: UUID, file: UploadFile, joins_gallery: bool
 ) -> None:
-    owner_ids = {"account_id": event.account_id, "event_id": event.id}
-    booth_session = BoothSession(id=uuid4(), source="virtual", **owner_ids)
+    parent_ids = {"account_id": event.account_id, "event_id": event.id}
+    booth_session = BoothSession(id=uuid4(), source="virtual", **parent_ids)
     capture = Capture(
         id=derive_row_id(event, visit_id, "capture"),
         session_id=booth_session.id,
@@ -70,7 +70,7 @@ def save_photo(
         guest_token=uuid4(),
         approved=joins_gallery and event.auto_approve,
         is_private=not joins_gallery,
-        **owner_ids,
+        **parent_ids,
     )
     if session.get(Capture, capture.id):
         return

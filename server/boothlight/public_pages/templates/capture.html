@@ -1,6 +1,4 @@
-{% extends "base.html" %}
-{% block language %}{{ language }}{% endblock %}
-{% block title %}{{ event.title }}{% endblock %}
+{% extends "event.html" %}
 {% block head %}
 <meta property="og:image" content="{{ capture.thumbnail_url }}">
 {% if capture.is_clip %}<meta property="og:video" content="{{ capture.remote_url }}">{% endif %}

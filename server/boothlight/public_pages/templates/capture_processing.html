@@ -1,5 +1,4 @@
-{% extends "base.html" %}
-{% block language %}{{ language }}{% endblock %}
+{% extends "event.html" %}
 {% block title %}{{ event.title if event else "Your photos" }}{% endblock %}
 {% block head %}
 <script type="module" src="/static/refresh-pending.js"></script>

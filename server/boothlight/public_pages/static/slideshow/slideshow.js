@@ -47,7 +47,7 @@ const drawFrames = async () => {
   }
 };
 
-const offerFullScreen = () => {
+const bindFullScreenButton = () => {
   const button = root.querySelector('.full-screen');
   const updateButton = () => {
     button.hidden = !document.fullscreenEnabled || Boolean(document.fullscreenElement);
@@ -58,15 +58,15 @@ const offerFullScreen = () => {
 };
 
 // The browser releases the lock whenever the page is hidden.
-const keepScreenAwake = () => {
+const requestWakeLock = () => {
   if (navigator.wakeLock && !document.hidden) {
     navigator.wakeLock.request().catch(console.warn);
   }
 };
 
 drawFrames();
-offerFullScreen();
-keepScreenAwake();
-document.addEventListener('visibilitychange', keepScreenAwake);
+bindFullScreenButton();
+requestWakeLock();
+document.addEventListener('visibilitychange', requestWakeLock);
 refreshSlides();
 setInterval(refreshSlides, REFRESH_INTERVAL_MS);
