@@ -10,12 +10,17 @@ PAGE_ROUTE_KEYS = [
     for key, route in HTTP_ROUTES.items()
     if route.name.endswith(("_page", "_analytics", "_archive"))
 ]
+# Reading every page is the slowest check, so it is skipped when only these changed.
+UNDISPLAYED_ENTITIES = {"boothStatus", "device", "inquiry"}
 
 
-@pytest.fixture(scope="session")
+@pytest.fixture(scope="package")
 def business():
     with TestClient(api) as client:
-        yield ExampleBusiness(client)
+        example_business = ExampleBusiness(client)
+        yield example_business
+    # The periodic tasks of later tests would find its pending jobs.
+    example_business.snapshot.delete_accounts()
 
 
 @pytest.fixture
@@ -29,7 +34,7 @@ def assert_changes_are_usable(business, run_tasks, inbox):
         pull = business.owner.get("/sync/pull", params={"since": business.cursor})
         # The example may have signed the owner out.
         assert pull.status_code in (200, 401)
-        if all(change["entity"] == "device" for change in pull.json().get("changes", [])):
+        if {change["entity"] for change in pull.json().get("changes", [])} <= UNDISPLAYED_ENTITIES:
             return
         for route_key in PAGE_ROUTE_KEYS:
             page = build_example_request(business, route_key).send_as(business.owner)

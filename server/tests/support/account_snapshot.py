@@ -32,9 +32,13 @@ class AccountSnapshot:
         """Return whether an account was registered, or a synced row of one was written."""
         return self.read_clocks() != self.saved_clocks
 
-    def restore_rows(self):
+    def delete_accounts(self):
         with open_transaction() as session:
             session.execute(text("DELETE FROM accounts WHERE id != ALL(:ids)"), self.parameters)
+
+    def restore_rows(self):
+        self.delete_accounts()
+        with open_transaction() as session:
             for name, rows in self.rows_by_table.items():
                 source = f"jsonb_populate_recordset(NULL::{name}, CAST(:rows AS jsonb))"
                 statement = f"INSERT INTO {name} SELECT * FROM {source} ON CONFLICT DO NOTHING"
