@@ -14,7 +14,7 @@ import EventUsageList from './Storage/EventUsageList';
 import UsageSummary from './Storage/UsageSummary';
 
 const Storage = ({ navigation }) => {
-  const { database, files } = useWorkspace();
+  const { database, files, sync } = useWorkspace();
   const { confirmAction, showToast } = useFeedback();
   const usageQuery = useLiveQuery(['capture', 'asset', 'printJob'], null, listStorageUsage);
 
@@ -27,9 +27,17 @@ const Storage = ({ navigation }) => {
       confirmLabel: 'Remove from this device',
     });
     if (isConfirmed) {
+      // The server may have been restored from a backup that lacks some of the files.
+      await sync.syncRecordsOrThrow();
       const eventIds = usages.map(({ eventId }) => eventId);
-      await files.removeUploadedFiles(await listRemovableFileIds(database, eventIds));
-      showToast(`Freed up ${sizeText}`);
+      const byteCount = await files.removeUploadedFiles(
+        await listRemovableFileIds(database, eventIds),
+      );
+      showToast(
+        byteCount > 0
+          ? `Freed up ${formatByteSize(byteCount)}`
+          : 'These photos need backing up again first',
+      );
     }
   });
 
@@ -47,7 +55,7 @@ const Storage = ({ navigation }) => {
       }
     >
       <LowSpaceBanner />
-      <OfflineBanner message="New photos stay on this device until they’re backed up." />
+      <OfflineBanner message="Freeing up space needs a connection, to check that your photos are backed up." />
       <QueryResult query={usageQuery}>
         {(usages) => (
           <Columns

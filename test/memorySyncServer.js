@@ -1,4 +1,5 @@
 import { AxiosError } from 'axios';
+import omit from 'lodash/omit';
 import { createEmitter } from '../tools/emitter';
 
 export const buildErrorReply = (status, code) => ({
@@ -11,15 +12,18 @@ const FAULT_REPLIES = {
   captivePortal: { status: 200, data: '<html>Hotel Wi-Fi</html>', contentType: 'text/html' },
 };
 
+const SERVER_FIELDS = ['payload.md5', 'payload.remoteUrl'];
+
 const waitFor = (delayMs) => delayMs > 0 && new Promise((resolve) => setTimeout(resolve, delayMs));
 
 /** A stand-in for push, pull and upload. It has none of the real server's validation or merging. */
 export const createMemorySyncServer = () => {
-  const changesById = new Map();
+  let changesById = new Map();
   const networkEmitter = createEmitter();
   const routes = new Map();
   const socket = { close: () => {} };
   let changeClock = 0;
+  let checkpoint = 0;
   let fault = null;
   let delayMs = 0;
 
@@ -39,6 +43,15 @@ export const createMemorySyncServer = () => {
       serverUpdatedAt: String(changeClock),
     };
     return changesById.set(entityId, { entity, entityId, op, payload: record }).get(entityId);
+  };
+
+  const replyUnlessRestored = (deviceCheckpoint, buildBody) => {
+    if (Number(deviceCheckpoint) > checkpoint) {
+      return { data: { checkpoint: String(checkpoint) } };
+    }
+    const body = buildBody();
+    checkpoint = changeClock;
+    return { data: { ...body, checkpoint: String(checkpoint) } };
   };
 
   const handleRequest = async (route, request) => {
@@ -71,6 +84,14 @@ export const createMemorySyncServer = () => {
     },
     setDelay: (nextDelayMs) => {
       delayMs = nextDelayMs;
+    },
+
+    /** Returns a function that restores the server to its present state. */
+    createBackup: () => {
+      const backup = [new Map(changesById), new Map(server.uploads), checkpoint];
+      return () => {
+        [changesById, server.uploads, checkpoint] = backup;
+      };
     },
     saveRecord: (entity, record) =>
       writeChange({ entity, entityId: record.id, payload: record }).payload,
@@ -114,21 +135,24 @@ export const createMemorySyncServer = () => {
   };
 
   server.setRoute('GET /health', () => ({ data: { serverTime: new Date().toISOString() } }));
-  server.setRoute('POST /sync/push', ({ body }) => ({
-    data: {
+  server.setRoute('POST /sync/push', ({ body }) =>
+    replyUnlessRestored(body.checkpoint, () => ({
       results: body.ops.map((operation) => ({
         id: operation.id,
         status: 'applied',
-        change: writeChange(operation),
+        change: writeChange(operation.lostStamp ? omit(operation, SERVER_FIELDS) : operation),
       })),
-    },
-  }));
-  server.setRoute('GET /sync/pull', ({ params: { since = 0 } }) => {
-    const changes = [...changesById.values()].filter(
-      ({ payload }) => Number(payload.serverUpdatedAt) > Number(since),
-    );
-    return { data: { changes, cursor: String(changeClock), hasMore: false } };
-  });
+    })),
+  );
+  server.setRoute('GET /sync/pull', ({ params }) =>
+    replyUnlessRestored(params.checkpoint, () => ({
+      changes: [...changesById.values()].filter(
+        ({ payload }) => Number(payload.serverUpdatedAt) > Number(params.since ?? 0),
+      ),
+      cursor: String(changeClock),
+      hasMore: false,
+    })),
+  );
   server.setRoute('POST upload', ({ id, content, parameters }) => {
     server.uploads.set(id, content);
     return {

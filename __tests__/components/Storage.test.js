@@ -1,12 +1,15 @@
 import { screen } from '@testing-library/react-native';
 import { renderArea } from '../../test/accountActions';
 import { buildEvent } from '../../test/factories';
+import { buildErrorReply } from '../../test/memorySyncServer';
 import { pressButton } from '../../test/renderApp';
 import { openStoredWorkspace } from '../../test/storedWork';
 import { createCapture } from '../../test/testDevice';
 
 const wedding = buildEvent();
 const gala = buildEvent({ name: 'Winter Gala' });
+
+let restoreEmptyBackup;
 
 const renderStorage = (fault = null) =>
   renderArea('Storage', {
@@ -15,6 +18,7 @@ const renderStorage = (fault = null) =>
       const workspace = await openStoredWorkspace(app);
       await createCapture(workspace, { eventId: wedding.id, content: 'w'.repeat(3e6) });
       await createCapture(workspace, { eventId: gala.id, content: 'g'.repeat(2e6) });
+      restoreEmptyBackup = app.server.createBackup();
       app.server.setFault(fault);
     },
   });
@@ -53,4 +57,26 @@ test('nothing can be freed before it is uploaded', async () => {
 
   await screen.findByText('2 MB · 1 capture 2 MB not backed up');
   expect(screen.getByRole('button', { name: 'Free up space' })).toBeDisabled();
+});
+
+test('a file that a restore removed from the server is not freed', async () => {
+  const { server, services } = await renderStorage();
+  await pressButton('Free up space');
+  restoreEmptyBackup();
+  server.setRoute('POST upload', () => buildErrorReply(500, 'server_error'));
+
+  await pressButton('Remove from this device');
+
+  expect(listCaptureSizes(services)).toEqual([3e6, 2e6]);
+});
+
+test('nothing is freed while the server cannot confirm its files', async () => {
+  const { server, services } = await renderStorage();
+  await pressButton('Free up space');
+  server.setFault('offline');
+
+  await pressButton('Remove from this device');
+
+  expect(listCaptureSizes(services)).toEqual([3e6, 2e6]);
+  expect(screen.getByText(/We can’t reach Boothlight/)).toBeVisible();
 });

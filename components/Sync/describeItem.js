@@ -38,6 +38,7 @@ const SYNC_ERROR_MESSAGES = {
   recipient_refused: 'The guest’s mail service refused this address. It may have a typo.',
   mail_server_unavailable: 'The mail service didn’t answer after 10 tries.',
   content_deleted: 'The photo was deleted before the email went out.',
+  server_restored: 'The server was restored from a backup, so this email may not have gone out.',
   invalid_input: 'The server couldn’t accept one of the values in this change.',
   duplicate_value: 'A name or address in this change is already in use.',
   server_error: 'The server had a problem.',

@@ -6,5 +6,7 @@ module.exports = {
   rootDir: '../..',
   roots: ['<rootDir>/test/simulation'],
   testMatch: ['**/*.test.js'],
+  // The restore test replaces the database that every test uses.
+  maxWorkers: 1,
   testTimeout: 180000,
 };

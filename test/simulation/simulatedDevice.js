@@ -48,7 +48,7 @@ export const createSimulatedDevice = async ({ credentials, random }) => {
   const fileSystem = createFileSystem(link);
   const keyValueStore = createKeyValueStore();
   const installationId = randomUUID();
-  const device = { api, link, random, database, clockSkewMs: 0, workspace: null };
+  const device = { api, profile, link, random, database, clockSkewMs: 0, workspace: null };
   let appProcess;
 
   const launchApp = () => {
@@ -86,6 +86,8 @@ export const createSimulatedDevice = async ({ credentials, random }) => {
       // SQLite discards an open transaction when its process dies. It is an error if none is open.
       await database.execAsync('ROLLBACK').catch(() => {});
     });
+
+  device.syncNow = () => device.runAction(({ sync }) => sync.syncNow());
 
   return device;
 };

@@ -1,12 +1,15 @@
 import { randomUUID } from 'node:crypto';
-import { setTimeout as waitFor } from 'node:timers/promises';
 import axios from 'axios';
-import { keyBy, map, omit, range, uniq } from 'lodash';
+import { map, range, uniq } from 'lodash';
 import seedrandom from 'seedrandom';
-import { listRecords } from '../../tools/database/records';
-import { MAX_RETRY_DELAY_MS } from '../../tools/sync/retryPolicy';
-import { API_URL, INBOX_URL } from '../e2e/support/environment';
+import { API_URL } from '../e2e/support/environment';
 import { ACTIONS } from './actions';
+import {
+  downloadFiles,
+  readDeviceRecords,
+  takeEmailedShareIds,
+  waitUntilSettled,
+} from './observations';
 import { createSimulatedDevice } from './simulatedDevice';
 
 const FIRST_SEED = Number(process.env.FIRST_SEED ?? 1);
@@ -14,15 +17,12 @@ const SEED_COUNT = Number(process.env.SEED_COUNT ?? 200);
 const STEP_COUNT = 25;
 const CRASH_PROBABILITY = 0.3;
 const DAY_MS = 24 * 60 * 60 * 1000;
-const ENTITIES = ['event', 'capture', 'asset', 'share', 'contact'];
 
 const createRandom = (seed) => {
   const getFraction = seedrandom(seed);
   const getInteger = (limit) => Math.floor(getFraction() * limit);
   return { getFraction, getInteger, pickItem: (items) => items[getInteger(items.length)] };
 };
-
-const syncDevice = (device) => device.runAction(({ sync }) => sync.syncNow());
 
 const createDevices = async (seed) => {
   const credentials = {
@@ -38,7 +38,7 @@ const createDevices = async (seed) => {
   );
   await devices[0].runAction(({ store }) => store.createRecord('event', { name: 'First event' }));
   for (const [index, device] of devices.entries()) {
-    await syncDevice(device);
+    await device.syncNow();
     device.clockSkewMs = (index - 1) * DAY_MS;
   }
   return devices;
@@ -60,63 +60,6 @@ const runWithFaults = async (device, ledger) => {
   await Promise.all(link.delayedRequests.map((sendRequest) => sendRequest()));
 };
 
-const readServerRecords = async (device) => {
-  const { changes } = await device.api.sync.pullChanges();
-  const listEntity = (entity) =>
-    map(
-      changes.filter((change) => change.entity === entity && change.op === 'upsert'),
-      'payload',
-    );
-  return Object.fromEntries(ENTITIES.map((entity) => [entity, keyBy(listEntity(entity), 'id')]));
-};
-
-const readDeviceRecords = async ({ database }) => {
-  const readEntity = async (entity) => {
-    const records = (await listRecords(database, entity)).map((record) =>
-      omit(record, 'localPath', 'uploadState'),
-    );
-    return [entity, keyBy(records, 'id')];
-  };
-  return Object.fromEntries(await Promise.all(ENTITIES.map(readEntity)));
-};
-
-/** Lets time pass, with no manual retry, until a whole round of syncs changes nothing. */
-const waitUntilSettled = async (devices) => {
-  for (let round = 0; round < 300; round += 1) {
-    const { cursor } = await devices[0].api.sync.pullChanges();
-    const serverRecords = await readServerRecords(devices[0]);
-    for (const device of devices) {
-      device.clockSkewMs += MAX_RETRY_DELAY_MS;
-      await syncDevice(device);
-    }
-    const hasQueuedWork =
-      devices.some(({ workspace }) => workspace.sync.getStatus().pendingCount > 0) ||
-      map(serverRecords.share, 'status').includes('queued');
-    if (
-      !hasQueuedWork &&
-      cursor === (await devices[0].api.sync.pullChanges({ since: cursor })).cursor
-    ) {
-      devices.forEach(({ workspace }) => workspace.sync.stop());
-      return serverRecords;
-    }
-    await waitFor(200);
-  }
-  throw new Error('The devices did not settle in 300 rounds.');
-};
-
-const downloadFiles = (records) =>
-  Promise.all(
-    map(records, async ({ remoteUrl }) =>
-      (await axios.get(remoteUrl, { responseType: 'arraybuffer' })).data.toString('hex'),
-    ),
-  );
-
-const takeEmailedShareIds = async () => {
-  const { data: emails } = await axios.get(`${INBOX_URL}/api/email`);
-  await axios.delete(`${INBOX_URL}/api/email/all`);
-  return emails.map(({ headers }) => headers['message-id'].match(/[\da-f-]{36}/)[0]);
-};
-
 describe.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
   'three devices under faults, seed %i',
   (seed) => {
@@ -129,6 +72,7 @@ describe.each(range(FIRST_SEED, FIRST_SEED + SEED_COUNT))(
       const devices = await createDevices(seed);
       await Promise.all(devices.map((device) => runWithFaults(device, ledger)));
       serverRecords = await waitUntilSettled(devices);
+      devices.forEach(({ workspace }) => workspace.sync.stop());
       deviceRecords = await Promise.all(devices.map(readDeviceRecords));
       failedCounts = devices.map(({ workspace }) => workspace.sync.getStatus().failedCount);
     });

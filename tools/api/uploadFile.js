@@ -27,11 +27,14 @@ const transferFile = async (fileSystem, request, onProgress) => {
   }
 };
 
-/** Resolves only when the server has confirmed the checksum of `file`. */
-export const uploadFile = async ({ api, fileSystem, file, onProgress }) => {
+/** Resolves only when the server has confirmed the checksum of `file`, now or as `serverMd5`. */
+export const uploadFile = async ({ api, fileSystem, file, serverMd5, onProgress }) => {
   const md5 = await fileSystem.getMd5(file.localPath);
   if (!md5) {
     throw new Error(`The file at path=${file.localPath} is missing or unreadable.`);
+  }
+  if (md5 === serverMd5) {
+    return;
   }
   const request = {
     url: `${api.instance.defaults.baseURL}/${file.entity}s/${file.id}/upload`,

@@ -5,6 +5,11 @@ const SELECT_FILES = `SELECT id, entity, event_id AS eventId, local_path AS loca
   byte_size AS byteSize, upload_state AS uploadState, attempts,
   next_attempt_at AS nextAttemptAt, error FROM files`;
 const IS_UNSENT = "upload_state != 'uploaded'";
+const HAS_LISTED_ID = 'id IN (SELECT value FROM json_each(?))';
+// A download is the server's output, such as a rendered clip, and is never uploaded.
+export const IS_DOWNLOAD = "local_path LIKE '%/downloads/%'";
+const REQUEUE_FILES = `UPDATE files SET upload_state = 'local', attempts = 0, next_attempt_at = 0,
+  error = NULL, is_unconfirmed = 0`;
 
 const listFiles = async (database, condition, parameters = []) => {
   const rows = await database.getAllAsync(`${SELECT_FILES} WHERE ${condition}`, parameters);
@@ -30,9 +35,30 @@ export const insertFile = (database, file) =>
 
 export const updateUpload = (database, { id, uploadState, attempts, nextAttemptAt, error }) =>
   database.runAsync(
-    'UPDATE files SET upload_state = ?, attempts = ?, next_attempt_at = ?, error = ? WHERE id = ?',
+    `UPDATE files SET upload_state = ?1, is_unconfirmed = (?1 = 'uploaded'), attempts = ?2,
+      next_attempt_at = ?3, error = ?4 WHERE id = ?5`,
     [uploadState, attempts, nextAttemptAt, JSON.stringify(error), id],
   );
+
+export const requeueUploads = (database, ids) =>
+  database.runAsync(`${REQUEUE_FILES} WHERE ${HAS_LISTED_ID} AND NOT ${IS_DOWNLOAD}`, [
+    JSON.stringify(ids),
+  ]);
+
+export const listUnconfirmedFiles = (database) => listFiles(database, 'is_unconfirmed');
+
+/** Confirms the files with `ids`, but queues again each whose pulled record has no checksum. */
+export const settleUnconfirmedFiles = async (database, ids) => {
+  await database.runAsync(
+    `${REQUEUE_FILES} WHERE ${HAS_LISTED_ID} AND EXISTS (
+      SELECT 1 FROM records WHERE records.entity = files.entity AND records.id = files.id
+        AND server_data IS NOT NULL AND server_data ->> 'md5' IS NULL)`,
+    [JSON.stringify(ids)],
+  );
+  await database.runAsync(`UPDATE files SET is_unconfirmed = 0 WHERE ${HAS_LISTED_ID}`, [
+    JSON.stringify(ids),
+  ]);
+};
 
 export const prioritizeUpload = (database, id) =>
   database.runAsync('UPDATE files SET priority = ? WHERE id = ?', [UPLOAD_PRIORITIES.shared, id]);
@@ -60,7 +86,7 @@ export const getNextUpload = async (database, { now, latestPlausibleTime, exclud
   const [file] = await listFiles(
     database,
     `${IS_UNSENT} AND (next_attempt_at <= ? OR next_attempt_at > ?)
-      AND id NOT IN (SELECT value FROM json_each(?)) ORDER BY priority, rowid LIMIT 1`,
+      AND NOT ${HAS_LISTED_ID} ORDER BY priority, rowid LIMIT 1`,
     [now, latestPlausibleTime, JSON.stringify(excludedIds)],
   );
   return file;
@@ -78,6 +104,4 @@ export const summarizeUploads = async (database, now) => {
 };
 
 export const listUploadedFiles = (database, ids) =>
-  listFiles(database, "upload_state = 'uploaded' AND id IN (SELECT value FROM json_each(?))", [
-    JSON.stringify(ids),
-  ]);
+  listFiles(database, `upload_state = 'uploaded' AND ${HAS_LISTED_ID}`, [JSON.stringify(ids)]);

@@ -31,6 +31,19 @@ const MIGRATIONS = [
 
   CREATE TABLE sync_state (cursor TEXT);
   INSERT INTO sync_state VALUES (NULL);`,
+
+  `ALTER TABLE sync_state ADD COLUMN checkpoint TEXT;
+
+  CREATE TABLE tombstones (
+    entity TEXT NOT NULL,
+    id TEXT NOT NULL,
+    stamp INTEGER NOT NULL,
+    PRIMARY KEY (entity, id)
+  );
+
+  -- 1 from the end of an upload until the end of the next pull
+  ALTER TABLE files ADD COLUMN is_unconfirmed INTEGER NOT NULL DEFAULT 0;
+  CREATE INDEX files_unconfirmed ON files (id) WHERE is_unconfirmed;`,
 ];
 
 export const migrateDatabase = async (database) => {

@@ -112,9 +112,3 @@ export const writeRecord = (database, { entity, id, record, serverRecord }) => {
     searchText,
   ]);
 };
-
-export const getCursor = async (database) =>
-  (await database.getAllAsync('SELECT cursor FROM sync_state'))[0].cursor;
-
-export const setCursor = (database, cursor) =>
-  database.runAsync('UPDATE sync_state SET cursor = ?', [cursor]);

@@ -5,7 +5,9 @@ export const eraseWorkspace = async (workspace, { keyValueStore, userId }) => {
   await store.runWrite([], async () => {
     const keys = await keyValueStore.getAllKeys();
     await keyValueStore.multiRemove(keys.filter((key) => key.startsWith(`boothlight/${userId}/`)));
-    await database.execAsync('PRAGMA secure_delete = ON; DELETE FROM records; DELETE FROM files;');
+    await database.execAsync(
+      'PRAGMA secure_delete = ON; DELETE FROM records; DELETE FROM files; DELETE FROM tombstones;',
+    );
     await fileSystem.deleteDirectory(files.rootDirectory);
   });
 };

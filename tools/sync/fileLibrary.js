@@ -1,6 +1,7 @@
 import { randomUUID } from 'expo-crypto';
 import chunk from 'lodash/chunk';
 import findKey from 'lodash/findKey';
+import sumBy from 'lodash/sumBy';
 import { MIME_TYPES } from '../../constants/mimeTypes';
 import { UnreachableError } from '../api/errors';
 import {
@@ -71,6 +72,7 @@ export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
         await fileSystem.deleteFile(fileSystem.resolveUri(localPath));
       }
     }
+    return sumBy(files, 'byteSize');
   };
 
   return {
@@ -106,7 +108,7 @@ export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
 
     prioritizeUpload: (id) => store.runWrite([], () => prioritizeUpload(database, id)),
 
-    /** Removes only those of the files with `ids` whose checksum the server has confirmed. */
+    /** Of the files with `ids`, removes those that are uploaded. Resolves to their byte count. */
     removeUploadedFiles: async (ids) => removeFiles(await listUploadedFiles(database, ids)),
 
     /** Removes an unsent `file`. Call it only after the user has exported a copy. */

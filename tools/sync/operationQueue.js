@@ -1,3 +1,5 @@
+import sortBy from 'lodash/sortBy';
+
 /** The write-ahead log: one key of `keyValueStore` for each operation, mirrored in memory. */
 export const openOperationQueue = async (keyValueStore, userId) => {
   const keyPrefix = `boothlight/${userId}/operations/`;
@@ -13,18 +15,31 @@ export const openOperationQueue = async (keyValueStore, userId) => {
     lastSequence = Math.max(lastSequence, operation.sequence);
   };
 
+  const listOperations = () => [...operationsById.values()];
+
+  const rebuildIndexes = (operations) => {
+    operationsById.clear();
+    operationsByRecord.clear();
+    sortBy(operations, 'sequence').forEach(indexOperation);
+  };
+
   const keys = (await keyValueStore.getAllKeys()).filter((key) => key.startsWith(keyPrefix));
   const entries = keys.length > 0 ? await keyValueStore.multiGet(keys) : [];
-  entries
-    .map(([, value]) => JSON.parse(value))
-    .sort((first, second) => first.sequence - second.sequence)
-    .forEach(indexOperation);
+  rebuildIndexes(entries.map(([, value]) => JSON.parse(value)));
 
   const storeOperations = async (operations) => {
     if (operations.length > 0) {
       await keyValueStore.multiSet(operations.map((item) => [getKey(item), JSON.stringify(item)]));
       operations.forEach(indexOperation);
     }
+  };
+
+  const prependOperations = async (operations) => {
+    const firstSequence = (listOperations()[0]?.sequence ?? 0) - operations.length;
+    await storeOperations(
+      operations.map((operation, index) => ({ ...operation, sequence: firstSequence + index })),
+    );
+    rebuildIndexes(listOperations());
   };
 
   const removeOperations = async (operations) => {
@@ -42,9 +57,10 @@ export const openOperationQueue = async (keyValueStore, userId) => {
 
   return {
     appendOperation: (operation) => storeOperations([{ ...operation, sequence: lastSequence + 1 }]),
+    prependOperations,
     storeOperations,
     removeOperations,
-    listOperations: () => [...operationsById.values()],
+    listOperations,
     listRecordOperations: (entity, entityId) =>
       [...(operationsByRecord.get(entityId)?.values() ?? [])].filter(
         (operation) => operation.entity === entity,

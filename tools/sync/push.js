@@ -1,10 +1,23 @@
+import pick from 'lodash/pick';
 import { SYNC_TIMEOUT_MS } from '../../config';
 import { ServerError } from '../api/errors';
+import { getSyncState } from '../database/syncState';
+import { throwIfRestored } from './lostChanges';
 import { isDue, recordFailure } from './retryPolicy';
 
 const MAX_BATCH_OPERATIONS = 500;
 // A UTF-16 code unit takes at most 3 bytes in UTF-8, so this stays below the server's 5 MB.
 const MAX_BATCH_LENGTH = 1500000;
+const SENT_FIELDS = [
+  'id',
+  'entity',
+  'entityId',
+  'op',
+  'payload',
+  'createdAt',
+  'baseUpdatedAt',
+  'lostStamp',
+];
 
 /** Returns due operations in order, except those queued after a waiting one for the same record. */
 const selectBatch = (operations) => {
@@ -28,34 +41,32 @@ const selectBatch = (operations) => {
   return batch;
 };
 
-const sendBatch = async (api, deviceId, batch) => {
-  const ops = batch.map(({ id, entity, entityId, op, payload, createdAt, baseUpdatedAt }) => ({
-    id,
-    entity,
-    entityId,
-    op,
-    payload,
-    createdAt,
-    baseUpdatedAt,
-  }));
+const sendBatch = async ({ api, database, installationId }, batch) => {
+  const { checkpoint } = await getSyncState(database);
+  const ops = batch.map((operation) => pick(operation, SENT_FIELDS));
   try {
-    return (await api.sync.pushOperations({ deviceId, ops }, { timeout: SYNC_TIMEOUT_MS })).results;
+    const request = { deviceId: installationId, checkpoint, ops };
+    const response = await api.sync.pushOperations(request, { timeout: SYNC_TIMEOUT_MS });
+    throwIfRestored(checkpoint, response);
+    return response;
   } catch (error) {
     if (error instanceof ServerError && error.status !== 401) {
-      return batch.map(() => ({ status: 'retry', error }));
+      return { results: batch.map(() => ({ status: 'retry', error })) };
     }
     throw error;
   }
 };
 
-export const pushOperations = async ({ api, queue, store, installationId, signal }) => {
+export const pushOperations = async (dependencies) => {
+  const { queue, store, signal } = dependencies;
   let batch = selectBatch(queue.listOperations());
   while (batch.length > 0 && !signal.aborted) {
-    const results = await sendBatch(api, installationId, batch);
+    const { results, checkpoint } = await sendBatch(dependencies, batch);
     const outcome = {
       removed: [],
       updated: [],
       changes: results.map(({ change }) => change).filter(Boolean),
+      checkpoint,
     };
     for (const [index, { status, error }] of results.entries()) {
       if (status === 'applied') {

@@ -1,6 +1,7 @@
 import { Mutex } from 'async-mutex';
 import { randomUUID } from 'expo-crypto';
-import { getServerRecord, setCursor, writeRecord } from '../database/records';
+import { getServerRecord, writeRecord } from '../database/records';
+import { insertTombstone, setCheckpoint, setCursor } from '../database/syncState';
 import { createEmitter } from '../emitter';
 import { INITIAL_RETRY_STATE } from './retryPolicy';
 
@@ -56,6 +57,10 @@ export const createRecordStore = ({ database, queue, getServerTime }) => {
   const storeChanges = async (changes, removedIds) => {
     for (const change of changes) {
       await rebuildRecord(change, { change, removedIds });
+      // An unassignment has no payload, and is not a deletion on the server.
+      if (change.op === 'delete' && change.payload?.serverUpdatedAt) {
+        await insertTombstone(database, change);
+      }
     }
   };
 
@@ -96,16 +101,17 @@ export const createRecordStore = ({ database, queue, getServerTime }) => {
         database.withTransactionAsync(() => rebuildRecords(queue.listOperations())),
       ),
 
-    applyPull: ({ changes, cursor }) =>
+    applyPull: ({ changes, cursor, checkpoint }) =>
       runWrite(changes, () =>
         database.withTransactionAsync(async () => {
           await storeChanges(changes);
           await setCursor(database, cursor);
+          await setCheckpoint(database, checkpoint);
         }),
       ),
 
     /** Stores the server's `changes`, rewrites `updated` operations, and drops `removed` ones. */
-    settleOperations: ({ removed = [], updated = [], changes = [] }) =>
+    settleOperations: ({ removed = [], updated = [], changes = [], checkpoint }) =>
       runWrite([...removed, ...updated], async () => {
         const removedIds = new Set(removed.map(({ id }) => id));
         await queue.storeOperations(updated);
@@ -116,6 +122,7 @@ export const createRecordStore = ({ database, queue, getServerTime }) => {
             [...removed, ...updated].filter(({ entityId }) => !changedIds.has(entityId)),
             removedIds,
           );
+          await setCheckpoint(database, checkpoint);
         });
         await queue.removeOperations(removed);
       }),

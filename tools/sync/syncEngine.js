@@ -5,6 +5,7 @@ import { UnreachableError } from '../api/errors';
 import { listUnsentFiles, summarizeUploads } from '../database/files';
 import { createEmitter } from '../emitter';
 import { coalesceCalls } from './coalesceCalls';
+import { queueLostChanges, ServerRestoredError } from './lostChanges';
 import { pullChanges } from './pull';
 import { pushOperations } from './push';
 import { hasFailed, INITIAL_RETRY_STATE } from './retryPolicy';
@@ -22,9 +23,22 @@ const INITIAL_STATUS = {
   error: null,
 };
 
+const exchangeRecords = async (dependencies) => {
+  try {
+    await pushOperations(dependencies);
+    await pullChanges(dependencies);
+  } catch (error) {
+    if (!(error instanceof ServerRestoredError)) {
+      throw error;
+    }
+    await queueLostChanges(dependencies, error.checkpoint);
+    await exchangeRecords(dependencies);
+  }
+};
+
 /** Runs two independent loops, records and files, so that a video never delays an email. */
-export const createSyncEngine = ({ clock, network, ...services }) => {
-  const { database, queue, store, files } = services;
+export const createSyncEngine = ({ network, ...services }) => {
+  const { clock, database, queue, store, files } = services;
   const controller = new AbortController();
   const emitter = createEmitter();
   let status = INITIAL_STATUS;
@@ -79,8 +93,7 @@ export const createSyncEngine = ({ clock, network, ...services }) => {
   const syncRecords = createLoop(async () => {
     await clock.synchronizeClock();
     updateStatus({ isOnline: true });
-    await pushOperations(dependencies);
-    await pullChanges(dependencies);
+    await exchangeRecords(dependencies);
     updateStatus({ lastSyncAt: Date.now(), error: null });
     if (!controller.signal.aborted) {
       await socket?.ensureOpen();
@@ -122,6 +135,17 @@ export const createSyncEngine = ({ clock, network, ...services }) => {
     getStatus: () => status,
     syncRecords,
     syncNow,
+
+    /** Like `syncRecords`, but rejects unless the push and the pull completed. */
+    syncRecordsOrThrow: async () => {
+      await syncRecords();
+      if (!status.isOnline) {
+        throw new UnreachableError('The API did not answer.');
+      }
+      if (status.error) {
+        throw status.error;
+      }
+    },
 
     start: () => {
       socket = createChangeSocket({ api: services.api, network, onChange: syncNow });

@@ -1,18 +1,21 @@
 import { UnreachableError } from '../api/errors';
 import { uploadFile } from '../api/uploadFile';
 import { getNextUpload } from '../database/files';
+import { getServerRecord } from '../database/records';
 import { MAX_RETRY_DELAY_MS, recordFailure } from './retryPolicy';
 
 // Sending the same bytes again cannot change these answers.
 const FINAL_ERROR_CODES = ['too_large', 'unreadable_file', 'not_found', 'forbidden', 'conflict'];
 
-const attemptUpload = async ({ api, fileSystem, files, interruptedIds, onProgress }, file) => {
+const attemptUpload = async (dependencies, file) => {
+  const { api, database, fileSystem, files, interruptedIds, onProgress } = dependencies;
   await files.setUploadState({ ...file, uploadState: 'uploading' });
   try {
     await uploadFile({
       api,
       fileSystem,
       file,
+      serverMd5: (await getServerRecord(database, file.entity, file.id))?.md5,
       onProgress: (fraction) => onProgress({ id: file.id, fraction }),
     });
   } catch (error) {

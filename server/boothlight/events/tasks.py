@@ -20,7 +20,7 @@ ACTIVE_STATUSES = ("scheduled", "live")
 def get_status_written_at(event: Event) -> datetime:
     if "status" not in event.field_updated_at:
         return event.created_at
-    microseconds, _device_id = event.field_updated_at["status"]
+    microseconds = event.field_updated_at["status"][0]
     return datetime.fromtimestamp(microseconds / 1_000_000, UTC)
 
 

@@ -19,10 +19,12 @@ from boothlight.core.errors import (
 )
 from boothlight.core.sync_entity import WriteContext
 from boothlight.sync.changes import build_change
+from boothlight.sync.checkpoints import advance_checkpoint, load_checkpoint
 from boothlight.sync.deletion import delete_row
 from boothlight.sync.models import AppliedOperation
+from boothlight.sync.recovery import apply_lost_change
 from boothlight.sync.registry import ENTITIES_BY_NAME
-from boothlight.sync.schemas import Change, OperationResult, PushRequest, SyncOp
+from boothlight.sync.schemas import Change, OperationResult, PushRequest, PushResponse, SyncOp
 from boothlight.sync.upsert import create_row, update_row
 
 
@@ -41,7 +43,9 @@ def write_operation(context: WriteContext, operation: SyncOp) -> SyncedRow | Non
     row: SyncedRow | None = context.session.get(entity.model, operation.entity_id)
     if row and row.account_id != context.caller.account_id:
         raise NotFoundError(f"entityId={operation.entity_id} does not exist.")
-    if operation.op == "delete":
+    if operation.lost_stamp:
+        row = apply_lost_change(context, entity, operation, row)
+    elif operation.op == "delete":
         delete_row(context, entity, row)
     elif row is None:
         row = create_row(context, entity, operation)
@@ -127,3 +131,14 @@ class PushBatch:
         except IntegrityError as error:
             message = f"entityId={operation.entity_id} repeats a value that must be unique."
             raise ConflictError(message, "duplicate_value") from error
+
+
+def push_operations(session: Session, caller: Caller, request: PushRequest) -> PushResponse:
+    checkpoint = load_checkpoint(session, caller)
+    if checkpoint < int(request.checkpoint):
+        return PushResponse(results=[], checkpoint=str(checkpoint))
+    results = PushBatch(session, caller, request).apply_all()
+    stamps = [int(result.change.payload["serverUpdatedAt"]) for result in results if result.change]
+    checkpoint = max([checkpoint, *stamps])
+    advance_checkpoint(session, caller, checkpoint)
+    return PushResponse(results=results, checkpoint=str(checkpoint))

@@ -4,12 +4,10 @@ from fastapi import APIRouter
 
 from boothlight.auth.dependencies import CurrentCaller
 from boothlight.core.clock import get_current_time
-from boothlight.core.database import DatabaseSession, open_transaction
+from boothlight.core.database import DatabaseSession
 from boothlight.core.schemas import CamelModel
-from boothlight.sync import pull
-from boothlight.sync.device_activity import record_device_sync
-from boothlight.sync.push import PushBatch
-from boothlight.sync.schemas import Cursor, PullResponse, PushRequest, PushResponse
+from boothlight.sync import pull, push
+from boothlight.sync.schemas import Cursor, PullResponse, PushRequest, PushResponse, Stamp
 
 router = APIRouter(tags=["sync"])
 
@@ -27,13 +25,11 @@ async def get_health() -> Health:
 def push_operations(
     body: PushRequest, caller: CurrentCaller, session: DatabaseSession
 ) -> PushResponse:
-    return PushResponse(results=PushBatch(session, caller, body).apply_all())
+    return push.push_operations(session, caller, body)
 
 
 @router.get("/sync/pull")
 def pull_changes(
-    caller: CurrentCaller, session: DatabaseSession, since: Cursor = "0"
+    caller: CurrentCaller, since: Cursor = "0", checkpoint: Stamp = "0"
 ) -> PullResponse:
-    with open_transaction() as write_session:
-        record_device_sync(write_session, caller)
-    return pull.pull_changes(session, caller, since)
+    return pull.pull_changes(caller, since, int(checkpoint))

@@ -33,6 +33,10 @@ class SyncOp(CamelModel):
     payload: dict[str, Any] = Field(default_factory=dict)
     created_at: Instant
     base_updated_at: Stamp | None = None
+    lost_stamp: Stamp | None = Field(
+        default=None,
+        description="After a restore: the serverUpdatedAt of the pulled change that this repeats.",
+    )
 
     @field_validator("payload")
     @classmethod
@@ -43,6 +47,7 @@ class SyncOp(CamelModel):
 
 class PushRequest(CamelModel):
     device_id: UUID
+    checkpoint: Stamp = "0"
     # A malformed operation is parsed as a dict, and is rejected without affecting the others.
     ops: list[Annotated[SyncOp | dict[str, Any], Field(union_mode="left_to_right")]] = Field(
         max_length=500
@@ -65,11 +70,18 @@ class OperationResult(CamelModel):
     change: Change | None = None
 
 
-class PushResponse(CamelModel):
+class SyncResponse(CamelModel):
+    checkpoint: str = Field(
+        description="The device sends it with its next request. If it is lower than the "
+        "request's, a restore has lost the changes after it, and the request had no effect."
+    )
+
+
+class PushResponse(SyncResponse):
     results: list[OperationResult]
 
 
-class PullResponse(CamelModel):
+class PullResponse(SyncResponse):
     changes: list[Change]
     cursor: str
     has_more: bool

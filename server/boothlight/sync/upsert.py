@@ -1,16 +1,18 @@
 from functools import cache
 from typing import Any
+from uuid import UUID
 
 from pydantic import ValidationError
 from pydantic.alias_generators import to_camel
 
 from boothlight.core.caller import Role
 from boothlight.core.change_tracking import SyncedRow
-from boothlight.core.clock import to_microseconds
+from boothlight.core.clock import get_current_time, to_microseconds
 from boothlight.core.column_values import to_column_values
 from boothlight.core.error_handlers import format_validation_errors
 from boothlight.core.errors import ForbiddenError, InvalidInputError
 from boothlight.core.sync_entity import RowT, SyncEntity, WriteContext
+from boothlight.sync.field_writes import FieldWrite, get_field_write
 from boothlight.sync.references import check_references
 from boothlight.sync.schemas import SyncOp
 
@@ -45,13 +47,14 @@ def parse_values(
 def write_newer_values(context: WriteContext, row: SyncedRow, values: dict[str, Any]) -> None:
     """The last write wins for each field. One device's writes keep their order at any clock."""
     written_at, device_id = to_microseconds(context.written_at), str(context.device_id)
-    field_times = dict(row.field_updated_at)
+    received_at = to_microseconds(get_current_time())
+    writes = {}
     for name, value in values.items():
-        previous_written_at, previous_device_id = field_times.get(name, (0, None))
-        if written_at >= previous_written_at or device_id == previous_device_id:
+        previous = get_field_write(row, name)
+        if written_at >= previous.written_at or device_id == previous.device_id:
             setattr(row, name, value)
-            field_times[name] = (max(written_at, previous_written_at), device_id)
-    row.field_updated_at = field_times
+            writes[name] = FieldWrite(max(written_at, previous.written_at), device_id, received_at)
+    row.field_updated_at = row.field_updated_at | writes
     row.updated_at = max(row.updated_at, context.written_at)
 
 
@@ -61,19 +64,27 @@ def check_write_access(context: WriteContext, entity: SyncEntity[RowT], row: Row
         raise ForbiddenError(f"role={caller.role} may not write {entity.name} id={row.id}.")
 
 
-def create_row(context: WriteContext, entity: SyncEntity[RowT], operation: SyncOp) -> RowT:
+def build_row(
+    context: WriteContext, entity: SyncEntity[RowT], row_id: UUID, payload: dict[str, Any]
+) -> RowT:
     if not entity.is_creatable:
         raise ForbiddenError(f"A device may not create entity={entity.name}.")
-    values = parse_values(entity, context.caller.role, operation.payload, None)
+    values = parse_values(entity, context.caller.role, payload, None)
     check_references(context, entity, values)
     row = entity.model(
-        id=operation.entity_id,
+        id=row_id,
         account_id=context.caller.account_id,
         created_at=context.written_at,
         updated_at=context.written_at,
+        field_updated_at={},
         **values,
     )
     check_write_access(context, entity, row)
+    return row
+
+
+def create_row(context: WriteContext, entity: SyncEntity[RowT], operation: SyncOp) -> RowT:
+    row = build_row(context, entity, operation.entity_id, operation.payload)
     context.session.add(row)
     return entity.finish_upsert(context, row, is_new=True)
 

@@ -2712,6 +2712,11 @@ export interface ProposalSendRequest {
 }
 /** PullResponse */
 export interface PullResponse {
+  /**
+   * Checkpoint
+   * The device sends it with its next request. If it is lower than the request's, a restore has lost the changes after it, and the request had no effect.
+   */
+  checkpoint: string;
   /** Changes */
   changes: Change[];
   /** Cursor */
@@ -2732,6 +2737,12 @@ export interface PushRequest {
    */
   deviceId: string;
   /**
+   * Checkpoint
+   * @default "0"
+   * @pattern ^[0-9]{1,18}$
+   */
+  checkpoint?: string;
+  /**
    * Ops
    * @maxItems 500
    */
@@ -2739,6 +2750,11 @@ export interface PushRequest {
 }
 /** PushResponse */
 export interface PushResponse {
+  /**
+   * Checkpoint
+   * The device sends it with its next request. If it is lower than the request's, a restore has lost the changes after it, and the request had no effect.
+   */
+  checkpoint: string;
   /** Results */
   results: OperationResult[];
 }
@@ -2836,6 +2852,11 @@ export interface SyncOp {
   createdAt: string;
   /** Baseupdatedat */
   baseUpdatedAt?: string | null;
+  /**
+   * Loststamp
+   * After a restore: the serverUpdatedAt of the pulled change that this repeats.
+   */
+  lostStamp?: string | null;
 }
 /** TokenPair */
 export interface TokenPair {
@@ -3383,6 +3404,12 @@ export declare class Api<
          * @pattern ^[0-9]{1,18}(\.[0-9a-f]{16})?$
          */
         since?: string;
+        /**
+         * Checkpoint
+         * @default "0"
+         * @pattern ^[0-9]{1,18}$
+         */
+        checkpoint?: string;
       },
       params?: RequestParams,
     ) => Promise<AxiosResponse<PullResponse>>;
