@@ -95,7 +95,7 @@ const downloadEveryFile = async ({ capture, asset }) =>
   (await downloadFiles({ ...capture, ...asset })).sort();
 
 describe('after the real server is restored from an earlier dump', () => {
-  let devices;
+  let devices = [];
   let ids;
   let recordsBefore;
   let recordsAfter;
@@ -135,9 +135,10 @@ describe('after the real server is restored from an earlier dump', () => {
     // The operator's event is still missing, and the stale tablet precedes the phone.
     devices = [newPhone, operatorTablet, tablet, phone];
     recordsAfter = await waitUntilSettled(devices);
-    devices.forEach(({ workspace }) => workspace.sync.stop());
     ids = { renamedEvent: oldEvent.eventId, deletedCaptures: [deletedOldId, deletedNewId] };
   });
+
+  afterAll(() => devices.forEach(({ workspace }) => workspace.sync.stop()));
 
   test('the server has every record again, and the edit made since', () => {
     const expected = omitReissuedFields(recordsBefore);

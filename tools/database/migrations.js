@@ -46,11 +46,11 @@ const MIGRATIONS = [
   CREATE INDEX files_unconfirmed ON files (id) WHERE is_unconfirmed;`,
 ];
 
-export const migrateDatabase = async (database) => {
+export const migrateDatabase = async (database, targetVersion = MIGRATIONS.length) => {
   // FULL makes a commit durable before its queued operation or draft is removed.
   await database.execAsync('PRAGMA journal_mode = WAL; PRAGMA synchronous = FULL;');
   const [{ user_version: appliedCount }] = await database.getAllAsync('PRAGMA user_version');
-  for (let index = appliedCount; index < MIGRATIONS.length; index += 1) {
+  for (let index = appliedCount; index < targetVersion; index += 1) {
     await database.withTransactionAsync(() =>
       database.execAsync(`${MIGRATIONS[index]} PRAGMA user_version = ${index + 1};`),
     );
