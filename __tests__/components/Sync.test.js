@@ -121,6 +121,27 @@ describe('a refused upload', () => {
   });
 });
 
+describe('an upload whose file is missing', () => {
+  const renderMissingFile = () =>
+    renderWithCaptures(({ services }) => services.fileSystem.contents.clear());
+
+  test('fails at once, with nothing to export', async () => {
+    await renderMissingFile();
+
+    expect(await screen.findByText('The file is no longer on this device.')).toBeVisible();
+    expect(screen.queryByRole('button', { name: 'Export' })).toBeNull();
+  });
+
+  test('can be discarded', async () => {
+    await renderMissingFile();
+
+    await pressButton('Discard');
+    await pressButton('Discard upload');
+
+    expect(await screen.findByText('Everything is synced')).toBeVisible();
+  });
+});
+
 test('discarding a rejected edit restores the server’s record', async () => {
   await renderArea('Sync', {
     records: { event: [event] },

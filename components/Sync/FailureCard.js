@@ -3,7 +3,7 @@ import { spacing } from '../../constants/theme';
 import { useIsOwner } from '../../tools/contexts/AccountContext';
 import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
-import { discardItem, isFileAtRisk, retryItem } from '../../tools/unsentWork/unsentItems';
+import { discardItem, isFileDiscarded, retryItem } from '../../tools/unsentWork/unsentItems';
 import ActionCard from '../Common/ActionCard';
 import AppText from '../Common/AppText';
 import CaptureListRow from '../Common/CaptureListRow';
@@ -21,6 +21,11 @@ const DISCARD_QUESTIONS = {
     message: 'It isn’t backed up. Check that the copy you exported opens before you delete it.',
     confirmLabel: 'Delete file',
   },
+  missingFile: {
+    title: 'Discard this upload?',
+    message: 'Its file is no longer on this device, so it can’t be backed up.',
+    confirmLabel: 'Discard upload',
+  },
   email: {
     title: 'Discard this email?',
     message: 'The guest won’t get it. Their photo stays in the event.',
@@ -28,13 +33,20 @@ const DISCARD_QUESTIONS = {
   },
 };
 
+const getDiscardType = (item) => {
+  if (!isFileDiscarded(item)) {
+    return item.type;
+  }
+  return item.file.isMissing ? 'missingFile' : 'upload';
+};
+
 const FailureCard = ({ item }) => {
   const workspace = useWorkspace();
   const isOwner = useIsOwner();
   const { confirmAction } = useFeedback();
   const { exportFile, isExported } = useFileExport(item.file);
-  const discardType = isFileAtRisk(item) ? 'upload' : item.type;
-  const canDiscard = { operation: true, upload: isExported, email: isOwner }[discardType];
+  const discardType = getDiscardType(item);
+  const canDiscard = { upload: isExported, email: isOwner }[discardType] ?? true;
 
   const [retryFailure, isRetrying] = useAction(() => retryItem(workspace, item));
   const [discardFailure] = useAction(async () => {
@@ -47,7 +59,11 @@ const FailureCard = ({ item }) => {
     <ActionCard
       actions={[
         { icon: 'refresh', title: 'Retry', isLoading: isRetrying, onPress: retryFailure },
-        item.file && { icon: 'share-outline', title: 'Export', onPress: exportFile },
+        item.file?.isMissing === false && {
+          icon: 'share-outline',
+          title: 'Export',
+          onPress: exportFile,
+        },
         canDiscard && { icon: 'trash-outline', title: 'Discard', onPress: discardFailure },
       ]}
     >

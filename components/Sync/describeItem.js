@@ -39,6 +39,7 @@ const SYNC_ERROR_MESSAGES = {
   mail_server_unavailable: 'The mail service didn’t answer after 10 tries.',
   content_deleted: 'The photo was deleted before the email went out.',
   server_restored: 'The server was restored from a backup, so this email may not have gone out.',
+  file_missing: 'The file is no longer on this device.',
   invalid_input: 'The server couldn’t accept one of the values in this change.',
   duplicate_value: 'A name or address in this change is already in use.',
   server_error: 'The server had a problem.',

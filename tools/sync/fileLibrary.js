@@ -19,9 +19,11 @@ const CACHED_ASSET_KINDS = ['logo', 'designImage', 'music'];
 // Each write runs the live queries again, so thousands of files are not removed one write each.
 const REMOVAL_BATCH_SIZE = 100;
 
+export const getUserDirectory = (userId) => `users/${userId}`;
+
 /** The files of one user's captures and assets. Paths are relative to the document directory. */
 export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
-  const rootDirectory = `users/${userId}`;
+  const rootDirectory = getUserDirectory(userId);
 
   const registerFile = async ({
     uploadState = 'local',
@@ -58,6 +60,12 @@ export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
     return fileSystem.resolveUri(localPath);
   };
 
+  const isFileMissing = async ({ localPath }) => {
+    const segments = localPath.split('/');
+    const names = await fileSystem.listDirectory(segments.slice(0, -1).join('/'));
+    return !names.includes(segments.at(-1));
+  };
+
   const deleteFileRows = (files) =>
     database.withTransactionAsync(async () => {
       for (const { id } of files) {
@@ -79,6 +87,7 @@ export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
     rootDirectory,
     registerFile,
     ensureLocalFile,
+    isFileMissing,
 
     /** Returns a displayable URI for a capture or asset record, or null. */
     getUri: (record) =>
@@ -111,7 +120,7 @@ export const createFileLibrary = ({ database, fileSystem, store, userId }) => {
     /** Of the files with `ids`, removes those that are uploaded. Resolves to their byte count. */
     removeUploadedFiles: async (ids) => removeFiles(await listUploadedFiles(database, ids)),
 
-    /** Removes an unsent `file`. Call it only after the user has exported a copy. */
-    removeExportedFile: (file) => removeFiles([file]),
+    /** Removes an unsent `file`. Call it only if it is missing, or the user has exported a copy. */
+    removeUnsentFile: (file) => removeFiles([file]),
   };
 };

@@ -4,8 +4,17 @@ import { getNextUpload } from '../database/files';
 import { getServerRecord } from '../database/records';
 import { MAX_RETRY_DELAY_MS, recordFailure } from './retryPolicy';
 
+const MISSING_FILE_ERROR = { code: 'file_missing', message: 'The local file is missing.' };
+
 // Sending the same bytes again cannot change these answers.
-const FINAL_ERROR_CODES = ['too_large', 'unreadable_file', 'not_found', 'forbidden', 'conflict'];
+const FINAL_ERROR_CODES = [
+  'too_large',
+  'unreadable_file',
+  'not_found',
+  'forbidden',
+  'conflict',
+  MISSING_FILE_ERROR.code,
+];
 
 const attemptUpload = async (dependencies, file) => {
   const { api, database, fileSystem, files, interruptedIds, onProgress } = dependencies;
@@ -25,9 +34,10 @@ const attemptUpload = async (dependencies, file) => {
       await files.setUploadState({ ...file, uploadState: 'local' });
       throw error;
     }
-    const isFinal = FINAL_ERROR_CODES.includes(error.code);
+    const failure = (await files.isFileMissing(file)) ? MISSING_FILE_ERROR : error;
+    const isFinal = FINAL_ERROR_CODES.includes(failure.code);
     await files.setUploadState({
-      ...recordFailure(file, error, { isFinal }),
+      ...recordFailure(file, failure, { isFinal }),
       uploadState: 'failed',
     });
     return;

@@ -7,9 +7,9 @@ export const FAILED_EMAILS = { where: { status: 'failed', channel: 'email' } };
 
 /**
  * An item is `{id, type, entity, entityId, error, file, record, event, capture}`, and its `type`
- * is "operation", "upload" or "email". `file` is set while the only copy is on this device.
+ * is "operation", "upload" or "email". `file` is set until it is uploaded, and has `isMissing`.
  */
-const loadItem = async (database, item) => {
+const loadItem = async ({ database, files }, item) => {
   const { entity, entityId } = item;
   const file = await getUnsentFile(database, entityId);
   const record =
@@ -18,15 +18,15 @@ const loadItem = async (database, item) => {
   const captureId = entity === 'capture' ? entityId : record?.captureId;
   return {
     ...item,
-    file,
+    file: file && { ...file, isMissing: await files.isFileMissing(file) },
     record,
     event: await getRecord(database, 'event', record?.eventId ?? file?.eventId),
     capture: await getRecord(database, 'capture', captureId),
   };
 };
 
-const loadPage = async (database, items, limit) => ({
-  items: await Promise.all(items.slice(0, limit).map((item) => loadItem(database, item))),
+const loadPage = async (workspace, items, limit) => ({
+  items: await Promise.all(items.slice(0, limit).map((item) => loadItem(workspace, item))),
   hasMore: items.length > limit,
 });
 
@@ -57,7 +57,8 @@ const toEmailItem = ({ id, error }) => ({
 });
 
 /** `failures` and `uploads` are `{items, hasMore}`, with at most `limit` items each. */
-export const loadUnsentWork = async ({ database, queue }, limit) => {
+export const loadUnsentWork = async (workspace, limit) => {
+  const { database, queue } = workspace;
   const [failedOperations, pendingOperations] = partition(queue.listOperations(), hasFailed);
   const failedEmails = await listRecords(database, 'share', { ...FAILED_EMAILS, limit: limit + 1 });
   const failures = [
@@ -67,8 +68,8 @@ export const loadUnsentWork = async ({ database, queue }, limit) => {
   ];
   const uploads = (await listPendingFiles(database, limit + 1)).map(toUploadItem);
   return {
-    failures: await loadPage(database, failures, limit),
-    uploads: await loadPage(database, uploads, limit),
+    failures: await loadPage(workspace, failures, limit),
+    uploads: await loadPage(workspace, uploads, limit),
     pendingOperations,
   };
 };
@@ -92,8 +93,8 @@ export const retryAllItems = async ({ api, database, sync }) => {
   await Promise.all([sync.retryFailed(), retryEmails()]);
 };
 
-/** Returns whether `discardItem` would delete the only copy of a file. */
-export const isFileAtRisk = ({ file, type, isCreation }) =>
+/** Returns whether `discardItem` would also remove the item's file. */
+export const isFileDiscarded = ({ file, type, isCreation }) =>
   Boolean(file && (type === 'upload' || isCreation));
 
 export const discardItem = async ({ files, queue, store }, item) => {
@@ -101,8 +102,8 @@ export const discardItem = async ({ files, queue, store }, item) => {
     await store.deleteRecord('share', item.id);
     return;
   }
-  if (isFileAtRisk(item)) {
-    await files.removeExportedFile(item.file);
+  if (isFileDiscarded(item)) {
+    await files.removeUnsentFile(item.file);
   }
   // The later edits of a record cannot apply without its creation.
   const removed = queue
