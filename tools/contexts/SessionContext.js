@@ -4,8 +4,9 @@ import { createContext, useContext, useEffect, useMemo, useReducer } from 'react
 import { createApiClient } from '../api/client';
 import { createTokenStore } from '../api/tokenStore';
 import { createAuthenticator } from '../session/authenticator';
-import { eraseWorkspace } from '../session/eraseWorkspace';
 import { INITIAL_SESSION, sessionReducer } from '../session/sessionReducer';
+import { eraseDeletedWorkspaces, eraseWorkspace } from '../session/workspaceErasure';
+import { coalesceCalls } from '../sync/coalesceCalls';
 import { useServices } from './ServicesContext';
 
 const SessionContext = createContext(null);
@@ -19,7 +20,8 @@ const describeDevice = () => {
 };
 
 export const SessionProvider = ({ children }) => {
-  const { apiUrl, httpAdapter, secureStore } = useServices();
+  const services = useServices();
+  const { apiUrl, httpAdapter, secureStore } = services;
   const [session, dispatch] = useReducer(sessionReducer, INITIAL_SESSION);
 
   const { api, authenticator } = useMemo(() => {
@@ -49,6 +51,21 @@ export const SessionProvider = ({ children }) => {
       }
     });
   }, [authenticator]);
+
+  const signedInUserId = session.profile?.user.id;
+  useEffect(() => {
+    if (session.isRestoring) {
+      return undefined;
+    }
+    const eraseWorkspaces = coalesceCalls(() =>
+      // After a failure, the next network change or launch asks again.
+      eraseDeletedWorkspaces({ api, services, keyValueStore: AsyncStorage, signedInUserId }).catch(
+        () => {},
+      ),
+    );
+    eraseWorkspaces();
+    return services.network.subscribe(eraseWorkspaces);
+  }, [api, services, session.isRestoring, signedInUserId]);
 
   const value = useMemo(() => {
     const startSession = async (authenticate, credentials) => {

@@ -1,5 +1,4 @@
 import { createCaptureDrafts } from '../booth/captureDrafts';
-import { migrateDatabase } from '../database/migrations';
 import { getRecord, writeRecord } from '../database/records';
 import { openDeviceSettings } from '../deviceSettings';
 import { createFileLibrary } from '../sync/fileLibrary';
@@ -7,13 +6,14 @@ import { openOperationQueue } from '../sync/operationQueue';
 import { createRecordStore } from '../sync/recordStore';
 import { createServerClock } from '../sync/serverClock';
 import { createSyncEngine } from '../sync/syncEngine';
+import { openUserDatabase, registerWorkspace } from './storedWorkspaces';
 
 /** Opens one user's storage and recovers interrupted work. The caller starts `sync`. */
 export const openWorkspace = async ({ services, keyValueStore, api, profile, installationId }) => {
   const { fileSystem, network } = services;
   const { account, user } = profile;
-  const database = await services.database.openDatabase(`boothlight-${user.id}.db`);
-  await migrateDatabase(database);
+  await registerWorkspace(keyValueStore, profile);
+  const database = await openUserDatabase(services, user.id);
   if (!(await getRecord(database, 'account', account.id))) {
     await writeRecord(database, {
       entity: 'account',

@@ -17,6 +17,7 @@ from boothlight.core.storage import resolve_media_path
 from boothlight.core.uploaded_row import UploadedRow
 from boothlight.emails.models import OutgoingEmail
 from boothlight.erasure.guest_links import record_purged_links
+from boothlight.erasure.models import PurgedAccount
 from boothlight.erasure.service import PURGE_DELAY
 from boothlight.shares.models import Share
 
@@ -56,6 +57,7 @@ def purge_accounts() -> None:
         if remove_directory(str(account_id)):
             with open_transaction() as session:
                 record_purged_links(session, account_id)
+                session.merge(PurgedAccount(id=account_id))
                 # Every table with the account's data cascades from `accounts`.
                 session.execute(delete(Account).where(Account.id == account_id))
 

@@ -7,6 +7,7 @@ from tests.support.example_account import call_route
 from tests.support.openapi import ROUTES
 
 PUBLIC_ROUTE_NAMES = {
+    "get_account_status",
     "get_health",
     "refresh_session",
     "register_owner",

@@ -46,12 +46,12 @@ def deleted_account_id(owner, operator, capture):
     return owner.account_id
 
 
-def test_only_link_hashes_outlive_an_account():
+def test_only_its_id_and_link_hashes_outlive_an_account():
     tables = [table for table in Base.metadata.tables.values() if not cascades_from_accounts(table)]
 
     column_names = [str(column) for table in tables for column in table.columns]
 
-    assert column_names == ["purged_guest_links.token_hash"]
+    assert sorted(column_names) == ["purged_accounts.id", "purged_guest_links.token_hash"]
 
 
 def test_guest_link_of_a_purged_account_says_removed(client, capture, deleted_account_id):

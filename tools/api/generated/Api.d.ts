@@ -2447,6 +2447,11 @@ export interface AccountDeletion {
    */
   password: string;
 }
+/** AccountStatus */
+export interface AccountStatus {
+  /** Isdeleted */
+  isDeleted: boolean;
+}
 /** BoothReport */
 export interface BoothReport {
   /**
@@ -3362,18 +3367,19 @@ export declare class Api<
       params?: RequestParams,
     ) => Promise<AxiosResponse<ShareDelivery>>;
   };
-  health: {
+  sync: {
     /**
-     * No description
+     * @description It needs no token, because a deletion ends every session. An unknown account is not deleted: the server may have been restored from an older backup.
      *
      * @tags sync
-     * @name GetHealth
-     * @summary Get Health
-     * @request GET:/health
+     * @name GetAccountStatus
+     * @summary Get Account Status
+     * @request GET:/sync/accounts/{account_id}
      */
-    getHealth: (params?: RequestParams) => Promise<AxiosResponse<Health>>;
-  };
-  sync: {
+    getAccountStatus: (
+      accountId: string,
+      params?: RequestParams,
+    ) => Promise<AxiosResponse<AccountStatus>>;
     /**
      * No description
      *
@@ -3413,5 +3419,16 @@ export declare class Api<
       },
       params?: RequestParams,
     ) => Promise<AxiosResponse<PullResponse>>;
+  };
+  health: {
+    /**
+     * No description
+     *
+     * @tags sync
+     * @name GetHealth
+     * @summary Get Health
+     * @request GET:/health
+     */
+    getHealth: (params?: RequestParams) => Promise<AxiosResponse<Health>>;
   };
 }

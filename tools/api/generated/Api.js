@@ -639,24 +639,22 @@ export class Api extends HttpClient {
         ...params,
       }),
   };
-  health = {
+  sync = {
     /**
-     * No description
+     * @description It needs no token, because a deletion ends every session. An unknown account is not deleted: the server may have been restored from an older backup.
      *
      * @tags sync
-     * @name GetHealth
-     * @summary Get Health
-     * @request GET:/health
+     * @name GetAccountStatus
+     * @summary Get Account Status
+     * @request GET:/sync/accounts/{account_id}
      */
-    getHealth: (params = {}) =>
+    getAccountStatus: (accountId, params = {}) =>
       this.request({
-        path: `/health`,
+        path: `/sync/accounts/${accountId}`,
         method: "GET",
         format: "json",
         ...params,
       }),
-  };
-  sync = {
     /**
      * No description
      *
@@ -691,6 +689,23 @@ export class Api extends HttpClient {
         method: "GET",
         query: query,
         secure: true,
+        format: "json",
+        ...params,
+      }),
+  };
+  health = {
+    /**
+     * No description
+     *
+     * @tags sync
+     * @name GetHealth
+     * @summary Get Health
+     * @request GET:/health
+     */
+    getHealth: (params = {}) =>
+      this.request({
+        path: `/health`,
+        method: "GET",
         format: "json",
         ...params,
       }),
