@@ -5,6 +5,7 @@ const ERROR_MESSAGES = {
   job_aborted: 'The printer stopped this print',
   job_expired: 'It waited too long for the printer',
   image_missing: 'There is no picture to print',
+  image_not_downloaded: 'The picture couldn’t be downloaded. Check the connection',
   image_not_uploaded: 'The picture hasn’t arrived from the booth yet',
   printer_busy: 'The printer is busy',
 };

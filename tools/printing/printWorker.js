@@ -39,7 +39,10 @@ export const createPrintWorker = ({ workspace, connection }) => {
     if (!files.getUri(image.record)) {
       return { status: 'failed', error: 'image_not_uploaded' };
     }
-    const imageUri = await files.ensureLocalFile(image.entity, image.record);
+    const imageUri = await files.ensureLocalFile(image.entity, image.record).catch(() => null);
+    if (!imageUri) {
+      return { status: 'failed', error: 'image_not_downloaded' };
+    }
     return connection.printSheet(await loadImageSheet(fileSystem, imageUri), {
       copies: job.copies,
       signal: job.controller.signal,

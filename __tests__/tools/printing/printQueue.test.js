@@ -1,3 +1,4 @@
+import { buildCapture } from '../../../test/factories';
 import { launchPrintingDevice } from '../../../test/printingDevice';
 import { selectPrinter, updatePrinter } from '../../../tools/printing/printerSettings';
 
@@ -94,6 +95,20 @@ describe('a job', () => {
     expect(await app.listJobs()).toMatchObject([
       { status: 'failed', error: 'Out of memory' },
       { status: 'done' },
+    ]);
+  });
+
+  test('fails with a known code when another device’s picture cannot be downloaded', async () => {
+    const app = await launchPrintingDevice();
+    const capture = buildCapture(app.event, { remoteUrl: 'http://api.test/photo' });
+    await app.store.createRecord('capture', capture, { id: capture.id });
+    app.device.server.setFault('offline');
+
+    await app.printQueue.addReprint({ event: app.event, captureId: capture.id });
+    await advanceSeconds(1);
+
+    expect(await app.listJobs()).toMatchObject([
+      { status: 'failed', error: 'image_not_downloaded' },
     ]);
   });
 
