@@ -57,11 +57,13 @@ export const useRecordCount = (entity, query) =>
 
 /** Like `useRecords`, with `loadMore` for a list's `onEndReached`. */
 export const usePagedRecords = (entity, query) => {
-  const [limit, setLimit] = useState(PAGE_SIZE);
+  const [loaded, setLoaded] = useState(null);
+  // A new search or filter starts again from one page.
+  const limit = loaded && isEqual(loaded.query, query) ? loaded.limit : PAGE_SIZE;
   const result = useRecords(entity, { ...query, limit });
   return {
     ...result,
-    loadMore: () => result.data?.length === limit && setLimit(limit + PAGE_SIZE),
+    loadMore: () => result.data?.length === limit && setLoaded({ query, limit: limit + PAGE_SIZE }),
   };
 };
 
