@@ -145,7 +145,7 @@ export const exportCompositions = async (dependencies) => {
   const { database, signal } = dependencies;
   const events = await listExportedEvents(database);
   const assets = await listRecords(database, 'asset', {
-    where: { kind: 'composition' },
+    where: { kind: 'composition', eventId: events.map(({ id }) => id) },
     orderBy: 'kind',
   });
   const assetsByEventId = groupBy(assets, 'eventId');
