@@ -2,7 +2,6 @@
 
 from datetime import UTC, datetime, timedelta
 
-from hypothesis import event
 from hypothesis import strategies as st
 from hypothesis.stateful import (
     RuleBasedStateMachine,
@@ -20,7 +19,9 @@ from tests.support.example_operations import build_creation_payload, draw_payloa
 user_names = st.sampled_from(
     [*["owner", "owner's second device", "operator"] * 2, "unassigned operator", "other owner"]
 )
-clock_offsets = st.sampled_from([0, -60, -400 * 86400, 3600]).map(lambda s: timedelta(seconds=s))
+clock_offsets = st.sampled_from(
+    [timedelta(0), timedelta(minutes=-1), timedelta(days=-400), timedelta(hours=1)]
+)
 
 
 def index_changes(changes):
@@ -62,7 +63,6 @@ class SyncMachine(RuleBasedStateMachine):
         operation["createdAt"] = (datetime.now(UTC) + clock_offset).isoformat()
         user = self.business.users[user_name]
         (result,) = user.push_operations(operation)
-        event("status", result["status"])
         changes = self.pull_changes()
         if result["status"] == "applied":
             self.applied_operations.append((user, operation))

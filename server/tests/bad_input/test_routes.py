@@ -8,7 +8,13 @@ from hypothesis import event, example, given
 from hypothesis import strategies as st
 
 from dev.payments.fake_gateway import SIGNATURE_HEADER
-from tests.support.bad_values import bad_texts, draw_corruption
+from tests.support.bad_values import (
+    EDGE_VALUES,
+    bad_texts,
+    draw_corruption,
+    list_paths,
+    replace_value,
+)
 from tests.support.example_counts import scale_example_count
 from tests.support.example_requests import (
     ALL_ROUTES,
@@ -102,6 +108,30 @@ def test_generated_bodies_cause_no_server_error(
         assert_no_server_error(replace(request, body=body).send_as(business.users[caller_name]))
 
     assert_changes_are_usable()
+
+
+@pytest.mark.parametrize("route_key", PARAMETER_ROUTE_KEYS)
+def test_nul_in_each_parameter_causes_no_server_error(business, route_key):
+    business.reset_state()
+    request = build_example_request(business, route_key)
+
+    for name in get_parameter_schema(route_key)["properties"]:
+        parameters = request.parameters | {name: EDGE_VALUES["NUL"]}
+        response = replace(request, parameters=parameters).send_as(business.owner)
+
+        assert response.status_code < 500, name
+
+
+@pytest.mark.parametrize("value_name", ["NUL", "lone surrogate"])
+@pytest.mark.parametrize("route_key", BODY_ROUTE_KEYS)
+def test_unstorable_text_in_each_field_causes_no_server_error(business, route_key, value_name):
+    request = build_example_request(business, route_key)
+
+    for path in list_paths(request.body):
+        business.reset_state()
+        body = replace_value(request.body, path, EDGE_VALUES[value_name])
+
+        assert replace(request, body=body).send_as(business.owner).status_code < 500, path
 
 
 @scale_example_count(10)

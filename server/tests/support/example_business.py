@@ -32,7 +32,7 @@ class ExampleBusiness:
         }
         # Entity name to the id of its example record, and to that record.
         self.ids = create_every_record(self.owner)
-        self.link_records()
+        self.complete_records()
         records_by_id = {
             change["entityId"]: change["payload"] for change in self.owner.pull_changes()["changes"]
         }
@@ -44,8 +44,8 @@ class ExampleBusiness:
         self.cursor, self.initial_changes = page["cursor"], page["changes"]
         self.snapshot.save_rows()
 
-    def link_records(self):
-        """Set the optional references, so that the pages and the operator's pull have them."""
+    def complete_records(self):
+        """Fill in the optional fields that the pages and the operator's pull depend on."""
         self.composition = create_composition(self.owner)
         event_fields = {
             "designId": self.ids["design"],
@@ -55,6 +55,11 @@ class ExampleBusiness:
             "singlePhotoComposition": self.composition,
         }
         self.owner.upsert_record("event", self.ids["event"], event_fields)
+        questions = [
+            {"id": generate_id(), "text": "How was it?", "type": question_type}
+            for question_type in ("rating", "text")
+        ]
+        self.owner.upsert_record("survey", self.ids["survey"], {"questions": questions})
         portfolio_fields = {"featuredCaptureIds": [self.ids["capture"]]}
         self.owner.upsert_record("portfolio", self.ids["portfolio"], portfolio_fields)
         set_published(self.owner, True)

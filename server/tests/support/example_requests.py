@@ -135,7 +135,7 @@ def build_body(business, route_name):
     device = {"installationId": generate_id(), "label": "Booth", "kind": "tablet"}
     credentials = {"email": owner.email, "password": PASSWORD, "device": device}
     operation = build_operation("event", generate_id(), {"name": "Gala"}, baseUpdatedAt="1")
-    question_id = business.records["survey"]["questions"][0]["id"]
+    answers = {question["id"]: "5" for question in business.records["survey"]["questions"]}
     checksum = {"md5": hashlib.md5(PHOTO).hexdigest()}
     bodies = build_route_bodies(business.ids) | {
         "accept_proposal": {"name": "Priya"},
@@ -153,7 +153,7 @@ def build_body(business, route_name):
         "register_owner": credentials | {"name": "Maya", "email": "new.owner@example.com"},
         "render_capture": {"composition": business.composition},
         "request_password_reset": {"email": owner.email},
-        "save_virtual_answers": {"answers": {question_id: "5"}},
+        "save_virtual_answers": {"answers": answers},
         "save_virtual_photo": {"joinsGallery": True},
         "sign_in": credentials,
         "sign_out": {"refreshToken": owner.tokens["refreshToken"]},
