@@ -38,9 +38,19 @@ def parse_operation(item: SyncOp | dict[str, Any]) -> SyncOp:
     return operation
 
 
-def write_operation(context: WriteContext, operation: SyncOp) -> SyncedRow | None:
+def list_new_ids(session: Session, operations: list[SyncOp]) -> set[UUID]:
+    """Return the entity ids that have no row, with one query for each entity."""
+    new_ids = {operation.entity_id for operation in operations}
+    for name in {operation.entity for operation in operations} & ENTITIES_BY_NAME.keys():
+        model = ENTITIES_BY_NAME[name].model
+        new_ids -= set(session.scalars(select(model.id).where(model.id.in_(new_ids))))
+    return new_ids
+
+
+def write_operation(
+    context: WriteContext, operation: SyncOp, row: SyncedRow | None
+) -> SyncedRow | None:
     entity = ENTITIES_BY_NAME[operation.entity]
-    row: SyncedRow | None = context.session.get(entity.model, operation.entity_id)
     if row and row.account_id != context.caller.account_id:
         raise NotFoundError(f"entityId={operation.entity_id} does not exist.")
     if operation.lost_stamp:
@@ -61,6 +71,9 @@ class PushBatch:
         self.session = session
         self.caller = caller
         self.request = request
+        self.operations = [item for item in request.ops if isinstance(item, SyncOp)]
+        # Records that have no row, until their first operation.
+        self.new_ids: set[UUID] = set()
         # Operation id to the id of the row that its result carries.
         self.result_ids: dict[UUID, UUID] = {}
         # Records with a `retry` result: their later operations wait, to preserve the order.
@@ -71,6 +84,7 @@ class PushBatch:
         lock_account(self.session, account_id)
         stored_result_ids = self.load_result_ids()
         self.result_ids = dict(stored_result_ids)
+        self.new_ids = list_new_ids(self.session, self.operations)
         results = [self.answer_item(item) for item in self.request.ops]
         self.session.add_all(
             AppliedOperation(account_id=account_id, id=operation_id, result_entity_id=result_id)
@@ -80,7 +94,7 @@ class PushBatch:
         return results
 
     def load_result_ids(self) -> dict[UUID, UUID]:
-        operation_ids = [item.id for item in self.request.ops if isinstance(item, SyncOp)]
+        operation_ids = [operation.id for operation in self.operations]
         query = select(AppliedOperation).where(
             AppliedOperation.account_id == self.caller.account_id,
             AppliedOperation.id.in_(operation_ids),
@@ -110,6 +124,12 @@ class PushBatch:
             row = self.session.scalar(query.where(entity.model.id == self.result_ids[operation.id]))
         return build_change(entity, row, self.caller) if row else None
 
+    def load_row(self, operation: SyncOp) -> SyncedRow | None:
+        if operation.entity_id in self.new_ids:
+            self.new_ids.remove(operation.entity_id)
+            return None
+        return self.session.get(ENTITIES_BY_NAME[operation.entity].model, operation.entity_id)
+
     def apply_in_savepoint(self, operation: SyncOp) -> SyncedRow | None:
         if operation.entity_id in self.deferred_entity_ids:
             raise MissingParentError(f"entityId={operation.entity_id} has a deferred operation.")
@@ -122,7 +142,7 @@ class PushBatch:
         )
         try:
             with self.session.begin_nested(), self.session.no_autoflush:
-                return write_operation(context, operation)
+                return write_operation(context, operation, self.load_row(operation))
         except MissingParentError:
             self.deferred_entity_ids.add(operation.entity_id)
             raise

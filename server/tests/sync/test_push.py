@@ -1,7 +1,9 @@
 from datetime import UTC, datetime, timedelta
 
 import pytest
+from sqlalchemy.event import listen, remove
 
+from boothlight.core.database import get_engine
 from tests.support.api_user import ApiUser, build_operation, generate_id
 
 
@@ -137,6 +139,35 @@ def test_deleting_an_event_deletes_its_captures(owner, event):
     owner.delete_record("event", event["id"])
 
     assert owner.list_records("capture") == []
+
+
+def count_selects(owner, record_count):
+    statements = []
+
+    def record_statement(_connection, _cursor, statement, *_arguments):
+        statements.append(statement)
+
+    listen(get_engine(), "before_cursor_execute", record_statement)
+    owner.push_operations(
+        *(build_operation("event", generate_id(), {"name": "Gala"}) for _ in range(record_count))
+    )
+    remove(get_engine(), "before_cursor_execute", record_statement)
+    return sum(statement.startswith("SELECT") for statement in statements)
+
+
+def test_new_records_need_no_query_each(owner):
+    assert count_selects(owner, 20) == count_selects(owner, 1)
+
+
+def test_record_is_created_and_edited_in_one_push(owner):
+    event_id = generate_id()
+
+    results = owner.push_operations(
+        build_operation("event", event_id, {"name": "Gala"}),
+        build_operation("event", event_id, {"name": "Prom"}),
+    )
+
+    assert results[1]["change"]["payload"]["name"] == "Prom"
 
 
 def test_push_of_501_operations_names_the_limit(owner):
