@@ -53,40 +53,48 @@ const Sync = ({ navigation }) => {
     >
       <OfflineBanner />
       {summary.error && <Banner tone="danger" message={describeSyncError(summary.error)} />}
+      <SyncSummary summary={summary} />
       <QueryResult query={workQuery}>
-        {({ failures, uploads, pendingOperations }) => (
-          <Columns
-            first={
-              <>
-                <SyncSummary summary={summary} />
-                {failures.items.length > 0 && (
-                  <Section overline="Needs attention">
-                    {failures.items.map((item) => (
-                      <FailureCard key={item.id} item={item} />
-                    ))}
-                    {failures.hasMore && showMoreButton}
-                  </Section>
-                )}
-                {pendingOperations.length > 0 && <PendingChanges operations={pendingOperations} />}
-              </>
-            }
-            second={
-              <>
-                {uploads.items.length > 0 && (
-                  <UploadList items={uploads.items} upload={summary.upload} />
-                )}
-                {uploads.hasMore && showMoreButton}
-                {pendingCount === 0 && (
-                  <EmptyState
-                    icon="file-tray-outline"
-                    title={failedCount > 0 ? 'Nothing else is queued' : 'Nothing is queued'}
-                    message="Photos, emails and edits are saved on this device first, and wait here until they’re sent."
-                  />
-                )}
-              </>
-            }
-          />
-        )}
+        {({ failures, uploads, pendingOperations }) => {
+          const hasChanges = failures.items.length + pendingOperations.length > 0;
+          return (
+            <Columns
+              isStacked={!hasChanges}
+              first={
+                hasChanges && (
+                  <>
+                    {failures.items.length > 0 && (
+                      <Section overline="Needs attention">
+                        {failures.items.map((item) => (
+                          <FailureCard key={item.id} item={item} />
+                        ))}
+                        {failures.hasMore && showMoreButton}
+                      </Section>
+                    )}
+                    {pendingOperations.length > 0 && (
+                      <PendingChanges operations={pendingOperations} />
+                    )}
+                  </>
+                )
+              }
+              second={
+                <>
+                  {uploads.items.length > 0 && (
+                    <UploadList items={uploads.items} upload={summary.upload} />
+                  )}
+                  {uploads.hasMore && showMoreButton}
+                  {pendingCount === 0 && (
+                    <EmptyState
+                      icon="file-tray-outline"
+                      title={failedCount > 0 ? 'Nothing else is queued' : 'Nothing is queued'}
+                      message="Photos, emails and edits are saved on this device first, and wait here until they’re sent."
+                    />
+                  )}
+                </>
+              }
+            />
+          );
+        }}
       </QueryResult>
     </Screen>
   );

@@ -56,7 +56,7 @@ export const describeEntity = (entity) => ENTITY_DESCRIPTIONS[entity] ?? OTHER_E
 const getItemTitle = ({ type, entity, record }) => {
   const { name } = describeEntity(entity);
   if (type === 'email') {
-    return `Email to ${record?.recipient ?? 'a guest'}`;
+    return record?.recipient ?? 'A guest';
   }
   if (entity === 'capture' || entity === 'asset') {
     return CAPTURE_MODES[record?.mode]?.label ?? ASSET_NAMES[record?.kind] ?? name;
@@ -72,7 +72,8 @@ export const describeItem = (item) => ({
   title: getItemTitle(item),
   subtitle: joinDetails(
     item.type === 'operation' && (item.op === 'delete' ? 'Not deleted' : 'Saved only here'),
-    item.event?.name,
+    item.type === 'email' && 'Email',
     item.file && formatByteSize(item.file.byteSize),
+    item.event?.name,
   ),
 });

@@ -37,13 +37,13 @@ const getRank = ({ entity, payload }) =>
 
 const orderChanges = (changes) => {
   const [deletions, upserts] = partition(sortBy(changes, getRank), { op: 'delete' });
-  const [setUp, boothData] = partition(
+  const [configuration, boothData] = partition(
     upserts,
     (change) => getRank(change) < ENTITY_ORDER.indexOf('boothSession'),
   );
   // An event and its assets refer to each other, so the event is sent before and after them.
-  const events = setUp.filter(({ entity }) => entity === 'event');
-  return [...deletions.reverse(), ...setUp, ...events, ...boothData];
+  const events = configuration.filter(({ entity }) => entity === 'event');
+  return [...deletions.reverse(), ...configuration, ...events, ...boothData];
 };
 
 /** Queues the changes after `checkpoint` ahead of the unsent ones, and their files with them. */

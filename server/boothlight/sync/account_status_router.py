@@ -21,5 +21,5 @@ def get_account_status(account_id: UUID, session: DatabaseSession) -> AccountSta
     An unknown account is not deleted: the server may have been restored from an older backup.
     """
     account = session.get(Account, account_id)
-    evidence = account.deleted_at if account else session.get(PurgedAccount, account_id)
-    return AccountStatus(is_deleted=evidence is not None)
+    deletion = account.deleted_at if account else session.get(PurgedAccount, account_id)
+    return AccountStatus(is_deleted=deletion is not None)

@@ -66,7 +66,9 @@ def select_payload(
             continue
         value = record[key]
         if name in entity.references and isinstance(value, list):
-            value = [id_ for id_ in value if not has_missing_reference(context, entity, name, id_)]
+            value = [
+                item for item in value if not has_missing_reference(context, entity, name, item)
+            ]
         if name in entity.parents or not has_missing_reference(context, entity, name, value):
             payload[key] = value
     return payload

@@ -7,6 +7,8 @@ from boothlight.core.clock import get_current_time, to_microseconds
 from boothlight.core.database import open_transaction
 from boothlight.sync.models import SyncCheckpoint
 from tests.support.api_user import build_operation, generate_id
+from tests.support.example_account import create_every_record
+from tests.support.proposals import create_sent_proposal
 
 
 def generate_stamp():
@@ -34,6 +36,18 @@ def rewind_checkpoint(user):
 @pytest.fixture
 def event(owner):
     return owner.create_event()
+
+
+def test_record_of_every_entity_is_accepted_again(owner):
+    create_every_record(owner)
+
+    results = [
+        resend(owner, change["entity"], build_lost(**change["payload"]))
+        for change in owner.pull_changes()["changes"]
+        if change["op"] == "upsert"
+    ]
+
+    assert [result["error"] for result in results if result["status"] != "applied"] == []
 
 
 class TestCheckpoint:
@@ -97,6 +111,12 @@ class TestEdit:
         lost = build_lost_capture(owner.create_event(autoApprove=False), approved=True)
 
         assert resend(owner, "capture", lost)["change"]["payload"]["approved"] is True
+
+
+def test_sent_proposal_returns_as_a_draft(owner):
+    lost = build_lost(**create_sent_proposal(owner) | {"id": generate_id()})
+
+    assert resend(owner, "proposal", lost)["change"]["payload"]["status"] == "draft"
 
 
 class TestDeletion:
