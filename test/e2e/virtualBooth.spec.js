@@ -146,3 +146,12 @@ test('the link of an ended event shows the closed page', async ({ account, devic
   await device.expectText('This booth has closed');
   await expect(device.getButton('Start the camera')).toHaveCount(0);
 });
+
+test('the camera fills the width of a portrait tablet', async ({ account, device, page }) => {
+  await page.setViewportSize({ width: 820, height: 1180 });
+  await openBooth({ account, device });
+
+  await startVirtualCamera(device);
+
+  expect((await page.locator('video').boundingBox()).width).toBeGreaterThan(700);
+});

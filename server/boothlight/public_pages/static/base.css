@@ -126,8 +126,8 @@ a {
 }
 
 .message {
-  max-width: 440px;
-  margin: 8vh auto 0;
+  max-width: 480px;
+  margin: max(8vh, 50vh - 320px) auto 0;
   text-align: center;
 }
 

@@ -187,10 +187,10 @@ summary::-webkit-details-marker {
   text-align: center;
 }
 
-@media screen and (min-width: 900px) {
+@media screen and (min-width: 800px) {
   .proposal {
-    grid-template-columns: minmax(0, 1fr) 340px;
-    gap: 28px;
+    grid-template-columns: minmax(0, 1fr) clamp(290px, 32vw, 340px);
+    gap: clamp(20px, 2.4vw, 28px);
     margin-top: 12px;
   }
   .document {

@@ -28,7 +28,7 @@
     <section data-steps="camera" hidden>
       <h2 id="shot-progress" tabindex="-1">{{ text.strikePose }}</h2>
       <button class="button" id="take-shots">{{ text.ready }}</button>
-      <button class="button is-plain" data-restart>{{ text.cancel }}</button>
+      <button class="button is-secondary" data-restart>{{ text.cancel }}</button>
     </section>
 
     <form id="review-form" data-steps="review" hidden>

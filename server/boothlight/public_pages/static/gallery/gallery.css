@@ -39,7 +39,8 @@ main {
 }
 .tiles .is-strip {
   --ratio: 0.3333;
-  --row-height: clamp(230px, 32vw, 380px);
+  --row-height: clamp(230px, 46vw, 460px);
+  max-width: calc(var(--base-width) * 1.4);
 }
 .tiles .is-portrait {
   --ratio: 0.6667;

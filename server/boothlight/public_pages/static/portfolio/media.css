@@ -57,7 +57,7 @@
   height: 100%;
   padding: 20px;
   border: 0;
-  background: rgb(8 8 12 / 94%);
+  background: #0c0e13;
 }
 
 .lightbox img {

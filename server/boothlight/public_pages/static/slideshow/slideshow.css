@@ -92,7 +92,8 @@ body::before {
   -webkit-line-clamp: 3;
 }
 .is-title-only h1 {
-  font-size: 2.2em;
+  font-size: 1.8em;
+  -webkit-line-clamp: 8;
 }
 .sign p {
   margin: 0;

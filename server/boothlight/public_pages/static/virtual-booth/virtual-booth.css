@@ -60,6 +60,7 @@
   font-size: 44px;
   font-weight: 700;
   line-height: 72px;
+  text-align: center;
 }
 .booth-panel,
 .booth-panel section,
@@ -198,10 +199,26 @@
     grid-template-columns: minmax(0, 1fr) 380px;
     gap: 56px;
     align-items: center;
-    min-height: 76vh;
+    min-height: calc(100vh - 144px);
     text-align: left;
   }
   .booth-stage {
     --stage-height: 74vh;
+  }
+}
+/* Beside the panel, a portrait tablet's camera would be no larger than a phone's. */
+@media (min-width: 600px) and (orientation: portrait) {
+  .booth[data-step='camera'] {
+    grid-template-columns: minmax(0, 1fr);
+    gap: 32px;
+    align-content: center;
+    text-align: center;
+  }
+  .booth[data-step='camera'] .booth-stage {
+    --stage-height: 50vh;
+  }
+  .booth[data-step='camera'] .booth-panel {
+    width: 420px;
+    margin: 0 auto;
   }
 }
