@@ -2,17 +2,14 @@ import { useState } from 'react';
 import { PROPOSAL_STATUSES } from '../constants/proposals';
 import { usePagedRecords } from '../tools/contexts/useLiveQuery';
 import { buildStatusQuery } from '../tools/proposals/queries';
-import { useScreenSize } from '../tools/screenSize';
 import Button from './Common/Button';
 import EmptyState from './Common/EmptyState';
 import IconButton from './Common/IconButton';
 import OfflineBanner from './Common/OfflineBanner';
-import PagedList from './Common/PagedList';
 import Screen from './Common/Screen';
 import SearchField from './Common/SearchField';
 import TopTabs from './Common/TopTabs';
-import { useSyncRefreshControl } from './Common/useSyncRefreshControl';
-import ProposalCard from './Proposals/ProposalCard';
+import ProposalList from './Proposals/ProposalList';
 
 const FILTERS = [
   { value: null, label: 'All' },
@@ -21,7 +18,6 @@ const FILTERS = [
 
 /** Route params: `status` selects a tab. */
 const Proposals = ({ navigation, route }) => {
-  const { isWide } = useScreenSize();
   const [search, setSearch] = useState('');
   const status = route.params?.status ?? null;
   const proposalsQuery = usePagedRecords(
@@ -54,11 +50,8 @@ const Proposals = ({ navigation, route }) => {
           onChange={(value) => navigation.setParams({ status: value })}
         />
       )}
-      <PagedList
+      <ProposalList
         query={proposalsQuery}
-        columnCount={isWide ? 2 : 1}
-        refreshControl={useSyncRefreshControl()}
-        renderItem={(proposal) => <ProposalCard proposal={proposal} />}
         empty={
           search ? (
             <EmptyState

@@ -52,6 +52,16 @@ test('a recorded payment reduces the balance due', async () => {
   expect(screen.getByLabelText('Balance due: $275.00')).toBeVisible();
 });
 
+test('a card payment shows only the end of its reference', async () => {
+  await renderDetail({
+    status: 'paid',
+    paidAt: '2027-06-02T03:30:00Z',
+    paymentRef: 'checkout_51Hq8XlD2S9',
+  });
+
+  expect(screen.getByText('Card · Reference ends in XlD2S9')).toBeVisible();
+});
+
 test('a payment above the balance is refused at its field', async () => {
   await renderDetail();
 

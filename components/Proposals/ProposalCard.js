@@ -1,7 +1,6 @@
-import { useNavigation } from '@react-navigation/native';
 import { StyleSheet, View } from 'react-native';
 import { PROPOSAL_STATUSES } from '../../constants/proposals';
-import { spacing } from '../../constants/theme';
+import { colors, spacing } from '../../constants/theme';
 import { formatMoney } from '../../tools/money';
 import { getProposalTotal } from '../../tools/proposals/pricing';
 import { getProposalStatus, hasEmailFailed } from '../../tools/proposals/proposalRules';
@@ -13,20 +12,15 @@ import { describeRequestedEvent } from './describeProposal';
 
 const EMAIL_FAILED_BADGE = { label: 'Email failed', tone: 'danger' };
 
-const ProposalCard = ({ proposal }) => {
-  const navigation = useNavigation();
+const ProposalCard = ({ proposal, isSelected, onPress }) => {
   const status = getProposalStatus(proposal);
-  const openProposal = () =>
-    status === 'draft'
-      ? navigation.navigate('ProposalBuilder', { draftId: proposal.id, initialFields: proposal })
-      : navigation.navigate('ProposalDetail', { proposalId: proposal.id });
 
   return (
-    <ListCard>
+    <ListCard style={[styles.card, isSelected && styles.selected]}>
       <ListRow
         title={proposal.clientName}
         subtitle={describeRequestedEvent(proposal)}
-        onPress={openProposal}
+        onPress={onPress}
         trailing={
           <View style={styles.trailing}>
             <AppText variant="bodyStrong">
@@ -43,6 +37,8 @@ const ProposalCard = ({ proposal }) => {
 };
 
 const styles = StyleSheet.create({
+  card: { flexGrow: 1, justifyContent: 'center' },
+  selected: { borderColor: colors.accent, backgroundColor: colors.surfaceRaised },
   trailing: { alignItems: 'flex-end', gap: spacing.xs },
 });
 

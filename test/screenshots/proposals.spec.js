@@ -8,6 +8,7 @@ import {
 } from '../e2e/support/bookings';
 import { test } from './support';
 
+const TWO_COLUMN_MIN_WIDTH = 760;
 const LONG_NAME = 'Zoë Featherstonehaugh-Villanueva and the Midsummer Celebration Committee';
 const FULL_PROPOSAL = {
   eventName: 'Priya & Sam',
@@ -66,7 +67,10 @@ test('proposal list and detail', async ({ account, device, openDevice, saveScree
   await saveScreenshot('proposals');
   await device.pressButton(/^Zoë/);
   await saveScreenshot('proposal-detail-long-name');
-  await device.pressButton('Back');
+  // A tablet shows the proposal beside the list.
+  if (device.page.viewportSize().width < TWO_COLUMN_MIN_WIDTH) {
+    await device.pressButton('Back');
+  }
   await device.pressButton(/^Priya Shah/);
   await device.expectText('Deposit paid');
   await saveScreenshot('proposal-detail-paid');
@@ -121,6 +125,7 @@ test('expired proposal of the demo business', async ({ device, saveScreenshot })
   await device.expectText(/^\$.* open$/);
   await saveScreenshot('dashboard-bookings');
   await device.openTab('Proposals');
+  await saveScreenshot('proposals-every-status');
   await device.openTab('Expired');
   await device.pressButton(/^Lucy Grant/);
   await saveScreenshot('proposal-detail-expired');

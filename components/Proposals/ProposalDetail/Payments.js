@@ -13,6 +13,20 @@ import ListRow from '../../Common/ListRow';
 import Section from '../../Common/Section';
 import PaymentSheet from './PaymentSheet';
 
+// Enough of the provider's reference to find the payment there.
+const REFERENCE_SUFFIX_LENGTH = 6;
+
+const CardPaymentRow = ({ proposal }) => (
+  <ListRow
+    icon="card-outline"
+    title={formatMoney(proposal.cardPaidCents, proposal.currency)}
+    subtitle={joinDetails(
+      'Card',
+      `Reference ends in ${proposal.paymentRef.slice(-REFERENCE_SUFFIX_LENGTH)}`,
+    )}
+  />
+);
+
 const RecordedPaymentRow = ({ payment, currency }) => {
   const { store } = useWorkspace();
   const { confirmAction } = useFeedback();
@@ -59,13 +73,7 @@ const Payments = ({ proposal, payments }) => {
   return (
     <Section title="Payments">
       <ListCard>
-        {proposal.paidAt && (
-          <ListRow
-            icon="card-outline"
-            title={formatMoney(proposal.cardPaidCents, proposal.currency)}
-            subtitle={joinDetails('Card', proposal.paymentRef)}
-          />
-        )}
+        {proposal.paidAt && <CardPaymentRow proposal={proposal} />}
         {payments.map((payment) => (
           <RecordedPaymentRow key={payment.id} payment={payment} currency={proposal.currency} />
         ))}

@@ -1,4 +1,3 @@
-import { useNavigation } from '@react-navigation/native';
 import { CLOSED_STATUSES } from '../../../constants/proposals';
 import { useAction, useFeedback } from '../../../tools/contexts/FeedbackContext';
 import { useServerCalls } from '../../../tools/contexts/useServerCalls';
@@ -7,8 +6,7 @@ import ListRow from '../../Common/ListRow';
 import DeleteProposalRow from '../DeleteProposalRow';
 import { useProposalEmail } from './useProposalEmail';
 
-const ProposalActions = ({ proposal }) => {
-  const navigation = useNavigation();
+const ProposalActions = ({ proposal, onDuplicate, onDeleted }) => {
   const { callAndPull } = useServerCalls();
   const { confirmAction, showToast } = useFeedback();
   const [sendEmail, isSending] = useProposalEmail(proposal);
@@ -40,7 +38,7 @@ const ProposalActions = ({ proposal }) => {
         icon="copy-outline"
         title="Duplicate"
         subtitle="A sent proposal can’t be edited, but its copy can."
-        onPress={() => navigation.replace('ProposalBuilder', { initialFields: proposal })}
+        onPress={onDuplicate}
       />
       <ListRow icon="refresh-outline" title="Replace link" onPress={replaceLink} />
       <DeleteProposalRow
@@ -50,7 +48,7 @@ const ProposalActions = ({ proposal }) => {
             ? 'You lose the signed terms and the payment history, and your client’s link stops working. No payment is refunded and no event is deleted.'
             : 'Your client’s link will stop working.'
         }
-        onDeleted={navigation.goBack}
+        onDeleted={onDeleted}
       />
     </ListCard>
   );
