@@ -2,11 +2,11 @@ import { useAction } from '../tools/contexts/FeedbackContext';
 import { useRecords } from '../tools/contexts/useLiveQuery';
 import { useServerCalls } from '../tools/contexts/useServerCalls';
 import Button from './Common/Button';
-import EmptyState from './Common/EmptyState';
 import OfflineBanner from './Common/OfflineBanner';
 import QueryResult from './Common/QueryResult';
 import Screen from './Common/Screen';
 import PortfolioEditor from './Portfolio/PortfolioEditor';
+import PortfolioWelcome from './Portfolio/PortfolioWelcome';
 
 const Portfolio = ({ navigation }) => {
   const { callAndPull } = useServerCalls();
@@ -20,6 +20,7 @@ const Portfolio = ({ navigation }) => {
     <PortfolioEditor portfolio={portfolio} />
   ) : (
     <Screen
+      isNarrow
       title="Portfolio"
       onBack={navigation.goBack}
       footer={
@@ -29,16 +30,7 @@ const Portfolio = ({ navigation }) => {
       }
     >
       <OfflineBanner message="Connect to create your website." />
-      <QueryResult
-        query={portfoliosQuery}
-        empty={
-          <EmptyState
-            icon="globe-outline"
-            title="A website for your booth"
-            message="Show your services and best photos, and get inquiries straight into the app. Nobody sees it until you publish."
-          />
-        }
-      />
+      <QueryResult query={portfoliosQuery} empty={<PortfolioWelcome />} />
     </Screen>
   );
 };

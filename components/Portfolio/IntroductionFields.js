@@ -6,8 +6,10 @@ import Section from '../Common/Section';
 const IntroductionFields = () => (
   <Section overline="Introduction">
     <FormTextField
+      multiline
       name="headline"
       label="Headline"
+      submitBehavior="blurAndSubmit"
       rules={requireText('Write a headline.', PORTFOLIO_LIMITS.headlineLength)}
     />
     <FormTextField

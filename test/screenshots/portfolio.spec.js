@@ -42,6 +42,8 @@ test('portfolio site', async ({ account, page, saveScreenshot }) => {
   for (const theme of ['editorial', 'midnight', 'confetti']) {
     await account.updateRecord('portfolio', id, { theme });
     await page.goto(pageUrl);
+    // The photos load lazily.
+    await page.getByAltText('Enlarge photo 6').scrollIntoViewIfNeeded();
     await saveScreenshot(`page-portfolio-${theme}`, { fullPage: true });
   }
   await page.getByAltText('Enlarge photo 1').click();
