@@ -1,5 +1,7 @@
+import { StyleSheet } from 'react-native';
 import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useServerCalls } from '../../tools/contexts/useServerCalls';
+import { useScreenSize } from '../../tools/screenSize';
 import Card from '../Common/Card';
 import Columns from '../Common/Columns';
 import EmptyState from '../Common/EmptyState';
@@ -7,12 +9,14 @@ import ListCard from '../Common/ListCard';
 import ListRow from '../Common/ListRow';
 import OfflineBanner from '../Common/OfflineBanner';
 import SwitchRow from '../Common/SwitchRow';
+import EventCard from '../Events/EventCard';
 import { useEventSwitch } from './useEventSwitch';
 
 /** A public link of `event` beside its settings. `linkSwitch` has the props of its SwitchRow. */
 const LinkSettings = ({ event, linkSwitch, offState, regenerateLink, children }) => {
   const { callAndPull, pushRecord } = useServerCalls();
   const { confirmAction, showToast } = useFeedback();
+  const { isTablet, isLandscape } = useScreenSize();
   const autoApproveSwitch = useEventSwitch(event, 'autoApprove');
 
   const [replaceLink, isReplacing] = useAction(async () => {
@@ -32,12 +36,13 @@ const LinkSettings = ({ event, linkSwitch, offState, regenerateLink, children })
   return (
     <>
       <OfflineBanner message="Changes take effect when you reconnect." />
+      {isTablet && !isLandscape && <EventCard isHero event={event} />}
       <Columns
         first={
           linkSwitch.value ? (
             children
           ) : (
-            <Card>
+            <Card style={styles.offCard}>
               <EmptyState
                 {...offState}
                 icon={linkSwitch.icon}
@@ -48,23 +53,30 @@ const LinkSettings = ({ event, linkSwitch, offState, regenerateLink, children })
           )
         }
         second={
-          <ListCard>
-            <SwitchRow {...linkSwitch} />
-            <SwitchRow {...autoApproveSwitch} />
-            {linkSwitch.value && (
-              <ListRow
-                icon="refresh-outline"
-                title="Make a new link"
-                subtitle="Use this if the link reached the wrong people."
-                disabled={isReplacing}
-                onPress={replaceLink}
-              />
-            )}
-          </ListCard>
+          <>
+            {isTablet && isLandscape && <EventCard event={event} />}
+            <ListCard>
+              <SwitchRow {...linkSwitch} />
+              <SwitchRow {...autoApproveSwitch} />
+              {linkSwitch.value && (
+                <ListRow
+                  icon="refresh-outline"
+                  title="Make a new link"
+                  subtitle="Use this if the link reached the wrong people."
+                  disabled={isReplacing}
+                  onPress={replaceLink}
+                />
+              )}
+            </ListCard>
+          </>
         }
       />
     </>
   );
 };
+
+const styles = StyleSheet.create({
+  offCard: { flexGrow: 1, justifyContent: 'center' },
+});
 
 export default LinkSettings;

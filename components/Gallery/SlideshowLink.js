@@ -13,8 +13,9 @@ const SWITCH_ROW = {
 };
 
 const OFF_STATE = {
-  title: 'Play the slideshow on any TV',
-  message: 'Get a link for the browser of a TV or laptop. New captures appear by themselves.',
+  title: 'Play it on any TV',
+  message:
+    'Get a slideshow link for the browser of a TV or laptop. New captures appear by themselves.',
 };
 
 const SlideshowLink = ({ event }) => {
