@@ -36,6 +36,7 @@ const More = () => {
           leading={<Avatar name={user.name} />}
           title={user.name}
           subtitle={user.email}
+          subtitleLineCount={1}
           trailing={<Button variant="plain" title="Sign out" onPress={signOut} />}
         />
       </ListCard>

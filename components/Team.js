@@ -54,7 +54,7 @@ const Team = ({ navigation }) => {
                     <MemberRow
                       key={operator.id}
                       user={operator}
-                      tone={isWide && operator === shownOperator ? 'link' : undefined}
+                      isSelected={isWide && operator === shownOperator}
                       onPress={() => setOpenedId(operator.id)}
                     />
                   ))}

@@ -17,6 +17,7 @@ const PALETTES = {
 
 const Button = ({
   title,
+  titleLineCount,
   icon,
   variant = 'primary',
   palette = PALETTES[variant],
@@ -49,6 +50,7 @@ const Button = ({
       <AppText
         variant={isLarge ? 'guestLabel' : 'bodyStrong'}
         isCentered
+        numberOfLines={titleLineCount}
         style={[styles.title, { color }]}
       >
         {title}

@@ -23,6 +23,7 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     alignItems: 'center',
     gap: spacing.md,
+    marginVertical: 'auto',
     paddingHorizontal: spacing.lg,
     paddingVertical: 2 * spacing.xl,
   },

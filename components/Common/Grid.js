@@ -3,12 +3,15 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 
 /** Equal-width cells for a short list. A long list uses PagedList. */
-const Grid = ({ columnCount, gap = spacing.md, children }) => (
-  <View style={[styles.grid, { margin: -gap / 2 }]}>
+const Grid = ({ columnCount, gap = spacing.md, isLastRowFilled, role, children }) => (
+  <View role={role} style={[styles.grid, { margin: -gap / 2 }]}>
     {Children.toArray(children).map((cell) => (
       <View
         key={cell.key}
-        style={{ width: `${Math.floor(10000 / columnCount) / 100}%`, padding: gap / 2 }}
+        style={[
+          { width: `${Math.floor(10000 / columnCount) / 100}%`, padding: gap / 2 },
+          isLastRowFilled && styles.grow,
+        ]}
       >
         {cell}
       </View>
@@ -18,6 +21,7 @@ const Grid = ({ columnCount, gap = spacing.md, children }) => (
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap' },
+  grow: { flexGrow: 1 },
 });
 
 export default Grid;

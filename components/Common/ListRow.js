@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { applyOpacity, colors, spacing } from '../../constants/theme';
 import AppText from './AppText';
 import Icon from './Icon';
 import IconTile from './IconTile';
@@ -11,7 +11,9 @@ const ListRow = ({
   title,
   subtitle,
   subtitleTone = 'textMuted',
+  subtitleLineCount = 3,
   tone,
+  isSelected,
   trailing,
   onPress,
   ...props
@@ -24,7 +26,7 @@ const ListRow = ({
           {title}
         </AppText>
         {Boolean(subtitle) && (
-          <AppText variant="caption" tone={subtitleTone} numberOfLines={3}>
+          <AppText variant="caption" tone={subtitleTone} numberOfLines={subtitleLineCount}>
             {subtitle}
           </AppText>
         )}
@@ -33,7 +35,7 @@ const ListRow = ({
     </>
   );
   return onPress ? (
-    <Touchable onPress={onPress} style={styles.row} {...props}>
+    <Touchable onPress={onPress} style={[styles.row, isSelected && styles.selected]} {...props}>
       {content}
     </Touchable>
   ) : (
@@ -48,6 +50,12 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.md,
     paddingVertical: spacing.md,
+  },
+  // The highlight extends over the padding of the enclosing ListCard.
+  selected: {
+    marginHorizontal: -spacing.lg,
+    paddingHorizontal: spacing.lg,
+    backgroundColor: applyOpacity(colors.accent, 0.16),
   },
   text: { flex: 1 },
 });

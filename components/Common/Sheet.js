@@ -82,7 +82,7 @@ const styles = StyleSheet.create({
     borderTopRightRadius: CORNER_RADIUS,
     backgroundColor: colors.tabBar,
   },
-  dialog: { borderRadius: CORNER_RADIUS },
+  dialog: { borderColor: colors.borderStrong, borderRadius: CORNER_RADIUS },
   tall: { height: '85%' },
   header: {
     flexDirection: 'row',

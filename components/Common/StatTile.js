@@ -1,10 +1,14 @@
 import { StyleSheet } from 'react-native';
-import { radii, spacing } from '../../constants/theme';
+import { applyOpacity, colors, radii, spacing } from '../../constants/theme';
 import AppText from './AppText';
 import Card from './Card';
 
-const StatTile = ({ value, label, tone }) => (
-  <Card accessible aria-label={`${label}: ${value}`} style={styles.tile}>
+const StatTile = ({ value, label, tone, isSelected }) => (
+  <Card
+    accessible
+    aria-label={`${label}: ${value}`}
+    style={[styles.tile, isSelected && styles.selected]}
+  >
     <AppText variant="subtitle" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
       {value}
     </AppText>
@@ -22,6 +26,7 @@ const styles = StyleSheet.create({
     paddingRight: 0,
     borderRadius: radii.control,
   },
+  selected: { borderColor: colors.accent, backgroundColor: applyOpacity(colors.accent, 0.14) },
 });
 
 export default StatTile;

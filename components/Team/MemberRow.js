@@ -19,6 +19,7 @@ const MemberRow = ({ user, ...props }) => (
     leading={<Avatar name={user.name} />}
     title={user.name}
     subtitle={user.email ?? user.invitedEmail}
+    subtitleLineCount={1}
     trailing={<Badge {...describeMembership(user)} />}
     {...props}
   />

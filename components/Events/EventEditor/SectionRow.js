@@ -6,7 +6,7 @@ const SectionRow = ({ section: { icon, title, useSummary }, isSelected, onPress 
     icon={icon}
     title={title}
     subtitle={useSummary(useWatch())}
-    tone={isSelected ? 'link' : undefined}
+    isSelected={isSelected}
     onPress={onPress}
   />
 );
