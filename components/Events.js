@@ -1,17 +1,19 @@
 import { useState } from 'react';
 import { UPCOMING_EVENTS_QUERY } from '../constants/events';
+import { sizes } from '../constants/theme';
 import { useIsOwner } from '../tools/contexts/AccountContext';
 import { usePagedRecords } from '../tools/contexts/useLiveQuery';
 import { useScreenSize } from '../tools/screenSize';
 import Button from './Common/Button';
 import EmptyState from './Common/EmptyState';
-import ListCard from './Common/ListCard';
 import PagedList from './Common/PagedList';
 import Screen from './Common/Screen';
 import SearchField from './Common/SearchField';
 import TopTabs from './Common/TopTabs';
 import { useSyncRefreshControl } from './Common/useSyncRefreshControl';
-import EventRow from './Events/EventRow';
+import EventListCard from './Events/EventListCard';
+
+const MIN_CARD_WIDTH = 300;
 
 const FILTERS = [
   {
@@ -35,7 +37,10 @@ const FILTERS = [
 ];
 
 const Events = ({ navigation }) => {
-  const { isWide } = useScreenSize();
+  const { width, isTablet } = useScreenSize();
+  const columnCount = isTablet
+    ? Math.floor(Math.min(width, sizes.contentWidth) / MIN_CARD_WIDTH)
+    : 1;
   const [filterValue, setFilterValue] = useState('upcoming');
   const [search, setSearch] = useState('');
   const filter = FILTERS.find(({ value }) => value === filterValue);
@@ -57,13 +62,9 @@ const Events = ({ navigation }) => {
       {!search && <TopTabs options={FILTERS} value={filterValue} onChange={setFilterValue} />}
       <PagedList
         query={eventsQuery}
-        columnCount={isWide ? 2 : 1}
+        columnCount={columnCount}
         refreshControl={useSyncRefreshControl()}
-        renderItem={(event) => (
-          <ListCard>
-            <EventRow event={event} />
-          </ListCard>
-        )}
+        renderItem={(event) => <EventListCard event={event} />}
         empty={
           search ? (
             <EmptyState

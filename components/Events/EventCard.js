@@ -16,15 +16,15 @@ const EventCard = ({ event, isHero, onPress, children }) => {
   const summary = (
     <>
       <EventCover event={event} isHero={isHero} />
-      <AppText variant="subtitle" numberOfLines={onPress ? 2 : undefined} style={styles.name}>
-        {event.name}
-      </AppText>
-      <View style={styles.detailRow}>
-        <AppText variant="caption" tone="textMuted" style={styles.details}>
-          {describeDateAndVenue(event)}
+      <View style={styles.heading}>
+        <AppText variant="subtitle" numberOfLines={onPress ? 2 : undefined} style={styles.name}>
+          {event.name}
         </AppText>
         {isToday ? <Badge label="Today" tone="success" /> : <EventStatusBadge event={event} />}
       </View>
+      <AppText variant="caption" tone="textMuted">
+        {describeDateAndVenue(event)}
+      </AppText>
     </>
   );
   return (
@@ -36,9 +36,16 @@ const EventCard = ({ event, isHero, onPress, children }) => {
 };
 
 const styles = StyleSheet.create({
-  name: { marginTop: spacing.md },
-  detailRow: { flexDirection: 'row', alignItems: 'center', gap: spacing.md },
-  details: { flex: 1 },
+  // A name that needs the full width moves the badge above it.
+  heading: {
+    flexDirection: 'row',
+    flexWrap: 'wrap-reverse',
+    alignItems: 'center',
+    justifyContent: 'space-between',
+    gap: spacing.xs,
+    marginTop: spacing.md,
+  },
+  name: { flexShrink: 1 },
 });
 
 export default EventCard;

@@ -3,23 +3,24 @@ import { colors, radii } from '../../constants/theme';
 import { useEventDesigns } from '../../tools/contexts/useEventDesigns';
 import DesignPreview from '../DesignCanvas/DesignPreview';
 
-const BOUNDS = { width: 48, height: 48 };
+const DESIGN_SIZE_FRACTION = 0.8;
 
-const EventThumbnail = ({ event }) => {
+const EventThumbnail = ({ event, size = 60 }) => {
   const { design, singlePhotoDesign } = useEventDesigns(event);
   // A strip is too narrow to recognize at this size.
   const shownDesign = design?.size === '2x6' ? singlePhotoDesign : design;
+  const edge = size * DESIGN_SIZE_FRACTION;
   return (
-    <View style={styles.frame}>
-      {shownDesign && <DesignPreview design={shownDesign} event={event} bounds={BOUNDS} />}
+    <View style={[styles.frame, { width: size, height: size }]}>
+      {shownDesign && (
+        <DesignPreview design={shownDesign} event={event} bounds={{ width: edge, height: edge }} />
+      )}
     </View>
   );
 };
 
 const styles = StyleSheet.create({
   frame: {
-    width: 60,
-    height: 60,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radii.control,

@@ -7,6 +7,7 @@ import { MAX_QUESTION_COUNT } from '../../../tools/surveys';
 import ActionCard from '../../Common/ActionCard';
 import AppText from '../../Common/AppText';
 import Button from '../../Common/Button';
+import Grid from '../../Common/Grid';
 import ListRow from '../../Common/ListRow';
 import { useFormValue } from '../../Common/useFormValue';
 import QuestionSheet, { QUESTION_TYPES } from './QuestionSheet';
@@ -34,25 +35,29 @@ const SurveyFields = () => {
         Guests see these after sharing, and can skip them. One or two questions get the most
         answers.
       </AppText>
-      {questions.map((question, index) => (
-        <ActionCard
-          key={question.id}
-          actions={[
-            { title: 'Edit', onPress: () => setEditedIndex(index) },
-            index > 0 && {
-              title: 'Move up',
-              onPress: () => replaceQuestions(index - 1, 2, question, questions[index - 1]),
-            },
-            { title: 'Remove', onPress: () => replaceQuestions(index, 1) },
-          ]}
-        >
-          <ListRow
-            icon={QUESTION_TYPES[question.type].icon}
-            title={question.text}
-            subtitle={question.options.join(', ') || QUESTION_TYPES[question.type].label}
-          />
-        </ActionCard>
-      ))}
+      {questions.length > 0 && (
+        <Grid columnCount={1}>
+          {questions.map((question, index) => (
+            <ActionCard
+              key={question.id}
+              actions={[
+                { title: 'Edit', onPress: () => setEditedIndex(index) },
+                index > 0 && {
+                  title: 'Move up',
+                  onPress: () => replaceQuestions(index - 1, 2, question, questions[index - 1]),
+                },
+                { title: 'Remove', onPress: () => replaceQuestions(index, 1) },
+              ]}
+            >
+              <ListRow
+                icon={QUESTION_TYPES[question.type].icon}
+                title={question.text}
+                subtitle={question.options.join(', ') || QUESTION_TYPES[question.type].label}
+              />
+            </ActionCard>
+          ))}
+        </Grid>
+      )}
       {questions.length < MAX_QUESTION_COUNT && (
         <Button
           variant="secondary"
