@@ -2,11 +2,11 @@ import moment from 'moment-timezone';
 import { useState } from 'react';
 import { useAccount } from '../tools/contexts/AccountContext';
 import { useCachedRequest } from '../tools/contexts/useCachedRequest';
+import { useScreenSize } from '../tools/screenSize';
 import EventLinks from './Analytics/EventLinks';
 import StaleBanner from './Analytics/StaleBanner';
 import YearFigures from './Analytics/YearFigures';
 import Columns from './Common/Columns';
-import ListCard from './Common/ListCard';
 import QueryResult from './Common/QueryResult';
 import Screen from './Common/Screen';
 import StepperRow from './Common/StepperRow';
@@ -24,18 +24,17 @@ const Analytics = ({ navigation }) => {
     <Screen title="Analytics" onBack={navigation.goBack}>
       <StaleBanner query={query} />
       <Columns
+        isStacked={!useScreenSize().isLandscape}
         first={
           <>
-            <ListCard>
-              <StepperRow
-                icon="calendar-outline"
-                title="Year"
-                min={FIRST_YEAR}
-                max={currentYear + 1}
-                value={year}
-                onChange={setYear}
-              />
-            </ListCard>
+            <StepperRow
+              title="Year"
+              subtitle="Tap a total to see it by month"
+              min={FIRST_YEAR}
+              max={currentYear + 1}
+              value={year}
+              onChange={setYear}
+            />
             <QueryResult query={query}>
               {({ months }) => <YearFigures months={months} />}
             </QueryResult>

@@ -1,6 +1,6 @@
 import { act, screen } from '@testing-library/react-native';
 import { buildEvent } from '../../test/factories';
-import { pressButton, renderApp } from '../../test/renderApp';
+import { pressButton, pressByRole, renderApp } from '../../test/renderApp';
 
 const FIGURES = {
   sessionCount: 9,
@@ -62,4 +62,15 @@ test('offline with no earlier result, the screen offers Retry', async () => {
   await pressButton('Analytics');
 
   expect(screen.getByRole('button', { name: 'Retry' })).toBeVisible();
+});
+
+test('tapping a total charts it by month', async () => {
+  const june = { ...FIGURES, month: '2027-06', eventCount: 1, bookedCentsByCurrency: {} };
+  const { server } = await renderApp();
+  server.setRoute('GET /analytics/account', () => ({ data: { months: [june] } }));
+  await pressButton('Analytics');
+
+  await pressByRole('radio', 'Prints: 5');
+
+  expect(screen.getByRole('button', { name: '5 in June' })).toBeVisible();
 });

@@ -21,7 +21,7 @@ const buildHourColumns = (countsByHour) =>
   listActiveHours(countsByHour).map((hour) => {
     const time = moment.utc({ hour });
     return {
-      label: `From ${time.format('h a')}`,
+      label: `between ${time.format('h a')} and ${time.clone().add(1, 'hour').format('h a')}`,
       axisLabel: time.format('ha').slice(0, -1),
       value: countsByHour[hour] ?? 0,
     };
