@@ -2,18 +2,17 @@ import { useState } from 'react';
 import { loadContactRows, removeDuplicateContacts } from '../tools/contacts';
 import { useAccount } from '../tools/contexts/AccountContext';
 import { useCsvExport } from '../tools/contexts/useCsvExport';
-import { usePagedRecords, useRecord } from '../tools/contexts/useLiveQuery';
+import { usePagedRecords, useRecordCount } from '../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../tools/contexts/WorkspaceContext';
 import { useScreenSize } from '../tools/screenSize';
 import Button from './Common/Button';
-import Columns from './Common/Columns';
 import EmptyState from './Common/EmptyState';
 import PagedList from './Common/PagedList';
 import Screen from './Common/Screen';
 import SearchField from './Common/SearchField';
 import { useSyncRefreshControl } from './Common/useSyncRefreshControl';
 import ContactCard from './Contacts/ContactCard';
-import EventFilterSheet from './Contacts/EventFilterSheet';
+import EventFilter from './Contacts/EventFilter';
 
 /** Route params: `eventId`, to start with one event's contacts. */
 const Contacts = ({ navigation, route }) => {
@@ -21,12 +20,15 @@ const Contacts = ({ navigation, route }) => {
   const { timeZone } = useAccount();
   const { isWide } = useScreenSize();
   const [eventId, setEventId] = useState(route.params?.eventId ?? null);
-  const [isChoosingEvent, setIsChoosingEvent] = useState(false);
+  const [expandedId, setExpandedId] = useState(null);
   const [search, setSearch] = useState('');
   const query = { search, where: eventId ? { eventId } : {} };
   const contactsQuery = usePagedRecords('contact', query);
   const contacts = removeDuplicateContacts(contactsQuery.data);
-  const selectedEvent = useRecord('event', eventId).data;
+  const hasContacts = useRecordCount('contact').data > 0;
+  const storedCount = useRecordCount('contact', query).data ?? 0;
+  const duplicateCount = (contactsQuery.data?.length ?? 0) - contacts.length;
+  const contactCount = Math.max(0, storedCount - duplicateCount);
   const [exportContacts, isExporting] = useCsvExport('contacts.csv', () =>
     loadContactRows(database, query, timeZone),
   );
@@ -47,22 +49,23 @@ const Contacts = ({ navigation, route }) => {
         )
       }
     >
-      <Columns
-        first={<SearchField label="Search email or phone" value={search} onChange={setSearch} />}
-        second={
-          <Button
-            variant="secondary"
-            icon="funnel-outline"
-            title={selectedEvent?.name ?? 'All events'}
-            onPress={() => setIsChoosingEvent(true)}
-          />
-        }
-      />
+      {hasContacts && (
+        <>
+          <SearchField label="Search email or phone" value={search} onChange={setSearch} />
+          <EventFilter contactCount={contactCount} eventId={eventId} onChange={setEventId} />
+        </>
+      )}
       <PagedList
         query={{ ...contactsQuery, data: contacts }}
         columnCount={isWide ? 2 : 1}
         refreshControl={useSyncRefreshControl()}
-        renderItem={(contact) => <ContactCard contact={contact} />}
+        renderItem={(contact) => (
+          <ContactCard
+            contact={contact}
+            isExpanded={contact.id === expandedId}
+            onToggle={() => setExpandedId(contact.id === expandedId ? null : contact.id)}
+          />
+        )}
         empty={
           search ? (
             <EmptyState
@@ -79,13 +82,6 @@ const Contacts = ({ navigation, route }) => {
           )
         }
       />
-      {isChoosingEvent && (
-        <EventFilterSheet
-          value={eventId}
-          onChange={setEventId}
-          onClose={() => setIsChoosingEvent(false)}
-        />
-      )}
     </Screen>
   );
 };

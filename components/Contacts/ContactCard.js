@@ -1,4 +1,4 @@
-import { StyleSheet } from 'react-native';
+import { StyleSheet, View } from 'react-native';
 import { GUEST_SOURCES } from '../../constants/guestSources';
 import { spacing } from '../../constants/theme';
 import { formatPhone } from '../../tools/addresses';
@@ -8,17 +8,15 @@ import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useRecord } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { formatDateTime } from '../../tools/dates';
-import { joinDetails } from '../../tools/formatting';
+import { joinDetails, joinLines } from '../../tools/formatting';
 import AppText from '../Common/AppText';
-import Card from '../Common/Card';
-import IconButton from '../Common/IconButton';
+import Button from '../Common/Button';
+import Icon from '../Common/Icon';
+import ListCard from '../Common/ListCard';
 import ListRow from '../Common/ListRow';
 
-const ContactCard = ({ contact }) => {
-  const { email, phone, source, consentAt, consentText } = contact;
-  const event = useRecord('event', contact.eventId).data;
+const ConsentDetails = ({ contact }) => {
   const workspace = useWorkspace();
-  const { timeZone } = useAccount();
   const { confirmAction } = useFeedback();
   const address = getContactAddress(contact);
 
@@ -35,32 +33,49 @@ const ContactCard = ({ contact }) => {
   });
 
   return (
-    <Card style={styles.card}>
+    <View style={styles.details}>
+      <View>
+        <AppText variant="captionStrong" tone="success">
+          {joinDetails('Consent', GUEST_SOURCES[contact.source])}
+        </AppText>
+        <AppText selectable tone="textSecondary">
+          “{contact.consentText}”
+        </AppText>
+      </View>
+      <Button
+        variant="danger"
+        icon="trash-outline"
+        title="Delete"
+        label={`Delete ${address}`}
+        onPress={deleteContact}
+      />
+    </View>
+  );
+};
+
+const ContactCard = ({ contact, isExpanded, onToggle }) => {
+  const { email, phone, consentAt } = contact;
+  const event = useRecord('event', contact.eventId).data;
+  const { timeZone } = useAccount();
+  return (
+    <ListCard>
       <ListRow
         icon={email ? 'mail-outline' : 'call-outline'}
         title={joinDetails(email, phone && formatPhone(phone))}
-        subtitle={joinDetails(event?.name, GUEST_SOURCES[source])}
+        subtitle={joinLines(`Agreed ${formatDateTime(consentAt, timeZone)}`, event?.name)}
         trailing={
-          <IconButton
-            icon="trash-outline"
-            tone="textMuted"
-            label={`Delete ${address}`}
-            onPress={deleteContact}
-          />
+          <Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} size={18} tone="textMuted" />
         }
+        aria-expanded={isExpanded}
+        onPress={onToggle}
       />
-      <AppText variant="captionStrong" tone="success">
-        Agreed {formatDateTime(consentAt, timeZone)}
-      </AppText>
-      <AppText variant="caption" tone="textMuted">
-        “{consentText}”
-      </AppText>
-    </Card>
+      {isExpanded && <ConsentDetails contact={contact} />}
+    </ListCard>
   );
 };
 
 const styles = StyleSheet.create({
-  card: { flexGrow: 1, gap: 0, paddingTop: spacing.xs, paddingRight: spacing.sm },
+  details: { gap: spacing.md, paddingVertical: spacing.lg },
 });
 
 export default ContactCard;

@@ -58,7 +58,11 @@ test('contacts, analytics and help', async ({ account, device, saveScreenshot })
   await Promise.all(HOURS_AGO.map((_, index) => addGuest(account, event, index)));
 
   await device.pressButton('Contacts');
-  await device.expectText('Export CSV');
+  await device.expectText('8 contacts');
+  await device.page
+    .getByRole('button', { name: /^guest/ })
+    .first()
+    .click();
   await saveScreenshot('contacts');
   await device.pressButton('Back');
   await device.pressButton('Analytics');
