@@ -1,24 +1,21 @@
 import { FormProvider, useForm } from 'react-hook-form';
-import { spacing } from '../constants/theme';
 import { normalizeEmail } from '../tools/addresses';
 import { useAction, useFeedback } from '../tools/contexts/FeedbackContext';
 import { useLiveQuery } from '../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../tools/contexts/WorkspaceContext';
 import { formatCount } from '../tools/formatting';
 import { summarizeHandover } from '../tools/galleries/handover';
-import AppText from './Common/AppText';
+import { useScreenSize } from '../tools/screenSize';
 import Banner from './Common/Banner';
 import Button from './Common/Button';
 import Columns from './Common/Columns';
 import EmailField from './Common/EmailField';
 import EmptyState from './Common/EmptyState';
-import Grid from './Common/Grid';
 import OfflineBanner from './Common/OfflineBanner';
 import QueryResult from './Common/QueryResult';
 import Screen from './Common/Screen';
-import StatTile from './Common/StatTile';
-import EventCard from './Events/EventCard';
 import { useRouteEvent } from './Events/useRouteEvent';
+import RecapContents from './Handover/RecapContents';
 import SentRecaps from './Handover/SentRecaps';
 
 const describePendingFiles = (count) =>
@@ -28,6 +25,7 @@ const Handover = ({ navigation }) => {
   const event = useRouteEvent();
   const { api, database, sync } = useWorkspace();
   const { confirmAction, showToast } = useFeedback();
+  const { isLandscape } = useScreenSize();
   const form = useForm({ defaultValues: { email: event.clientEmail ?? '' } });
   const loadSummary = () => summarizeHandover(database, event);
   const query = useLiveQuery(['capture', 'asset'], [event.id, event.autoApprove], loadSummary);
@@ -51,37 +49,24 @@ const Handover = ({ navigation }) => {
     }
   });
 
-  const renderSummary = ({ readyCount, pendingCount, hiddenCount }) => (
+  const renderSummary = (summary) => (
     <Columns
-      first={
-        <>
-          <EventCard event={event} />
-          <Grid columnCount={3} gap={spacing.sm}>
-            <StatTile label="Included" value={readyCount} tone="success" />
-            <StatTile
-              label="Uploading"
-              value={pendingCount}
-              tone={pendingCount ? 'warning' : 'text'}
-            />
-            <StatTile label="Hidden" value={hiddenCount} />
-          </Grid>
-        </>
-      }
+      isStacked={!isLandscape}
+      first={<RecapContents event={event} summary={summary} />}
       second={
         <>
-          {pendingCount > 0 && (
+          <FormProvider {...form}>
+            <EmailField
+              label="Client’s email"
+              hint="They get a page with the highlights, the engagement figures and one download of every approved capture and original shot. It has no guest contact details."
+            />
+          </FormProvider>
+          {summary.pendingCount > 0 && (
             <Banner
               icon="cloud-upload-outline"
-              message={`${describePendingFiles(pendingCount)}. Keep the booth’s app open and online.`}
+              message={`${describePendingFiles(summary.pendingCount)}. Keep the booth’s app open and online.`}
             />
           )}
-          <FormProvider {...form}>
-            <EmailField label="Client’s email" />
-          </FormProvider>
-          <AppText tone="textSecondary">
-            They get a page with the highlights, the engagement figures and one download of every
-            approved capture and original shot. It has no guest contact details.
-          </AppText>
         </>
       }
     />
@@ -112,6 +97,8 @@ const Handover = ({ navigation }) => {
               icon="gift-outline"
               title="Nothing to hand over yet"
               message="Once this event has approved captures, send your client a recap with everything in one download."
+              actionTitle="Review captures"
+              onAction={() => navigation.navigate('Moderation', { event })}
             />
           )
         }

@@ -1,3 +1,4 @@
+import clamp from 'lodash/clamp';
 import xor from 'lodash/xor';
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
@@ -19,6 +20,8 @@ import { useSyncRefreshControl } from './Common/useSyncRefreshControl';
 import { useRouteEvent } from './Events/useRouteEvent';
 import CaptureActions from './Moderation/CaptureActions';
 import CaptureTile from './Moderation/CaptureTile';
+
+const TILE_WIDTH = 200;
 
 const EMPTY_STATES = {
   all: {
@@ -96,7 +99,7 @@ const Moderation = ({ navigation }) => {
       />
       <PagedList
         query={query}
-        columnCount={useScreenSize().isWide ? 5 : 3}
+        columnCount={clamp(Math.floor(useScreenSize().width / TILE_WIDTH), 3, 5)}
         refreshControl={useSyncRefreshControl()}
         empty={<EmptyState {...EMPTY_STATES[tab]} />}
         renderItem={(capture) => (

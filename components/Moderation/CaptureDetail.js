@@ -12,7 +12,6 @@ import { hasMedia } from '../../tools/galleries/captureMedia';
 import { useScreenSize } from '../../tools/screenSize';
 import CaptureMedia from '../Common/CaptureMedia';
 import Card from '../Common/Card';
-import Columns from '../Common/Columns';
 import EmptyState from '../Common/EmptyState';
 import ListCard from '../Common/ListCard';
 import ListRow from '../Common/ListRow';
@@ -24,6 +23,8 @@ import RenderStatus from '../Video/RenderStatus';
 import CaptureActions from './CaptureActions';
 import { describeVisibility } from './describeVisibility';
 
+const MIN_MEDIA_HEIGHT_FRACTION = 0.45;
+
 const listOmittedActions = (capture, event) =>
   capture.isPrivate ? ['approve', 'hide'] : [isApproved(capture, event) ? 'approve' : 'hide'];
 
@@ -32,7 +33,7 @@ const CaptureDetail = ({ navigation, route }) => {
   const { captureId } = route.params;
   const event = useRouteEvent();
   const { timeZone } = useAccount();
-  const { height, isWide } = useScreenSize();
+  const { height } = useScreenSize();
   const isFocused = useIsFocused();
   const query = useRecord('capture', captureId);
   const capture = query.data;
@@ -62,44 +63,38 @@ const CaptureDetail = ({ navigation, route }) => {
       <QueryResult query={query}>
         {() =>
           capture && (
-            <Columns
-              first={
-                <Card style={[styles.mediaCard, { minHeight: height * (isWide ? 0.72 : 0.5) }]}>
-                  {hasMedia(capture) ? (
-                    isFocused && (
-                      <CaptureMedia
-                        key={capture.renderedAt}
-                        hasControls
-                        capture={capture}
-                        style={styles.media}
-                      />
-                    )
-                  ) : (
-                    <EmptyState
-                      icon="cloud-upload-outline"
-                      title="Not ready yet"
-                      message="It appears here once it has been uploaded and processed."
+            <>
+              <Card style={[styles.mediaCard, { minHeight: height * MIN_MEDIA_HEIGHT_FRACTION }]}>
+                {hasMedia(capture) ? (
+                  isFocused && (
+                    <CaptureMedia
+                      key={capture.renderedAt}
+                      hasControls
+                      capture={capture}
+                      style={styles.media}
                     />
+                  )
+                ) : (
+                  <EmptyState
+                    icon="cloud-upload-outline"
+                    title="Not ready yet"
+                    message="It appears here once it has been uploaded and processed."
+                  />
+                )}
+              </Card>
+              <ListCard>
+                <ListRow {...describeVisibility(capture, event)} />
+                <ListRow
+                  icon={`${CAPTURE_MODES[capture.mode].icon}-outline`}
+                  title={CAPTURE_MODES[capture.mode].label}
+                  subtitle={joinDetails(
+                    formatDateTime(capture.createdAt, timeZone),
+                    formatCount(shareCount, 'share'),
                   )}
-                </Card>
-              }
-              second={
-                <>
-                  <ListCard>
-                    <ListRow {...describeVisibility(capture, event)} />
-                    <ListRow
-                      icon={`${CAPTURE_MODES[capture.mode].icon}-outline`}
-                      title={CAPTURE_MODES[capture.mode].label}
-                      subtitle={joinDetails(
-                        formatDateTime(capture.createdAt, timeZone),
-                        formatCount(shareCount, 'share'),
-                      )}
-                    />
-                  </ListCard>
-                  <RenderStatus capture={capture} />
-                </>
-              }
-            />
+                />
+              </ListCard>
+              <RenderStatus capture={capture} />
+            </>
           )
         }
       </QueryResult>
@@ -108,7 +103,7 @@ const CaptureDetail = ({ navigation, route }) => {
 };
 
 const styles = StyleSheet.create({
-  mediaCard: { justifyContent: 'center' },
+  mediaCard: { flexGrow: 1, justifyContent: 'center' },
   media: { position: 'absolute', inset: spacing.md },
 });
 
