@@ -4,9 +4,9 @@ import { usePagedRecords } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { useScreenSize } from '../../tools/screenSize';
 import Banner from '../Common/Banner';
-import EmptyState from '../Common/EmptyState';
 import PagedList from '../Common/PagedList';
 import Screen from '../Common/Screen';
+import NoPrints from './NoPrints';
 import PrintJobCard from './PrintJobCard';
 
 const PrinterProblemBanner = ({ navigation }) => {
@@ -44,13 +44,7 @@ const PrintQueue = ({ navigation, route }) => {
       <PagedList
         query={jobsQuery}
         columnCount={isWide ? 2 : 1}
-        empty={
-          <EmptyState
-            icon="print-outline"
-            title="No prints yet"
-            message="Guests’ prints appear here, so you can cancel, retry or reprint them."
-          />
-        }
+        empty={<NoPrints />}
         renderItem={(job) => <PrintJobCard job={job} />}
       />
     </Screen>

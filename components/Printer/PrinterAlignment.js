@@ -38,7 +38,8 @@ const STEPPERS = {
 const PrinterAlignment = ({ navigation }) => {
   const { settings } = useWorkspace();
   const { showToast } = useFeedback();
-  const { height, isWide } = useScreenSize();
+  const { height, isTablet, isLandscape } = useScreenSize();
+  const previewHeightFraction = isTablet ? 0.56 : 0.36;
   const connection = usePrinterConnection();
   const [{ alignment }] = useDeviceSetting(PRINTER_SETTING);
   const [saveAlignment] = useAction((fields) =>
@@ -72,11 +73,12 @@ const PrinterAlignment = ({ navigation }) => {
       }
     >
       <Columns
+        isStacked={!isLandscape}
         first={
           <Card style={styles.preview}>
             <DesignPreview
               design={buildSheetDesign(ALIGNMENT_SHEET.layers, alignment)}
-              bounds={{ width: 340, height: height * (isWide ? 0.7 : 0.36) }}
+              bounds={{ width: Infinity, height: height * previewHeightFraction }}
             />
           </Card>
         }

@@ -84,7 +84,7 @@ const PrinterDetails = ({ printer, navigation, onChangePrinter, onRemovePrinter 
 };
 
 const styles = StyleSheet.create({
-  summary: { alignItems: 'center', padding: spacing.xl },
+  summary: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', padding: spacing.xl },
 });
 
 export default PrinterDetails;
