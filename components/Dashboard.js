@@ -3,12 +3,12 @@ import { useAccount, useIsOwner } from '../tools/contexts/AccountContext';
 import { useLiveQuery } from '../tools/contexts/useLiveQuery';
 import { getToday } from '../tools/dates';
 import { loadEventOverview } from '../tools/events/overview';
-import { useScreenSize } from '../tools/screenSize';
 import HeroLayout from './Common/HeroLayout';
 import LowSpaceBanner from './Common/LowSpaceBanner';
 import OfflineBanner from './Common/OfflineBanner';
 import QueryResult from './Common/QueryResult';
 import Screen from './Common/Screen';
+import Section from './Common/Section';
 import { useSyncRefreshControl } from './Common/useSyncRefreshControl';
 import LiveBooths from './Dashboard/LiveBooths';
 import NextEventCard from './Dashboard/NextEventCard';
@@ -16,6 +16,7 @@ import NoEventCard from './Dashboard/NoEventCard';
 import SyncIndicator from './Dashboard/SyncIndicator';
 import TextsToSendBanner from './Dashboard/TextsToSendBanner';
 import UpcomingEvents from './Dashboard/UpcomingEvents';
+import Checklist from './Help/Checklist';
 import NewInquiries from './Inquiries/NewInquiries';
 import AreaTiles from './More/AreaTiles';
 import ProposalCounts from './Proposals/ProposalCounts';
@@ -23,11 +24,12 @@ import ProposalCounts from './Proposals/ProposalCounts';
 const Dashboard = ({ navigation }) => {
   const account = useAccount();
   const isOwner = useIsOwner();
-  const { isWide } = useScreenSize();
   const today = getToday(account.timeZone);
   const overviewQuery = useLiveQuery(['event'], today, (database) =>
     loadEventOverview(database, today),
   );
+  const [nextEvent, ...laterEvents] = overviewQuery.data?.events ?? [];
+  const isFirstEvent = overviewQuery.data?.eventCount === 0;
 
   return (
     <Screen
@@ -40,31 +42,33 @@ const Dashboard = ({ navigation }) => {
       <LowSpaceBanner onFreeUp={() => navigation.navigate('Storage')} />
       {isOwner && <TextsToSendBanner />}
       {isOwner && <LiveBooths />}
-      <QueryResult query={overviewQuery}>
-        {({ events: [nextEvent, ...laterEvents], eventCount }) => (
-          <HeroLayout
-            hero={
+      <HeroLayout
+        hero={
+          <QueryResult query={overviewQuery}>
+            {() =>
               nextEvent ? (
                 <NextEventCard event={nextEvent} />
               ) : (
-                <NoEventCard isFirstEvent={eventCount === 0} />
+                <NoEventCard isFirstEvent={isFirstEvent} />
               )
             }
-            first={
-              isOwner && (
-                <>
-                  <ProposalCounts />
-                  <NewInquiries />
-                </>
-              )
-            }
-            second={laterEvents.length > 0 && <UpcomingEvents events={laterEvents} />}
-          />
-        )}
-      </QueryResult>
-      <AreaTiles
-        screenNames={['Portfolio', 'Contacts', 'Analytics', 'Help']}
-        columnCount={isWide ? 4 : 2}
+          </QueryResult>
+        }
+        first={
+          (isOwner || laterEvents.length > 0) && (
+            <>
+              {isOwner && isFirstEvent && <Checklist isCollapsible />}
+              {isOwner && <ProposalCounts />}
+              {isOwner && <NewInquiries />}
+              {laterEvents.length > 0 && <UpcomingEvents events={laterEvents} />}
+            </>
+          )
+        }
+        second={
+          <Section title="Shortcuts">
+            <AreaTiles screenNames={['Portfolio', 'Contacts', 'Analytics', 'Help']} />
+          </Section>
+        }
       />
     </Screen>
   );

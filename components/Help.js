@@ -2,6 +2,7 @@ import { Linking } from 'react-native';
 import { useIsOwner } from '../tools/contexts/AccountContext';
 import { useAction } from '../tools/contexts/FeedbackContext';
 import { useSession } from '../tools/contexts/SessionContext';
+import { useScreenSize } from '../tools/screenSize';
 import Columns from './Common/Columns';
 import ListCard from './Common/ListCard';
 import ListRow from './Common/ListRow';
@@ -12,16 +13,31 @@ import { GUIDES } from './Help/guides';
 
 const Help = ({ navigation }) => {
   const isOwner = useIsOwner();
+  const { isWide } = useScreenSize();
   const { communityUrl } = useSession().profile;
   const [openCommunity] = useAction(() => Linking.openURL(communityUrl));
   const guides = Object.entries(GUIDES).filter(([, guide]) => isOwner || !guide.isOwnerOnly);
 
   return (
-    <Screen title="Help" onBack={navigation.goBack}>
+    <Screen title="Help" isNarrow={!isOwner} onBack={navigation.goBack}>
       <Columns
-        first={
+        isStacked={!isOwner}
+        first={isOwner && <Checklist isCollapsible={!isWide} />}
+        second={
           <>
-            {isOwner && <Checklist />}
+            <Section title="Guides">
+              <ListCard>
+                {guides.map(([guideId, { icon, title, summary }]) => (
+                  <ListRow
+                    key={guideId}
+                    icon={icon}
+                    title={title}
+                    subtitle={summary}
+                    onPress={() => navigation.navigate('HelpGuide', { guideId })}
+                  />
+                ))}
+              </ListCard>
+            </Section>
             <Section title="Ask someone">
               <ListCard>
                 <ListRow
@@ -41,21 +57,6 @@ const Help = ({ navigation }) => {
               </ListCard>
             </Section>
           </>
-        }
-        second={
-          <Section title="Guides">
-            <ListCard>
-              {guides.map(([guideId, { icon, title, summary }]) => (
-                <ListRow
-                  key={guideId}
-                  icon={icon}
-                  title={title}
-                  subtitle={summary}
-                  onPress={() => navigation.navigate('HelpGuide', { guideId })}
-                />
-              ))}
-            </ListCard>
-          </Section>
         }
       />
     </Screen>

@@ -21,3 +21,9 @@ test('an event whose last day has passed is not offered', async () => {
 
   expect(await screen.findByText('Plan your next event')).toBeVisible();
 });
+
+test('a new account is shown its next steps', async () => {
+  await renderApp();
+
+  expect(await screen.findByRole('button', { name: 'Add your logo: to do' })).toBeVisible();
+});

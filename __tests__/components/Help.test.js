@@ -3,10 +3,21 @@ import { Linking } from 'react-native';
 import { buildEvent } from '../../test/factories';
 import { fillField, pressButton, renderApp } from '../../test/renderApp';
 
+test('on a phone, the checklist shows the next three steps', async () => {
+  await renderApp({ records: { event: [buildEvent()] } });
+
+  await pressButton('Help');
+
+  expect(
+    screen.getAllByLabelText(/: (done|to do)$/).map(({ props }) => props.accessibilityLabel),
+  ).toEqual(['Add your logo: to do', 'Take your first capture: to do', 'Connect a printer: to do']);
+});
+
 test('the checklist ticks what the account has done', async () => {
   await renderApp({ records: { event: [buildEvent()] } });
 
   await pressButton('Help');
+  await pressButton('All steps');
 
   expect(screen.getAllByLabelText(/: done$/).map(({ props }) => props.accessibilityLabel)).toEqual([
     'Create an event: done',

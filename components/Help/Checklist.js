@@ -1,4 +1,5 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { colors, spacing } from '../../constants/theme';
 import { useAccount } from '../../tools/contexts/AccountContext';
@@ -12,12 +13,16 @@ import ListRow from '../Common/ListRow';
 import ProgressBar from '../Common/ProgressBar';
 import Section from '../Common/Section';
 
+const NEXT_STEP_COUNT = 3;
+
 const useHasRecord = (entity, where) => useRecords(entity, { where, limit: 1 }).data?.length > 0;
 
-const Checklist = () => {
+/** With `isCollapsible`, it starts with only the next steps. */
+const Checklist = ({ isCollapsible }) => {
   const navigation = useNavigation();
   const { logoAssetId, exitPin } = useAccount();
   const [printer] = useDeviceSetting(PRINTER_SETTING);
+  const [isExpanded, setIsExpanded] = useState(false);
   const steps = [
     { title: 'Add your logo', isDone: Boolean(logoAssetId), screenName: 'BusinessProfile' },
     { title: 'Create an event', isDone: useHasRecord('event'), screenName: 'EventEditor' },
@@ -46,10 +51,17 @@ const Checklist = () => {
       screenName: 'ProposalBuilder',
     },
   ];
-  const doneCount = steps.filter(({ isDone }) => isDone).length;
+  const remainingSteps = steps.filter(({ isDone }) => !isDone);
+  const doneCount = steps.length - remainingSteps.length;
+  const isCollapsed = isCollapsible && !isExpanded;
+  const shownSteps = isCollapsed ? remainingSteps.slice(0, NEXT_STEP_COUNT) : steps;
 
   return (
-    <Section title="Getting started">
+    <Section
+      title="Getting started"
+      actionTitle="All steps"
+      onAction={isCollapsed && (() => setIsExpanded(true))}
+    >
       <ListCard>
         <View style={styles.progress}>
           <AppText variant="captionStrong" tone="textSecondary">
@@ -61,7 +73,7 @@ const Checklist = () => {
             color={colors.success}
           />
         </View>
-        {steps.map(({ title, isDone, screenName, params }) => (
+        {shownSteps.map(({ title, isDone, screenName, params }) => (
           <ListRow
             key={title}
             title={title}

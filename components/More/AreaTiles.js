@@ -12,13 +12,13 @@ import Touchable from '../Common/Touchable';
 
 const AREAS = {
   Portfolio: { icon: 'globe-outline', description: 'Your public site' },
-  Contacts: { icon: 'id-card-outline', description: 'Guests who opted in' },
+  Contacts: { icon: 'id-card-outline', description: 'Guests’ details' },
   Analytics: { icon: 'bar-chart-outline', description: 'How events went' },
   Team: { icon: 'people-outline', description: 'Your operators' },
   Printer: { icon: 'print-outline', description: 'Set-up and queue' },
   Devices: { icon: 'tablet-portrait-outline', description: 'Phones and tablets' },
   Sync: { icon: 'cloud-upload-outline', description: 'What’s left to send' },
-  Storage: { icon: 'server-outline', description: 'Space on this device' },
+  Storage: { icon: 'server-outline', description: 'Space and clean-up' },
   Help: { icon: 'help-buoy-outline', description: 'Guides and support' },
   Settings: { icon: 'settings-outline', description: 'Business and sign-in' },
 };
@@ -58,7 +58,7 @@ const AreaTile = ({ screenName, status, isLarge }) => {
 };
 
 /** The tiles of those `screenNames` that the role may open, under an optional `overline`. */
-const AreaTiles = ({ overline, screenNames, columnCount, statuses = {}, isLarge }) => {
+const AreaTiles = ({ overline, screenNames, columnCount = 2, statuses = {}, isLarge }) => {
   const role = useRole();
   const tiles = screenNames
     .filter((screenName) => isScreenAllowed(screenName, role))
