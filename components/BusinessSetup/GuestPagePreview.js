@@ -15,7 +15,7 @@ const SAMPLE_DESIGN_ID = 'builtin:eucalyptus:landscape-1';
 /** A sample of a guest's capture page, with the business's name and logo. */
 const GuestPagePreview = ({ businessName, logoAssetId }) => {
   const logoUri = useAssetUri(logoAssetId);
-  const { height } = useScreenSize();
+  const { height, isLandscape } = useScreenSize();
   const design = getBuiltInDesign(SAMPLE_DESIGN_ID);
 
   return (
@@ -27,7 +27,7 @@ const GuestPagePreview = ({ businessName, logoAssetId }) => {
             {businessName.trim() || 'Your business'}
           </AppText>
         </View>
-        <MeasuredView style={[styles.photo, { height: height * 0.3 }]}>
+        <MeasuredView style={[styles.photo, { height: height * (isLandscape ? 0.4 : 0.3) }]}>
           {(bounds) => (
             <DesignPreview design={design} event={{ name: design.sampleTitle }} bounds={bounds} />
           )}

@@ -3,7 +3,7 @@ import { useAction, useFeedback } from '../../tools/contexts/FeedbackContext';
 import { useRecord } from '../../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { formatAge } from '../../tools/dates';
-import { joinDetails, joinLines } from '../../tools/formatting';
+import { joinLines } from '../../tools/formatting';
 import { requireText } from '../../tools/formRules';
 import ActionCard from '../Common/ActionCard';
 import Badge from '../Common/Badge';
@@ -11,17 +11,13 @@ import FormSheet from '../Common/FormSheet';
 import FormTextField from '../Common/FormTextField';
 import ListRow from '../Common/ListRow';
 
-const KINDS = {
-  phone: { label: 'Phone', icon: 'phone-portrait-outline' },
-  tablet: { label: 'Tablet', icon: 'tablet-landscape-outline' },
-};
+const KIND_ICONS = { phone: 'phone-portrait-outline', tablet: 'tablet-landscape-outline' };
 
 const DeviceCard = ({ device, isCurrent }) => {
   const { api, store, sync } = useWorkspace();
   const { confirmAction, showToast } = useFeedback();
   const user = useRecord('user', device.userId).data;
   const [isRenaming, setIsRenaming] = useState(false);
-  const kind = KINDS[device.kind];
   const syncText = device.lastSyncAt ? `Synced ${formatAge(device.lastSyncAt)}` : 'Never synced';
 
   const [signOutDevice, isSigningOut] = useAction(async () => {
@@ -52,9 +48,9 @@ const DeviceCard = ({ device, isCurrent }) => {
       ]}
     >
       <ListRow
-        icon={kind.icon}
+        icon={KIND_ICONS[device.kind]}
         title={device.label}
-        subtitle={joinLines(joinDetails(kind.label, user?.name), syncText)}
+        subtitle={joinLines(user?.name, syncText)}
         trailing={isCurrent && <Badge label="This device" tone="success" />}
       />
       {isRenaming && (

@@ -13,7 +13,10 @@ import PasswordField from '../Common/PasswordField';
 import Screen from '../Common/Screen';
 import { usePasswordSubmit } from './usePasswordSubmit';
 
-const useCountText = (entity) => formatCount(useRecordCount(entity).data ?? 0, entity);
+const useCountText = (entity) => {
+  const count = useRecordCount(entity).data;
+  return count > 0 && formatCount(count, entity);
+};
 
 const DeleteAccount = ({ navigation }) => {
   const { businessName } = useAccount();
@@ -21,7 +24,12 @@ const DeleteAccount = ({ navigation }) => {
   const workspace = useWorkspace();
   const { confirmAction, showToast } = useFeedback();
   const form = useForm({ defaultValues: { password: '' } });
-  const countTexts = [useCountText('event'), useCountText('capture'), useCountText('contact')];
+  const countTexts = [
+    useCountText('event'),
+    useCountText('capture'),
+    useCountText('contact'),
+  ].filter(Boolean);
+  const erasedText = countTexts.join(', ') || 'Your business profile';
 
   const [submitForm, isSubmitting] = usePasswordSubmit(form, async ({ password }) => {
     const isConfirmed = await confirmAction({
@@ -65,7 +73,7 @@ const DeleteAccount = ({ navigation }) => {
         <ListRow
           icon="trash-outline"
           title="Data is erased within 30 days"
-          subtitle={`${countTexts.join(', ')} and all survey answers. Export what you need first.`}
+          subtitle={`${erasedText} and everything else. Export what you need first.`}
         />
       </ListCard>
       <FormProvider {...form}>

@@ -21,8 +21,9 @@ const STRIPS = [
 ];
 
 const Welcome = ({ isFormLong }) => {
-  const { height, isShort } = useScreenSize();
+  const { width, height, isShort, isTablet } = useScreenSize();
   const strips = isShort && isFormLong ? [] : STRIPS;
+  const stripWidth = isTablet ? Math.max(width, height) / 9 : height / 13;
   return (
     <View>
       <View style={styles.strips}>
@@ -34,13 +35,13 @@ const Welcome = ({ isFormLong }) => {
                 design={design}
                 event={{ name: design.sampleTitle }}
                 photos={photos}
-                width={Math.min(height / 13, 84)}
+                width={stripWidth}
               />
             </View>
           );
         })}
       </View>
-      <AppText role="heading" variant="title" isCentered>
+      <AppText role="heading" variant={isTablet ? 'display' : 'title'} isCentered>
         Boothlight
       </AppText>
       <AppText tone="textMuted" isCentered>

@@ -52,6 +52,11 @@ test('settings', async ({ account, device, saveScreenshot }) => {
   await device.signIn(account);
   await openArea(device, 'Settings');
   await saveScreenshot('settings');
+  await device.pressButton(/^Exit PIN/);
+  await device.enterPin('97539753');
+  await device.pressButton(/^Exit PIN/);
+  await saveScreenshot('settings-toast-above-sheet');
+  await device.pressButton('Close');
   await device.pressButton(/^Business profile/);
   await saveScreenshot('settings-business');
   await device.pressButton('Back');
