@@ -116,7 +116,7 @@ describe('in the booth', () => {
     await pressButton('Done');
     await openAttendantMenu();
 
-    await pressButton(/Recent captures/);
+    await pressButton('See all');
     await pressButton(/^Photo, /);
     await pressButton('Print one sheet');
     await advanceTime(4000);

@@ -4,6 +4,7 @@ import { spacing } from '../../constants/theme';
 import { fitSize } from '../../tools/fitSize';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
+import Card from '../Common/Card';
 import IconButton from '../Common/IconButton';
 import MeasuredView from '../Common/MeasuredView';
 import GuestButton from './GuestButton';
@@ -20,12 +21,12 @@ import { useSendChannels } from './ShareScreen/useSendChannels';
  * and `height`. `onInteraction` reports typing, which produces no touch event.
  */
 const ShareScreen = ({ capture, result, Result = ResultImage, onInteraction, onBack, onDone }) => {
-  const { event, translate } = useGuest();
-  const { isTablet, isWide, isShort, isLandscape } = useScreenSize();
+  const { translate } = useGuest();
+  const { isTablet, isWide, isLandscape } = useScreenSize();
   const hasResultColumn = isTablet && isLandscape;
   const aspectRatio = result.width / result.height;
   const sendChannels = useSendChannels(capture);
-  const { unsentChannel, selectChannel, formsByChannel } = sendChannels;
+  const { unsentChannel, selectChannel, formsByChannel, hasQrPanel } = sendChannels;
   // "back" or "done" while the guest is asked about a recipient that they typed and did not send.
   const [pendingExit, setPendingExit] = useState(null);
   const exitHandlers = { back: onBack, done: onDone };
@@ -78,16 +79,11 @@ const ShareScreen = ({ capture, result, Result = ResultImage, onInteraction, onB
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={[styles.content, hasResultColumn && styles.resultFirst]}
       >
-        <View
-          style={[
-            styles.panels,
-            isShort && styles.sendFirst,
-            isWide && styles.row,
-            hasResultColumn && styles.fill,
-          ]}
-        >
-          {event.shareChannels.includes('qr') && (
-            <QrPanel capture={capture} style={isWide && styles.fill} />
+        <View style={[styles.panels, isWide && styles.row, hasResultColumn && styles.fill]}>
+          {hasQrPanel && (
+            <Card style={isWide && styles.fill}>
+              <QrPanel capture={capture} isRow={!isWide} />
+            </Card>
           )}
           <SendPanel
             capture={capture}
@@ -116,8 +112,6 @@ const styles = StyleSheet.create({
   content: { flexGrow: 1, gap: spacing.xl },
   resultFirst: { flexDirection: 'row-reverse' },
   panels: { gap: spacing.lg },
-  // Keeps the Send button on a short screen.
-  sendFirst: { flexDirection: 'column-reverse' },
   row: { flexDirection: 'row', gap: spacing.xl },
   fill: { flex: 1 },
   sendColumn: { flex: 1.45 },

@@ -1,5 +1,6 @@
 import { openNewBooth } from '../e2e/support/booth';
 import { API_URL } from '../e2e/support/environment';
+import { showQrCode } from './showQrCode';
 import { test } from './support';
 
 test('a guest session', async ({ account, device, openDevice, saveScreenshot }) => {
@@ -19,16 +20,23 @@ test('a guest session', async ({ account, device, openDevice, saveScreenshot }) 
   await saveScreenshot('booth-review');
   await device.setControl('Network', 'offline');
   await device.pressButton('Print');
+  await device.expectText(/^Printer unavailable/);
   await saveScreenshot('booth-printer-unavailable');
   await device.pressButton('Share');
   await device.fillField('Your email', 'jordan@example');
   await saveScreenshot('booth-share');
   await device.pressButton('Send');
   await saveScreenshot('booth-share-invalid');
+  await device.fillField('Your email', 'jordan@example.com');
+  await device.pressButton('Done');
+  await saveScreenshot('booth-share-unsent');
+  await device.pressButton('Keep editing');
   await device.sendEmail('jordan@example.com', { hasConsent: true });
   await saveScreenshot('booth-share-queued');
   await device.openTab('Nearby');
   await saveScreenshot('booth-share-nearby');
+  await showQrCode(device);
+  await saveScreenshot('booth-share-code');
 
   const guest = await openDevice(device.page.viewportSize());
   await guest.page.goto(await device.decodeQrCode());

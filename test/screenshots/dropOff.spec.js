@@ -1,5 +1,6 @@
 import { randomUUID } from 'node:crypto';
 import { openAttendantMenu, openReadyCheck } from '../e2e/support/booth';
+import { uploadCapture } from '../e2e/support/galleries';
 import { test } from './support';
 
 const EVENT_FIELDS = { venue: 'The Glasshouse', dropOffLock: true };
@@ -11,6 +12,9 @@ test('the Ready check, the printer and the attendant menu', async ({
 }) => {
   const openRow = (title) => device.getText(title).click();
   const event = await account.createEvent(EVENT_FIELDS);
+  for (const photoIndex of [1, 2, 3, 4, 5, 6]) {
+    await uploadCapture(account, event, { photoIndex });
+  }
   await device.signIn(account);
   await device.setControl('Battery', '48%');
   await openReadyCheck(device);
@@ -60,9 +64,12 @@ test('the Ready check, the printer and the attendant menu', async ({
   await openRow('Print queue');
   await saveScreenshot('attendant-print-queue');
   await device.pressButton('Back');
-  await openRow('Recent captures');
+  await device.pressButton('See all');
   await saveScreenshot('attendant-recent-captures');
-  await device.pressButton(/^Photo, /);
+  await device
+    .getButton(/^Photo, /)
+    .first()
+    .click();
   await saveScreenshot('attendant-capture');
   await device.pressButton('Close');
   await device.pressButton('Back');

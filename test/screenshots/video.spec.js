@@ -1,6 +1,7 @@
 import { openNewBooth } from '../e2e/support/booth';
 import { API_URL } from '../e2e/support/environment';
 import { openEvent, uploadCapture } from '../e2e/support/galleries';
+import { showQrCode } from './showQrCode';
 import { test } from './support';
 
 const VIDEO_MODES = { modes: ['v360', 'boomerang', 'slowmo', 'video'], defaultMode: 'v360' };
@@ -18,6 +19,7 @@ test('a 360 session', async ({ account, device, openDevice, saveScreenshot }) =>
   await saveScreenshot('video-review');
   await device.setControl('Network', 'offline');
   await device.pressButton('Share');
+  await showQrCode(device);
   const guest = await openDevice(device.page.viewportSize());
   await guest.page.goto(await device.decodeQrCode());
   await device.openTab('Nearby');
@@ -43,8 +45,10 @@ test('video settings and templates', async ({ account, device, saveScreenshot })
     .click();
   await device.pressButton('Edit event');
   await device.getText('Capture').click();
-  await device.getText('Record for').scrollIntoViewIfNeeded();
+  await device.pressButton('Slow motion options');
+  await device.getText('Steady the picture').scrollIntoViewIfNeeded();
   await saveScreenshot('video-settings');
+  await device.pressButton('360 options');
   await device.getText(/^Skip review/).scrollIntoViewIfNeeded();
   await saveScreenshot('video-settings-spin');
   await device.getText('Template').click();

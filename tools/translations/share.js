@@ -18,6 +18,7 @@ export default {
       edit: 'Keep editing',
       discard: 'Don’t send',
     },
+    qr: { tab: 'QR' },
     email: {
       tab: 'Email',
       label: 'Your email',
@@ -54,6 +55,7 @@ export default {
       edit: 'Seguir editando',
       discard: 'No enviar',
     },
+    qr: { tab: 'QR' },
     email: {
       tab: 'Correo',
       label: 'Tu correo electrónico',
@@ -91,6 +93,7 @@ export default {
       edit: 'Modifier',
       discard: 'Ne pas envoyer',
     },
+    qr: { tab: 'QR' },
     email: {
       tab: 'E-mail',
       label: 'Votre e-mail',
@@ -127,6 +130,7 @@ export default {
       edit: 'Weiter bearbeiten',
       discard: 'Nicht senden',
     },
+    qr: { tab: 'QR' },
     email: {
       tab: 'E-Mail',
       label: 'Deine E-Mail-Adresse',

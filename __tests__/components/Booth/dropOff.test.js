@@ -25,6 +25,27 @@ describe('the attendant menu', () => {
     expect(server.listRecords('event')).toMatchObject([{ status: 'live' }]);
   });
 
+  test('counts the event’s captures', async () => {
+    await renderBooth();
+    await takePhoto();
+    await pressButton('Done');
+
+    await openAttendantMenu();
+
+    expect(await screen.findByLabelText('Captures: 1')).toBeVisible();
+  });
+
+  test('shows a recent capture’s QR code again', async () => {
+    await renderBooth();
+    await takePhoto();
+    await pressButton('Done');
+    await openAttendantMenu();
+
+    await pressButton(/^Photo, /);
+
+    expect(screen.getByLabelText('QR code')).toBeVisible();
+  });
+
   test('ends the event on exit', async () => {
     const { server } = await renderBooth();
     await openAttendantMenu();

@@ -1,4 +1,5 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
 import { renderBooth, takePhoto } from '../../../test/boothActions';
 import { advanceTime, fillField, pressButton, pressByRole } from '../../../test/renderApp';
 
@@ -67,6 +68,16 @@ test('a nearby transfer is counted as a share', async () => {
   await pressButton('Send to my phone');
 
   expect(server.listRecords('share')).toMatchObject([{ channel: 'nearby', status: 'sent' }]);
+});
+
+test('on a small phone the QR code has a tab of its own', async () => {
+  await renderShareScreen();
+  act(() => Dimensions.set({ window: { width: 360, height: 640, scale: 3, fontScale: 1 } }));
+  expect(screen.queryByLabelText('QR code')).toBeNull();
+
+  await pressByRole('tab', 'QR');
+
+  expect(screen.getByLabelText('QR code')).toBeVisible();
 });
 
 describe('an address that was typed and not sent', () => {

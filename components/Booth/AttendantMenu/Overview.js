@@ -1,12 +1,9 @@
 import { useAction } from '../../../tools/contexts/FeedbackContext';
 import { useKiosk } from '../../../tools/contexts/useKiosk';
-import { useRecordCount } from '../../../tools/contexts/useLiveQuery';
-import { formatCount } from '../../../tools/formatting';
 import Button from '../../Common/Button';
 import ButtonPair from '../../Common/ButtonPair';
 import Columns from '../../Common/Columns';
 import ListCard from '../../Common/ListCard';
-import ListRow from '../../Common/ListRow';
 import OfflineBanner from '../../Common/OfflineBanner';
 import Screen from '../../Common/Screen';
 import SwitchRow from '../../Common/SwitchRow';
@@ -20,13 +17,14 @@ import {
   SyncRow,
 } from '../../ReadyCheck/DeviceRows';
 import { useExitBooth } from '../useExitBooth';
+import EventTotals from './EventTotals';
+import LatestCaptures from './LatestCaptures';
 
 const Overview = ({ navigation }) => {
   const { event } = useGuest();
   const { kiosk, openKiosk } = useKiosk();
   const exitBooth = useExitBooth();
   const [setIsPaused] = useAction((isPaused) => openKiosk({ ...kiosk, isPaused }));
-  const { data: captureCount = 0 } = useRecordCount('capture', { where: { eventId: event.id } });
   const hasPrints = event.printSize !== 'none';
 
   return (
@@ -43,33 +41,31 @@ const Overview = ({ navigation }) => {
       <OfflineBanner />
       <Columns
         first={
-          <ListCard>
-            <SwitchRow
-              icon="pause-outline"
-              title="Pause booth"
-              subtitle="Guests see a short break"
-              value={Boolean(kiosk?.isPaused)}
-              onChange={setIsPaused}
-            />
-            <ListRow
-              icon="images-outline"
-              title="Recent captures"
-              subtitle={formatCount(captureCount, 'capture')}
-              onPress={() => navigation.navigate('RecentCaptures')}
-            />
-            {hasPrints && <PrintQueueRow navigation={navigation} />}
-          </ListCard>
+          <>
+            <EventTotals event={event} />
+            <ListCard>
+              <SwitchRow
+                icon="pause-outline"
+                title="Pause booth"
+                subtitle="Guests see a short break"
+                value={Boolean(kiosk?.isPaused)}
+                onChange={setIsPaused}
+              />
+              <CameraRow />
+              {hasPrints && <PrintQueueRow navigation={navigation} />}
+            </ListCard>
+          </>
         }
         second={
           <ListCard>
             {hasPrints && <PrinterRow navigation={navigation} />}
             <SyncRow />
-            <CameraRow />
             <BatteryRow />
             <StorageRow navigation={navigation} />
           </ListCard>
         }
       />
+      <LatestCaptures navigation={navigation} />
     </Screen>
   );
 };

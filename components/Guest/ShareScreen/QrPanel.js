@@ -2,44 +2,38 @@ import { StyleSheet, View } from 'react-native';
 import { spacing } from '../../../constants/theme';
 import { getCapturePageUrl } from '../../../tools/booth/sharing';
 import { useSession } from '../../../tools/contexts/SessionContext';
-import { useScreenSize } from '../../../tools/screenSize';
 import AppText from '../../Common/AppText';
-import Card from '../../Common/Card';
 import QrCode from '../../Common/QrCode';
 import { useGuest } from '../GuestContext';
 import PanelMessage from './PanelMessage';
 
-const QrPanel = ({ capture, style }) => {
+/** The QR code of the guest's own page. With `isRow` it is smaller, and beside its title. */
+const QrPanel = ({ capture, isRow }) => {
   const { isTestMode, translate } = useGuest();
-  const { isWide } = useScreenSize();
   const url = `${getCapturePageUrl(useSession().profile.publicBaseUrl, capture)}?via=qr`;
 
   if (isTestMode) {
-    return (
-      <Card style={style}>
-        <PanelMessage icon="qr-code-outline" message={translate('share.testModeCode')} />
-      </Card>
-    );
+    return <PanelMessage icon="qr-code-outline" message={translate('share.testModeCode')} />;
   }
   return (
-    <Card style={[styles.panel, !isWide && styles.row, style]}>
-      <QrCode url={url} size={isWide ? 252 : 154} label={translate('share.qrCode')} />
+    <View style={[styles.panel, isRow && styles.row]}>
+      <QrCode url={url} size={isRow ? 154 : 252} label={translate('share.qrCode')} />
       <View style={styles.text}>
-        <AppText variant="subtitle" isCentered={isWide}>
+        <AppText variant="subtitle" isCentered={!isRow}>
           {translate('share.scanTitle')}
         </AppText>
-        {isWide && (
+        {!isRow && (
           <AppText variant="guestBody" tone="textMuted" isCentered>
             {translate('share.scanHint')}
           </AppText>
         )}
       </View>
-    </Card>
+    </View>
   );
 };
 
 const styles = StyleSheet.create({
-  panel: { alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
+  panel: { flexGrow: 1, alignItems: 'center', justifyContent: 'center', gap: spacing.lg },
   row: { flexDirection: 'row' },
   text: { flexShrink: 1, gap: spacing.sm },
 });

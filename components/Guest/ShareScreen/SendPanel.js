@@ -7,6 +7,7 @@ import Icon from '../../Common/Icon';
 import Touchable from '../../Common/Touchable';
 import { useGuest } from '../GuestContext';
 import NearbyForm from './NearbyForm';
+import QrPanel from './QrPanel';
 import RecipientForm from './RecipientForm';
 
 /** `sendChannels` is the result of `useSendChannels`. */
@@ -32,16 +33,16 @@ const SendPanel = ({ capture, sendChannels, onInteraction, style }) => {
               style={[styles.tab, isSelected && styles.selectedTab]}
             >
               <Icon name={SHARE_CHANNELS[channel].icon} size={26} tone={tone} />
-              <AppText variant="guestBody" tone={tone} numberOfLines={1}>
+              <AppText variant="guestBody" tone={tone} numberOfLines={1} adjustsFontSizeToFit>
                 {translate(`share.${channel}.tab`)}
               </AppText>
             </Touchable>
           );
         })}
       </View>
-      {selectedChannel === 'nearby' ? (
-        <NearbyForm capture={capture} />
-      ) : (
+      {selectedChannel === 'qr' && <QrPanel capture={capture} />}
+      {selectedChannel === 'nearby' && <NearbyForm capture={capture} />}
+      {selectedChannel in formsByChannel && (
         <RecipientForm
           key={selectedChannel}
           channel={selectedChannel}
@@ -55,7 +56,7 @@ const SendPanel = ({ capture, sendChannels, onInteraction, style }) => {
 
 const styles = StyleSheet.create({
   panel: { gap: spacing.lg },
-  tabs: { flexDirection: 'row', gap: spacing.sm },
+  tabs: { flexDirection: 'row', gap: spacing.xs },
   tab: {
     flex: 1,
     minHeight: 76,
