@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import SideStrips from '../../components/Slideshow/SideStrips';
 import {
   addUploadedCapture,
   getShownCaptureId,
@@ -46,6 +47,14 @@ test('the current slide leaves at the refresh that finds it hidden', async () =>
   await advanceTime(3000);
 
   expect(getShownCaptureId()).toBe('oldest');
+});
+
+test('a strip is shown between the previous and the next one', async () => {
+  await renderSlideshow();
+
+  const { captures } = screen.UNSAFE_getByType(SideStrips).props;
+
+  expect(captures.map(({ id }) => id)).toEqual(['oldest', 'middle']);
 });
 
 test('it keeps playing offline', async () => {

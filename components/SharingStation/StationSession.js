@@ -1,7 +1,6 @@
 import { StyleSheet, View } from 'react-native';
-import { getDesignDimensions } from '../../tools/designs/geometry';
-import { getModeDesign } from '../../tools/galleries/captureMedia';
 import CaptureMedia from '../Common/CaptureMedia';
+import { getCaptureSize } from '../Guest/captureSize';
 import { useGuest } from '../Guest/GuestContext';
 import ShareScreen from '../Guest/ShareScreen';
 import SurveyScreen from '../Guest/SurveyScreen';
@@ -16,13 +15,10 @@ const StationSession = ({ onUnlock }) => {
   const { event, design, singlePhotoDesign, translate } = useGuest();
   const { step, capture, listRef, reportInteraction, selectCapture, openStep, closeCapture } =
     useStationSession();
-  // The server measures a capture, so one that is not uploaded yet takes its design's size.
-  const result = capture?.width
-    ? capture
-    : {
-        ...capture,
-        ...getDesignDimensions(getModeDesign(capture?.mode, { design, singlePhotoDesign })),
-      };
+  const result = capture && {
+    ...capture,
+    ...getCaptureSize(capture, { design, singlePhotoDesign }),
+  };
   const resultProps = { capture, result, Result: CaptureResult };
 
   return (

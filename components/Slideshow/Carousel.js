@@ -28,7 +28,13 @@ const Carousel = ({ slideNumber, slides, onSlideEnd }) => {
         const slide = slides.find((item) => item.slideNumber % PAGE_COUNT === pageIndex);
         return (
           <View key={pageIndex} style={styles.fill}>
-            {slide && <Slide capture={slide.capture} onEnd={() => onSlideEnd(slide)} />}
+            {slide && (
+              <Slide
+                capture={slide.capture}
+                neighbors={slide.neighbors}
+                onEnd={() => onSlideEnd(slide)}
+              />
+            )}
           </View>
         );
       })}

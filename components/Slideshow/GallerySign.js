@@ -14,7 +14,9 @@ const GallerySign = () => {
   const { event, translate } = useGuest();
   const { width, height, isTablet, isLandscape } = useScreenSize();
   const url = getGalleryUrl(useSession().profile.publicBaseUrl, event);
-  const edge = isLandscape ? Math.min(width * 0.24, height * 0.56) : width * 0.42;
+  const edge = isLandscape
+    ? Math.min(width * 0.24, height * 0.56)
+    : width * (isTablet ? 0.32 : 0.42);
 
   if (!event.galleryEnabled || !url) {
     return (

@@ -11,7 +11,10 @@ const MAX_CAPTURE_COUNT = 500;
 const isPlayable = (capture, isOnline) =>
   hasMedia(capture) && (isOnline || capture.localPath || isClip(capture));
 
-/** `slides` has the current `{slideNumber, capture}` last, after the one that is sliding out. */
+const listNeighbors = (captures, index) =>
+  captures.length < 3 ? [] : [captures.at(index - 1), captures[(index + 1) % captures.length]];
+
+/** `slides` has the current `{slideNumber, capture, neighbors}` last, after the one sliding out. */
 export const useSlides = (event) => {
   const { isOnline } = useSyncStatus();
   const { data, isLoading } = useRecords('capture', {
@@ -31,14 +34,22 @@ export const useSlides = (event) => {
     dispatch({ type: 'capturesChanged', ids: captures.map(({ id }) => id) });
   }, [captures]);
 
-  const findCapture = (captureId) => captures.find(({ id }) => id === captureId);
+  const buildSlide = (number, captureId) => {
+    const index = captures.findIndex(({ id }) => id === captureId);
+    return (
+      index >= 0 && {
+        slideNumber: number,
+        capture: captures[index],
+        neighbors: listNeighbors(captures, index),
+      }
+    );
+  };
   return {
     isEmpty: !isLoading && captures.length === 0,
     slideNumber,
-    slides: [
-      { slideNumber: slideNumber - 1, capture: findCapture(previousId) },
-      { slideNumber, capture: findCapture(currentId) },
-    ].filter(({ capture }) => capture),
+    slides: [buildSlide(slideNumber - 1, previousId), buildSlide(slideNumber, currentId)].filter(
+      Boolean,
+    ),
     endSlide: (slide) => dispatch({ type: 'slideEnded', slideNumber: slide.slideNumber }),
   };
 };
