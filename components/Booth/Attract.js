@@ -11,7 +11,7 @@ import EventTitle from '../Guest/EventTitle';
 import { useGuest } from '../Guest/GuestContext';
 import GuestScreen from '../Guest/GuestScreen';
 import { useArmTrigger } from '../Video/useArmTrigger';
-import ModeButton from './ModeButton';
+import ModeButton, { MODE_BUTTON_WIDTHS } from './ModeButton';
 
 const SHADE_COLORS = [
   colors.scrim,
@@ -21,6 +21,14 @@ const SHADE_COLORS = [
   colors.background,
 ];
 const SHADE_LOCATIONS = [0.05, 0.4, 0.5, 0.76, 1];
+
+const TABLET_MODE_WIDTH = MODE_BUTTON_WIDTHS.tablet + spacing.lg;
+
+// Returns the width at which the buttons wrap into rows of about equal length.
+const getModeRowWidth = (modeCount, availableWidth) => {
+  const rowCount = Math.ceil(modeCount / Math.floor(availableWidth / TABLET_MODE_WIDTH));
+  return (Math.ceil(modeCount / rowCount) + 0.5) * TABLET_MODE_WIDTH;
+};
 
 const Attract = ({ hasMicrophone, onSelectMode }) => {
   const { event, design, translate } = useGuest();
@@ -66,7 +74,13 @@ const Attract = ({ hasMicrophone, onSelectMode }) => {
           horizontal={!isTablet}
           showsHorizontalScrollIndicator={false}
           style={styles.modeScroller}
-          contentContainerStyle={[styles.modes, isTablet && styles.wrappedModes]}
+          contentContainerStyle={[
+            styles.modes,
+            isTablet && [
+              styles.wrappedModes,
+              { maxWidth: getModeRowWidth(modeIds.length, width - 2 * spacing.xl) },
+            ],
+          ]}
         >
           {modeIds.map((modeId) => (
             <ModeButton
@@ -92,7 +106,12 @@ const Attract = ({ hasMicrophone, onSelectMode }) => {
 const styles = StyleSheet.create({
   screen: { gap: spacing.md },
   startArea: { flex: 1, alignItems: 'center' },
-  preview: { alignSelf: 'flex-start', margin: spacing.sm, transform: [{ rotate: '-5deg' }] },
+  preview: {
+    alignSelf: 'flex-start',
+    margin: spacing.sm,
+    marginTop: spacing.lg,
+    transform: [{ rotate: '-5deg' }],
+  },
   cornerPreview: { position: 'absolute', top: 0, left: spacing.sm },
   prompt: { marginTop: 'auto' },
   modeScroller: { flexGrow: 0, marginHorizontal: -spacing.lg },
@@ -103,7 +122,7 @@ const styles = StyleSheet.create({
     gap: spacing.lg,
     paddingHorizontal: spacing.lg,
   },
-  wrappedModes: { flexWrap: 'wrap' },
+  wrappedModes: { width: '100%', alignSelf: 'center', flexWrap: 'wrap' },
 });
 
 export default Attract;

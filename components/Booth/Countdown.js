@@ -1,14 +1,12 @@
 import { StyleSheet } from 'react-native';
 import { useScreenSize } from '../../tools/screenSize';
-import IconButton from '../Common/IconButton';
-import { useGuest } from '../Guest/GuestContext';
+import CancelButton from '../Guest/CancelButton';
 import GuestScreen from '../Guest/GuestScreen';
 import CountdownRing from './CountdownRing';
 import Flash from './Flash';
 import ShotTray from './ShotTray';
 
 const Countdown = ({ state: { step, secondsLeft, shots, shotIndex, plan }, onCancel }) => {
-  const { translate } = useGuest();
   const { isTablet } = useScreenSize();
   const isCounting = step === 'countdown';
 
@@ -18,15 +16,7 @@ const Countdown = ({ state: { step, secondsLeft, shots, shotIndex, plan }, onCan
         {isCounting && (
           <CountdownRing key={secondsLeft} seconds={secondsLeft} diameter={isTablet ? 200 : 148} />
         )}
-        {isCounting && (
-          <IconButton
-            isLarge
-            icon="close"
-            label={translate('booth.cancel')}
-            onPress={onCancel}
-            style={styles.cancelButton}
-          />
-        )}
+        {isCounting && <CancelButton onPress={onCancel} />}
         {plan.shotCount > 1 && (
           <ShotTray shots={shots} shotIndex={shotIndex} shotCount={plan.shotCount} />
         )}
@@ -38,7 +28,6 @@ const Countdown = ({ state: { step, secondsLeft, shots, shotIndex, plan }, onCan
 
 const styles = StyleSheet.create({
   screen: { alignItems: 'center' },
-  cancelButton: { position: 'absolute', top: 0, left: 0 },
 });
 
 export default Countdown;

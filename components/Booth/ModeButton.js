@@ -7,13 +7,17 @@ import Icon from '../Common/Icon';
 import Touchable from '../Common/Touchable';
 import { useGuest } from '../Guest/GuestContext';
 
+export const MODE_BUTTON_WIDTHS = { phone: 90, tablet: 124 };
+const DIAMETERS = { phone: 72, tablet: 100 };
+
 const ModeButton = ({ modeId, isHighlighted, ...props }) => {
   const { translate } = useGuest();
-  const diameter = useScreenSize().isTablet ? 100 : 72;
+  const deviceKind = useScreenSize().isTablet ? 'tablet' : 'phone';
+  const diameter = DIAMETERS[deviceKind];
   const { icon } = CAPTURE_MODES[modeId];
 
   return (
-    <Touchable style={[styles.button, { minWidth: diameter * 1.24 }]} {...props}>
+    <Touchable style={[styles.button, { minWidth: MODE_BUTTON_WIDTHS[deviceKind] }]} {...props}>
       <View style={[styles.halo, isHighlighted && styles.visibleHalo]}>
         <View
           style={[

@@ -1,12 +1,15 @@
 import maxBy from 'lodash/maxBy';
 import range from 'lodash/range';
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../constants/theme';
+import { MAX_STRIP_ASPECT_RATIO } from '../../constants/designSizes';
+import { sizes, spacing } from '../../constants/theme';
+import { getDesignAspectRatio } from '../../tools/designs/geometry';
 import { getStillSettings } from '../../tools/effects/stillSettings';
 import { fitSize } from '../../tools/fitSize';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
 import MeasuredView from '../Common/MeasuredView';
+import ProgressBar from '../Common/ProgressBar';
 import DesignPreview from '../DesignCanvas/DesignPreview';
 import GuestButton from '../Guest/GuestButton';
 import { useGuest } from '../Guest/GuestContext';
@@ -29,11 +32,13 @@ const fitTiles = (shots, bounds) =>
 
 /** The guest taps shots in the order that they fill the design's slots. */
 const ShotSelection = ({ state: { shots, selectedIndexes }, dispatch }) => {
-  const { event, design, translate } = useGuest();
+  const { event, design, theme, translate } = useGuest();
   const { isTablet, isLandscape } = useScreenSize();
   const total = design.photoSlots;
   const isComplete = selectedIndexes.length === total;
   const { multiAllowsRetake } = getStillSettings(event);
+  const isDesignBeside = isLandscape || getDesignAspectRatio(design) < MAX_STRIP_ASPECT_RATIO;
+  const progressText = translate('effects.pickProgress', { number: selectedIndexes.length, total });
 
   const renderTiles = (bounds) => (
     <View style={styles.grid}>
@@ -65,7 +70,7 @@ const ShotSelection = ({ state: { shots, selectedIndexes }, dispatch }) => {
           </AppText>
         )}
       </View>
-      <View style={[styles.body, isLandscape && styles.row]}>
+      <View style={[styles.body, isDesignBeside && styles.row]}>
         <MeasuredView style={styles.shots}>{renderTiles}</MeasuredView>
         {isTablet && (
           <MeasuredView style={styles.design}>
@@ -80,17 +85,25 @@ const ShotSelection = ({ state: { shots, selectedIndexes }, dispatch }) => {
           </MeasuredView>
         )}
       </View>
-      <GuestButton
-        icon={isComplete ? 'checkmark' : undefined}
-        title={
-          isComplete
-            ? translate('effects.continue')
-            : translate('effects.pickProgress', { number: selectedIndexes.length, total })
-        }
-        disabled={!isComplete}
-        onPress={() => dispatch({ type: 'selectionFinished' })}
-        style={styles.button}
-      />
+      {isComplete ? (
+        <GuestButton
+          icon="checkmark"
+          title={translate('effects.continue')}
+          onPress={() => dispatch({ type: 'selectionFinished' })}
+          style={styles.footer}
+        />
+      ) : (
+        <View aria-live="polite" style={[styles.footer, styles.progress]}>
+          <AppText variant="guestLabel" isCentered>
+            {progressText}
+          </AppText>
+          <ProgressBar
+            fraction={selectedIndexes.length / total}
+            label={progressText}
+            color={theme.textColor}
+          />
+        </View>
+      )}
     </GuestScreen>
   );
 };
@@ -108,7 +121,8 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: TILE_GAP,
   },
-  button: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+  footer: { width: '100%', maxWidth: 440, alignSelf: 'center' },
+  progress: { minHeight: sizes.guestTarget, justifyContent: 'center', gap: spacing.sm },
 });
 
 export default ShotSelection;

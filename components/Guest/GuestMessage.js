@@ -1,27 +1,32 @@
-import { ScrollView, StyleSheet } from 'react-native';
+import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
-import IconTile from '../Common/IconTile';
+import Icon from '../Common/Icon';
+import { useGuest } from './GuestContext';
 import GuestScreen from './GuestScreen';
 
 /** A full-screen message, with any buttons as `children`. */
-const GuestMessage = ({ icon, title, message, children }) => (
-  <GuestScreen>
-    <ScrollView contentContainerStyle={styles.content}>
-      <IconTile icon={icon} tone="text" size={96} />
-      <AppText role="heading" variant={useScreenSize().isTablet ? 'display' : 'title'} isCentered>
-        {title}
-      </AppText>
-      {Boolean(message) && (
-        <AppText variant="guestBody" tone="textSecondary" isCentered>
-          {message}
+const GuestMessage = ({ icon, title, message, children }) => {
+  const { isTablet } = useScreenSize();
+  const { theme } = useGuest();
+  return (
+    <GuestScreen>
+      <ScrollView contentContainerStyle={styles.content}>
+        <Icon name={icon} size={isTablet ? 88 : 64} color={theme.textColor} />
+        <AppText role="heading" variant={isTablet ? 'display' : 'title'} isCentered>
+          {title}
         </AppText>
-      )}
-      {children}
-    </ScrollView>
-  </GuestScreen>
-);
+        {Boolean(message) && (
+          <AppText variant={isTablet ? 'guestLabel' : 'guestBody'} tone="textSecondary" isCentered>
+            {message}
+          </AppText>
+        )}
+        {children && <View style={styles.actions}>{children}</View>}
+      </ScrollView>
+    </GuestScreen>
+  );
+};
 
 const styles = StyleSheet.create({
   content: {
@@ -33,6 +38,7 @@ const styles = StyleSheet.create({
     justifyContent: 'center',
     gap: spacing.lg,
   },
+  actions: { width: '100%', maxWidth: 440, gap: spacing.md, marginTop: spacing.sm },
 });
 
 export default GuestMessage;

@@ -25,7 +25,7 @@ const PrintButton = ({ capture: { id: captureId }, saveCapture, style }) => {
     },
   );
 
-  const [printCapture] = useAction(
+  const [printCapture, isQueueing] = useAction(
     async () => {
       setHasWriteFailed(false);
       await saveCapture?.();
@@ -38,6 +38,7 @@ const PrintButton = ({ capture: { id: captureId }, saveCapture, style }) => {
     <PrintStatusButton
       job={hasWriteFailed ? { status: 'failed' } : data?.job}
       isAtLimit={data?.isAtLimit}
+      isLoading={isQueueing}
       onPress={printCapture}
       style={style}
     />

@@ -1,6 +1,6 @@
 import { ActivityIndicator, StyleSheet, View } from 'react-native';
 import { ACTIVE_PRINT_STATUSES, PRINTER_STATES } from '../../constants/printing';
-import { sizes, spacing } from '../../constants/theme';
+import { applyOpacity, colors, radii, sizes, spacing } from '../../constants/theme';
 import { usePrinter } from '../../tools/contexts/PrintQueueContext';
 import { joinDetails } from '../../tools/formatting';
 import AppText from '../Common/AppText';
@@ -32,7 +32,7 @@ const listTitleKeys = ({ job, printerState, isAtLimit }) => {
  * The Print button for the latest `job`, `{status, error}`, if there is one. While a tap would do
  * nothing it is plain text, because a disabled button is too faint to read from a distance.
  */
-const PrintStatusButton = ({ job, isAtLimit, onPress, style }) => {
+const PrintStatusButton = ({ job, isAtLimit, isLoading, onPress, style }) => {
   const { theme, translate } = useGuest();
   const printerState = usePrinter().printerState ?? 'ready';
   const titleKeys = listTitleKeys({ job, printerState, isAtLimit });
@@ -44,11 +44,18 @@ const PrintStatusButton = ({ job, isAtLimit, onPress, style }) => {
 
   if (!isActive && !isAtLimit) {
     return (
-      <GuestButton variant="secondary" icon={icon} title={title} onPress={onPress} style={style} />
+      <GuestButton
+        variant="secondary"
+        icon={icon}
+        title={title}
+        isLoading={isLoading}
+        onPress={onPress}
+        style={style}
+      />
     );
   }
   return (
-    <View aria-live="polite" style={[styles.status, style]}>
+    <View aria-live="polite" style={[styles.status, hasProblem && styles.problem, style]}>
       {isActive && !hasProblem ? (
         <ActivityIndicator aria-hidden color={theme.textColor} />
       ) : (
@@ -68,8 +75,11 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     justifyContent: 'center',
     gap: spacing.md,
-    paddingHorizontal: spacing.sm,
+    paddingHorizontal: spacing.md,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
   },
+  problem: { backgroundColor: applyOpacity(colors.warning, 0.12) },
   statusText: { flexShrink: 1 },
 });
 

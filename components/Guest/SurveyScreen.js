@@ -2,16 +2,18 @@ import { ScrollView, StyleSheet, View } from 'react-native';
 import { spacing } from '../../constants/theme';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
+import EventTitle from './EventTitle';
 import GuestButton from './GuestButton';
 import { useGuest } from './GuestContext';
 import GuestMessage from './GuestMessage';
 import GuestScreen from './GuestScreen';
 import AnswerInput from './SurveyScreen/AnswerInput';
+import SurveyProgress from './SurveyScreen/SurveyProgress';
 import { useSurvey } from './SurveyScreen/useSurvey';
 
 const SurveyScreen = ({ onInteraction, onDone }) => {
-  const { theme, translate } = useGuest();
-  const { isTablet } = useScreenSize();
+  const { translate } = useGuest();
+  const { width, height, isTablet } = useScreenSize();
   const { question, number, total, hasAnswers, typedText, setTypedText, submitAnswer } =
     useSurvey(onDone);
 
@@ -22,37 +24,47 @@ const SurveyScreen = ({ onInteraction, onDone }) => {
       <GuestScreen />
     );
   }
+  // The keyboard needs the title's space.
+  const hasEventTitle = isTablet && question.type !== 'text';
+
   return (
     <GuestScreen>
       <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-        <AppText variant="guestLabel" isCentered style={{ color: theme.textColor }}>
-          {translate('survey.progress', { number, total })}
-        </AppText>
-        <AppText role="heading" variant={isTablet ? 'display' : 'title'} isCentered>
-          {question.text}
-        </AppText>
-        <AnswerInput
-          key={question.id}
-          question={question}
-          text={typedText}
-          onChangeText={(text) => {
-            setTypedText(text);
-            onInteraction();
-          }}
-          onAnswer={submitAnswer}
-        />
+        {hasEventTitle && (
+          <View style={styles.eventTitle}>
+            <EventTitle width={Math.min(width * 0.6, 480)} height={height * 0.13} />
+          </View>
+        )}
+        {total > 1 && <SurveyProgress number={number} total={total} />}
+        <View style={styles.question}>
+          <AppText role="heading" variant={isTablet ? 'display' : 'title'} isCentered>
+            {question.text}
+          </AppText>
+          <AnswerInput
+            key={question.id}
+            question={question}
+            text={typedText}
+            onChangeText={(text) => {
+              setTypedText(text);
+              onInteraction();
+            }}
+            onAnswer={submitAnswer}
+          />
+        </View>
         <View style={styles.buttons}>
           {total > 1 && (
             <GuestButton
               variant="secondary"
               title={translate('survey.skip')}
               onPress={() => submitAnswer('')}
+              style={styles.button}
             />
           )}
           <GuestButton
             variant="secondary"
             title={translate(hasAnswers ? 'booth.done' : 'survey.skipAll')}
             onPress={onDone}
+            style={styles.button}
           />
         </View>
       </ScrollView>
@@ -64,12 +76,20 @@ const styles = StyleSheet.create({
   content: {
     flexGrow: 1,
     width: '100%',
-    maxWidth: 760,
+    maxWidth: 900,
     alignSelf: 'center',
-    justifyContent: 'center',
     gap: spacing.xl,
   },
-  buttons: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', gap: spacing.md },
+  eventTitle: { alignItems: 'center' },
+  question: { flexGrow: 1, justifyContent: 'center', gap: spacing.xl },
+  buttons: {
+    width: '100%',
+    maxWidth: 520,
+    alignSelf: 'center',
+    flexDirection: 'row',
+    gap: spacing.md,
+  },
+  button: { flex: 1 },
 });
 
 export default SurveyScreen;

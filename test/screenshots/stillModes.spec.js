@@ -14,7 +14,6 @@ test('effect pickers', async ({ account, device, saveScreenshot }) => {
   await openNewBooth({ account, device }, EVENT_FIELDS);
   // Headless Chromium draws the live view with no GPU.
   test.slow();
-  await saveScreenshot('stills-attract');
   for (const [modeLabel, choiceName, source] of [
     ['Glam', 'Black and white', 'green screen'],
     ['Backdrops', 'Northern lights', 'green screen'],
@@ -38,6 +37,7 @@ test('effect pickers', async ({ account, device, saveScreenshot }) => {
 
 test('Best of, Group and GIF', async ({ account, device, saveScreenshot }) => {
   await openNewBooth({ account, device }, EVENT_FIELDS);
+  await saveScreenshot('stills-attract');
   await device.pressButton('Best of');
   await device.expectText('Pick your best 3', { timeout: 60000 });
   for (const number of [4, 1]) {

@@ -1,5 +1,5 @@
 import { StyleSheet, View } from 'react-native';
-import { spacing } from '../../../constants/theme';
+import { colors, radii, spacing } from '../../../constants/theme';
 import { useScreenSize } from '../../../tools/screenSize';
 import { MAX_ANSWER_LENGTH, RATING_VALUES } from '../../../tools/surveys';
 import AppText from '../../Common/AppText';
@@ -15,7 +15,7 @@ const AnswerInput = ({ question, text, onChangeText, onAnswer }) => {
 
   if (question.type === 'rating') {
     return (
-      <View style={styles.stars}>
+      <View style={[styles.stars, isTablet && styles.tabletStars]}>
         {RATING_VALUES.map((value) => (
           <Touchable
             key={value}
@@ -23,7 +23,7 @@ const AnswerInput = ({ question, text, onChangeText, onAnswer }) => {
             onPress={() => onAnswer(value)}
             style={styles.star}
           >
-            <Icon name="star" size={isTablet ? 96 : 52} color={theme.textColor} />
+            <Icon name="star-outline" size={isTablet ? 80 : 40} color={theme.textColor} />
             <AppText variant="guestLabel">{value}</AppText>
           </Touchable>
         ))}
@@ -60,8 +60,19 @@ const AnswerInput = ({ question, text, onChangeText, onAnswer }) => {
 };
 
 const styles = StyleSheet.create({
-  stars: { flexDirection: 'row', justifyContent: 'center' },
-  star: { flex: 1, maxWidth: 128, alignItems: 'center' },
+  stars: { flexDirection: 'row', justifyContent: 'center', gap: spacing.xs },
+  tabletStars: { gap: spacing.md },
+  star: {
+    flex: 1,
+    maxWidth: 132,
+    alignItems: 'center',
+    gap: spacing.xs,
+    paddingVertical: spacing.lg,
+    borderWidth: 1,
+    borderColor: colors.border,
+    borderRadius: radii.card,
+    backgroundColor: colors.surface,
+  },
   column: { width: '100%', maxWidth: 520, alignSelf: 'center', gap: spacing.md },
 });
 
