@@ -12,6 +12,7 @@ import Screen from './Common/Screen';
 import { useUnsavedChangesGuard } from './Common/useUnsavedChangesGuard';
 import EffectsRow from './Video/EffectsRow';
 import OverlayRow from './Video/OverlayRow';
+import RampSteps from './Video/RampSteps';
 import SoundtrackRow from './Video/SoundtrackRow';
 import TemplatePreview from './Video/TemplatePreview';
 
@@ -77,6 +78,7 @@ const VideoTemplateEditor = ({ navigation, route }) => {
         <SoundtrackRow icon="musical-notes-outline" {...bindField('soundtrackId')} />
         <OverlayRow event={event} {...bindField('overlayDesignId')} />
       </ListCard>
+      <RampSteps speedRamps={values.speedRamps} />
       {!template.isBuiltIn && (
         <Button variant="danger" title="Delete template" onPress={deleteTemplate} />
       )}

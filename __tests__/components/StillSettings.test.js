@@ -21,7 +21,7 @@ const openOptions = async (modeId, title, stillSettings = {}) => {
   const app = await renderApp({ records: { event: [event] } });
   await openTab('Events');
   await pressButton(/Ava & Noah/);
-  await pressButton(/^Edit/);
+  await pressButton('Edit event');
   await pressButton(/Capture/);
   await pressButton(title);
   return app;

@@ -1,6 +1,6 @@
 import { getGroupCountdownS } from '../../tools/effects/stillSettings';
 import Banner from '../Common/Banner';
-import StepperRow from '../Common/StepperRow';
+import SecondsRow from '../Video/SecondsRow';
 import DesignSample from './DesignSample';
 import OptionsRow from './OptionsRow';
 import { useStillSettings } from './useStillSettings';
@@ -10,13 +10,12 @@ const GroupSettings = () => {
   return (
     <OptionsRow title="Group options" summary={`${getGroupCountdownS(event)} s countdown`}>
       <DesignSample design={singlePhotoDesign} event={event} />
-      <StepperRow
+      <SecondsRow
         title="Extra time"
         subtitle="Added to the countdown"
         min={2}
         max={10}
         value={settings.groupExtraCountdownS}
-        formatValue={(seconds) => `${seconds} s`}
         onChange={(groupExtraCountdownS) => updateSettings({ groupExtraCountdownS })}
       />
       <Banner

@@ -3,7 +3,7 @@ import { colors, radii, spacing } from '../../constants/theme';
 import { useScreenSize } from '../../tools/screenSize';
 import AppText from '../Common/AppText';
 
-/** A panel at the foot of the camera preview. */
+/** A panel at the foot of the camera preview. It is opaque, since it may cross the frame's edge. */
 const CameraPrompt = ({ title, children }) => (
   <View style={styles.panel}>
     <AppText role="heading" variant={useScreenSize().isTablet ? 'title' : 'subtitle'} isCentered>
@@ -20,10 +20,12 @@ const styles = StyleSheet.create({
     alignSelf: 'center',
     gap: spacing.md,
     marginTop: 'auto',
-    marginBottom: spacing.md,
+    marginBottom: spacing.lg,
     padding: spacing.xl,
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radii.card,
-    backgroundColor: colors.scrim,
+    backgroundColor: colors.surface,
   },
 });
 

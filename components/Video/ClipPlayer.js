@@ -8,6 +8,9 @@ import ClipControls from './ClipPlayer/ClipControls';
 import ClipSurface from './ClipPlayer/ClipSurface';
 import { useClipPlayback } from './ClipPlayer/useClipPlayback';
 
+// Full-size controls would cover the faces in a narrower picture.
+const MIN_REGULAR_WIDTH = 200;
+
 /**
  * Loops the raw recording at `uri` as its render will look, with no network. `playback` comes from
  * `loadModePlayback` or `loadTemplatePlayback`.
@@ -16,17 +19,18 @@ const ClipPlayer = ({ uri, playback, event, bounds, startsMuted = false, transla
   const { design } = playback;
   const { surface, controls } = useClipPlayback({ uri, playback, startsMuted });
   const imageUris = useLayerImageUris(design, event);
+  const { width } = fitSize(getDesignAspectRatio(design), bounds);
 
   return (
     <View style={styles.frame}>
       <DesignCanvas
         design={design}
         event={event}
-        width={fitSize(getDesignAspectRatio(design), bounds).width}
+        width={width}
         imageUris={imageUris}
         photoContent={<ClipSurface {...surface} />}
       />
-      <ClipControls {...controls} translate={translate} />
+      <ClipControls {...controls} isCompact={width < MIN_REGULAR_WIDTH} translate={translate} />
     </View>
   );
 };

@@ -1,8 +1,10 @@
 import xor from 'lodash/xor';
+import { joinDetails } from '../../tools/formatting';
 import SwitchRow from '../Common/SwitchRow';
 import SecondsRow from './SecondsRow';
 import SettingsGroup from './SettingsGroup';
 import SoundtrackRow from './SoundtrackRow';
+import { useSoundtrack } from './useSoundtrack';
 import { useVideoSettings } from './useVideoSettings';
 
 const StabilizationRow = ({ modeId }) => {
@@ -18,11 +20,14 @@ const StabilizationRow = ({ modeId }) => {
   );
 };
 
+const useMusicSummary = (soundtrackId) => useSoundtrack(soundtrackId)?.title ?? 'No music';
+
 export const BoomerangSettings = () => {
   const bindSetting = useVideoSettings();
+  const music = bindSetting('boomerangSoundtrackId');
   return (
-    <SettingsGroup>
-      <SoundtrackRow isOptional {...bindSetting('boomerangSoundtrackId')} />
+    <SettingsGroup title="Boomerang options" summary={useMusicSummary(music.value)}>
+      <SoundtrackRow isOptional {...music} />
       <StabilizationRow modeId="boomerang" />
     </SettingsGroup>
   );
@@ -30,10 +35,13 @@ export const BoomerangSettings = () => {
 
 export const SlowMotionSettings = () => {
   const bindSetting = useVideoSettings();
+  const duration = bindSetting('slowmoDurationS');
+  const music = bindSetting('slowmoSoundtrackId');
+  const summary = joinDetails(`${duration.value} s`, useMusicSummary(music.value));
   return (
-    <SettingsGroup>
-      <SecondsRow title="Record for" min={3} max={10} {...bindSetting('slowmoDurationS')} />
-      <SoundtrackRow isOptional {...bindSetting('slowmoSoundtrackId')} />
+    <SettingsGroup title="Slow motion options" summary={summary}>
+      <SecondsRow title="Record for" min={3} max={10} {...duration} />
+      <SoundtrackRow isOptional {...music} />
       <StabilizationRow modeId="slowmo" />
     </SettingsGroup>
   );
@@ -41,15 +49,10 @@ export const SlowMotionSettings = () => {
 
 export const VideoSettings = () => {
   const bindSetting = useVideoSettings();
+  const duration = bindSetting('videoDurationS');
   return (
-    <SettingsGroup>
-      <SecondsRow
-        title="Video length"
-        min={5}
-        max={60}
-        step={5}
-        {...bindSetting('videoDurationS')}
-      />
+    <SettingsGroup title="Video options" summary={`${duration.value} s, with sound`}>
+      <SecondsRow title="Video length" min={5} max={60} step={5} {...duration} />
       <StabilizationRow modeId="video" />
     </SettingsGroup>
   );

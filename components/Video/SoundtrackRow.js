@@ -1,18 +1,13 @@
 import { useState } from 'react';
-import { useLiveQuery } from '../../tools/contexts/useLiveQuery';
-import { useWorkspace } from '../../tools/contexts/WorkspaceContext';
 import { joinDetails } from '../../tools/formatting';
-import { loadSoundtrack } from '../../tools/video/clipOptions';
 import ListRow from '../Common/ListRow';
 import SoundtrackSheet from './SoundtrackSheet';
+import { useSoundtrack } from './useSoundtrack';
 
 /** `value` is a soundtrack id. With `isOptional`, it may be null for no music. */
 const SoundtrackRow = ({ icon, value, isOptional, onChange }) => {
-  const workspace = useWorkspace();
   const [isOpen, setIsOpen] = useState(false);
-  const { data: soundtrack } = useLiveQuery(['soundtrack'], value, () =>
-    loadSoundtrack(workspace, value),
-  );
+  const soundtrack = useSoundtrack(value);
   return (
     <>
       <ListRow

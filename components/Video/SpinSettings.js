@@ -1,4 +1,5 @@
 import { useFormContext } from 'react-hook-form';
+import { joinDetails } from '../../tools/formatting';
 import ChipGroup from '../Common/ChipGroup';
 import ListRow from '../Common/ListRow';
 import SwitchRow from '../Common/SwitchRow';
@@ -17,24 +18,26 @@ const TRIGGERS = [
 const SpinSettings = () => {
   const { getValues } = useFormContext();
   const bindSetting = useVideoSettings();
+  const duration = bindSetting('spinDurationS');
   const trigger = bindSetting('spinTrigger');
+  const { label, hint } = TRIGGERS.find(({ value }) => value === trigger.value);
   const { value: templateId, onChange: setTemplateId } = bindSetting('spinTemplateId');
   const template = useTemplate(templateId);
   const openTemplatePicker = useTemplatePicker(setTemplateId);
 
   return (
-    <SettingsGroup>
+    <SettingsGroup
+      title="360 options"
+      summary={joinDetails(template?.name, `${duration.value} s`, label)}
+    >
       <ListRow
         leading={template && <RampChart speedRamps={template.speedRamps} />}
         title="Template"
         subtitle={template?.name}
         onPress={() => openTemplatePicker({ event: getValues(), templateId })}
       />
-      <SecondsRow title="Spin length" min={5} max={20} {...bindSetting('spinDurationS')} />
-      <ListRow
-        title="Start recording"
-        subtitle={TRIGGERS.find(({ value }) => value === trigger.value).hint}
-      />
+      <SecondsRow title="Spin length" min={5} max={20} {...duration} />
+      <ListRow title="Start recording" subtitle={hint} />
       <ChipGroup options={TRIGGERS} {...trigger} />
       {trigger.value === 'delay' && (
         <SecondsRow title="Start delay" min={3} max={30} {...bindSetting('spinDelayS')} />

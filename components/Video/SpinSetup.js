@@ -3,7 +3,7 @@ import { Pressable, StyleSheet } from 'react-native';
 import { useLiveQuery } from '../../tools/contexts/useLiveQuery';
 import { getVideoSettings, loadSpinDesign } from '../../tools/video/clipOptions';
 import AppText from '../Common/AppText';
-import IconButton from '../Common/IconButton';
+import CancelButton from '../Guest/CancelButton';
 import { useGuest } from '../Guest/GuestContext';
 import GuestScreen from '../Guest/GuestScreen';
 import CameraPrompt from './CameraPrompt';
@@ -30,12 +30,7 @@ const SpinSetup = ({ dispatch }) => {
   return hasDelay ? null : (
     <Pressable accessible={false} onPress={startRecording} style={StyleSheet.absoluteFill}>
       <GuestScreen isTransparent>
-        <IconButton
-          isLarge
-          icon="close"
-          label={translate('booth.cancel')}
-          onPress={() => dispatch({ type: 'sessionEnded' })}
-        />
+        <CancelButton onPress={() => dispatch({ type: 'sessionEnded' })} />
         <CameraPrompt title={translate('video.stepOn')}>
           <Pressable role="button" onPress={startRecording}>
             <AppText variant="guestBody" tone="textSecondary" isCentered>

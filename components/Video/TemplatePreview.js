@@ -60,7 +60,7 @@ const TemplatePreview = ({ template, event, children }) => {
         {renderPlayer}
       </MeasuredView>
       <View style={[styles.details, !isColumn && styles.fill]}>
-        <AppText role="heading" variant="subtitle" numberOfLines={2}>
+        <AppText role="heading" variant={isColumn ? 'subtitle' : 'heading'} numberOfLines={2}>
           {template.name}
         </AppText>
         {playback && (

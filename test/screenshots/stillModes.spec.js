@@ -58,7 +58,7 @@ test('mode options', async ({ account, device, saveScreenshot }) => {
   await device.signIn(account);
   await device.openTab('Events');
   await device.pressButton(/Ava & Noah/);
-  await device.pressButton(/^Edit/);
+  await device.pressButton('Edit event');
   await device.pressButton(/Capture/);
   await saveScreenshot('options-modes');
   for (const title of ['GIF', 'Best of', 'Group', 'Glam', 'Green screen', 'Filter', 'Mask']) {

@@ -27,6 +27,7 @@ const openTemplatePicker = async (videoTemplate = []) => {
   await pressButton(/Ava & Noah/);
   await pressButton('Edit event');
   await pressButton(/^Capture/);
+  await pressButton('360 options');
   await pressButton(/^Template/);
   return app;
 };
@@ -67,6 +68,16 @@ test('a customized template is saved with its own soundtrack', async () => {
   expect(server.listRecords('videoTemplate')).toMatchObject([
     { name: 'Jazz spin', soundtrackId: 'builtin:champagne-swing' },
   ]);
+});
+
+test('the editor lists a template’s steps in words', async () => {
+  await openTemplatePicker();
+  await pressByRole('radio', 'The Drop');
+
+  await pressButton('Customize');
+
+  expect(screen.getByText('Fast forward · 2× · Zoom in')).toBeVisible();
+  expect(screen.getByText('Slow motion · 0.5× · Flash')).toBeVisible();
 });
 
 test('a template needs a name', async () => {

@@ -1,13 +1,13 @@
 import { StyleSheet, View } from 'react-native';
-import { applyOpacity, colors, radii, sizes } from '../../../constants/theme';
+import { applyOpacity, colors, radii, sizes, spacing } from '../../../constants/theme';
 import { getTranslator } from '../../../tools/translations';
 import Icon from '../../Common/Icon';
 import Touchable from '../../Common/Touchable';
 
-const ControlButton = ({ icon, ...props }) => (
-  <Touchable style={[styles.centered, styles.target]} {...props}>
-    <View style={[styles.centered, styles.circle]}>
-      <Icon name={icon} size={18} tone="text" />
+const ControlButton = ({ icon, isCompact, compactStyle, ...props }) => (
+  <Touchable style={[styles.target, isCompact ? compactStyle : styles.centered]} {...props}>
+    <View style={[styles.centered, styles.circle, isCompact && styles.smallCircle]}>
+      <Icon name={icon} size={isCompact ? 13 : 18} tone="text" />
     </View>
   </Touchable>
 );
@@ -16,6 +16,7 @@ const ClipControls = ({
   isPaused,
   isMuted,
   hasSound,
+  isCompact,
   onTogglePause,
   onToggleMute,
   translate = getTranslator(),
@@ -24,13 +25,16 @@ const ClipControls = ({
     <ControlButton
       icon={isPaused ? 'play' : 'pause'}
       label={translate(isPaused ? 'video.play' : 'video.pause')}
+      isCompact={isCompact}
       onPress={onTogglePause}
     />
     {hasSound && (
       <ControlButton
         icon={isMuted ? 'volume-mute' : 'volume-high'}
         label={translate(isMuted ? 'video.unmute' : 'video.mute')}
+        isCompact={isCompact}
         onPress={onToggleMute}
+        compactStyle={styles.rightAligned}
       />
     )}
   </View>
@@ -47,6 +51,8 @@ const styles = StyleSheet.create({
   },
   centered: { alignItems: 'center', justifyContent: 'center' },
   target: { width: sizes.target, height: sizes.target },
+  rightAligned: { alignItems: 'flex-end' },
+  smallCircle: { width: 24, height: 24, margin: spacing.xs },
   circle: {
     width: 34,
     height: 34,
