@@ -1,3 +1,4 @@
+import struct
 from io import BytesIO
 
 import av
@@ -210,6 +211,13 @@ def test_recording_that_was_cut_off_before_its_index_is_damaged(render_clip):
 
     with pytest.raises(DamagedRecordingError):
         render_clip(content[: content.index(b"moov") - 4])
+
+
+def test_recording_with_a_zeroed_display_matrix_is_damaged(render_clip):
+    identity_row = struct.pack(">3i", 1 << 16, 0, 0)
+
+    with pytest.raises(DamagedRecordingError):
+        render_clip(encode_numbered_clip().replace(identity_row, bytes(12)))
 
 
 def test_playlist_is_not_opened_as_a_recording(render_clip, tmp_path):

@@ -83,6 +83,8 @@ def probe_recording(path: Path) -> Recording:
         recording = read_recording(path)
     except FFmpegError as error:
         raise DamagedRecordingError(f"file is not a readable video: {error.strerror}") from error
+    except ValueError as error:
+        raise DamagedRecordingError(f"file has invalid metadata: {error}") from error
     if recording.frame_times[-1] > MAX_DURATION_S:
         raise MediaError(f"file exceeds the limit of {MAX_DURATION_S} s.")
     return recording
