@@ -1,4 +1,5 @@
 import { intToRGBA, Jimp } from 'jimp';
+import { BACKGROUND_LAYER, buildDesignFields, PHOTO_LAYER } from '../designFactories';
 import { generateEmail } from './support/apiAccount';
 import { expect, test } from './support/fixtures';
 import {
@@ -93,6 +94,34 @@ test('with the camera denied, uploaded photos fill the slots of the event’s de
     [1, 0, 0],
   ]);
   expect(getRoundedColor(photo, 3, 3)).toEqual([0, 0, 0]);
+});
+
+test('an upper photo covers the border of the photo below it', async ({
+  account,
+  device,
+  openDevice,
+  page,
+}) => {
+  const layers = [
+    BACKGROUND_LAYER,
+    { ...PHOTO_LAYER, borderWidth: 40, borderColor: '#0000FF' },
+    { ...PHOTO_LAYER, id: 'upper', slotIndex: 1, y: 300 },
+  ];
+  const design = await account.createRecord('design', buildDesignFields({ layers, photoSlots: 2 }));
+  const event = await account.createEvent({ virtualEnabled: true, designId: design.id });
+  await (await openDevice()).signIn(account);
+  await waitForDesignExport(page, event);
+  await page.goto(getVirtualBoothUrl(event));
+
+  await choosePhotoFiles(device, await Promise.all([0xff0000ff, 0x00ff00ff].map(buildSolidFile)));
+
+  // The lower photo's top border, its inside, and its covered bottom border.
+  const photo = await downloadPhoto(device);
+  expect([120, 200, 480].map((y) => getRoundedColor(photo, 400, y))).toEqual([
+    [0, 0, 1],
+    [1, 0, 0],
+    [0, 1, 0],
+  ]);
 });
 
 test('a file that is not a photo is reported', async ({ account, device }) => {

@@ -1,3 +1,4 @@
+import pick from 'lodash/pick';
 import { getDesignDimensions, hasOverlap, listPhotoLayers } from './geometry';
 
 const isPhoto = ({ type }) => type === 'photo';
@@ -14,22 +15,29 @@ const toSlot = ({ x, y, w, h, rotation = 0, shape = 'rectangle', cornerRadius = 
 
 /**
  * Splits `design` into the layers below and above its photos. A layer between two photos is
- * below if it would otherwise cover one. A photo layer, drawn with no photo, is only its border.
+ * below if it would otherwise cover one. A photo layer, drawn with no photo, is only its border;
+ * under another photo, that border is drawn with the slot instead.
  */
 export const splitComposition = (design) => {
   const { layers } = design;
   const firstPhotoIndex = layers.findIndex(isPhoto);
-  const isBelowPhotos = (layer, index) =>
-    index < firstPhotoIndex ||
-    (!isPhoto(layer) &&
-      layers.slice(index).some((other) => isPhoto(other) && hasOverlap(layer, other)));
+  const isUnderPhoto = (layer) =>
+    layers
+      .slice(layers.indexOf(layer) + 1)
+      .some((other) => isPhoto(other) && hasOverlap(layer, other));
+  const isBackground = (layer, index) =>
+    index < firstPhotoIndex || (!isPhoto(layer) && isUnderPhoto(layer));
 
   return {
     ...getDesignDimensions(design),
-    slots: listPhotoLayers(design).map(toSlot),
-    backgroundLayers: layers.filter(isBelowPhotos),
+    slots: listPhotoLayers(design).map((layer) => ({
+      ...toSlot(layer),
+      ...(isUnderPhoto(layer) && pick(layer, 'borderWidth', 'borderColor')),
+      layerIndex: layers.indexOf(layer),
+    })),
+    backgroundLayers: layers.filter(isBackground),
     overlayLayers: layers
-      .filter((layer, index) => !isBelowPhotos(layer, index))
+      .filter((layer, index) => index >= firstPhotoIndex && !isUnderPhoto(layer))
       .map((layer) => (isPhoto(layer) ? { ...layer, color: undefined } : layer)),
   };
 };

@@ -165,3 +165,25 @@ test('a layer between two photos goes below them only if it would cover the uppe
 
   expect(backgroundLayers.map(({ id }) => id)).toEqual(['background', 'frame']);
 });
+
+describe('with one photo over another', () => {
+  const border = { borderWidth: 12, borderColor: '#FFFFFF' };
+  const layers = [
+    BACKGROUND_LAYER,
+    { ...PHOTO_LAYER, ...border, id: 'lower', slotIndex: 1 },
+    { ...PHOTO_LAYER, ...border, id: 'upper', slotIndex: 0, y: 300 },
+  ];
+  const { overlayLayers, slots } = splitComposition(buildDesign({ layers }));
+
+  test('only the upper border is in the overlay', () => {
+    expect(overlayLayers.map(({ id }) => id)).toEqual(['upper']);
+  });
+
+  test('only the lower slot has its own border', () => {
+    expect(slots.map(({ borderWidth }) => borderWidth)).toEqual([undefined, 12]);
+  });
+
+  test('the slots keep their stacking order', () => {
+    expect(slots.map(({ layerIndex }) => layerIndex)).toEqual([2, 1]);
+  });
+});

@@ -31,6 +31,11 @@ class CompositionSlot(Box):
     rotation: float = 0
     shape: Literal["rectangle", "rounded", "circle", "arch"] = "rectangle"
     corner_radius: float = 0
+    # A slot with a higher index is drawn later.
+    layer_index: int = 0
+    # Set only under another slot. Every other border is part of the overlay.
+    border_width: float = 0
+    border_color: str | None = Field(default=None, max_length=64)
 
 
 class Composition(CamelModel):

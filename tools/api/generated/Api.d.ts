@@ -469,6 +469,18 @@ export interface CompositionSlot {
    * @default 0
    */
   cornerRadius?: number;
+  /**
+   * Layerindex
+   * @default 0
+   */
+  layerIndex?: number;
+  /**
+   * Borderwidth
+   * @default 0
+   */
+  borderWidth?: number;
+  /** Bordercolor */
+  borderColor?: string | null;
 }
 /** ContactCreate */
 export interface ContactCreate {

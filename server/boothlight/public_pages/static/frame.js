@@ -49,6 +49,15 @@ const drawSilhouette = (context, { w, h }) => {
   context.fill();
 };
 
+// The slot's clip removes the outer half of the stroke.
+const drawBorder = (context, slot) => {
+  traceSlot(context, slot);
+  context.closePath();
+  context.lineWidth = 2 * slot.borderWidth;
+  context.strokeStyle = slot.borderColor;
+  context.stroke();
+};
+
 const drawSlot = (context, slot, photo) => {
   context.save();
   context.translate(slot.x + slot.w / 2, slot.y + slot.h / 2);
@@ -62,6 +71,9 @@ const drawSlot = (context, slot, photo) => {
     context.drawImage(photo, (slot.w - width) / 2, (slot.h - height) / 2, width, height);
   } else {
     drawSilhouette(context, slot);
+  }
+  if (slot.borderWidth > 0) {
+    drawBorder(context, slot);
   }
   context.restore();
 };
@@ -93,7 +105,10 @@ export const drawFrame = async (image, frame, photos = []) => {
     context.drawImage(background, 0, 0, width, height);
   }
   if (photos) {
-    slots.forEach((slot, index) => drawSlot(context, slot, photos[index]));
+    slots
+      .map((slot, index) => ({ slot, photo: photos[index] }))
+      .sort((first, second) => first.slot.layerIndex - second.slot.layerIndex)
+      .forEach(({ slot, photo }) => drawSlot(context, slot, photo));
   }
   if (overlay) {
     context.drawImage(overlay, 0, 0, width, height);
