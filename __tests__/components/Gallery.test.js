@@ -11,7 +11,7 @@ const renderSlideshowLink = async () => {
   app.server.setRoute(`POST /events/${app.event.id}/slideshow-link`, () => ({
     data: app.server.saveRecord('slideshowLink', link),
   }));
-  await pressButton(/^Online gallery/);
+  await pressButton(/^Gallery and TV/);
   await pressByRole('tab', 'For a TV');
   await pressButton('Turn on');
   return app;
@@ -37,7 +37,7 @@ test('switching the TV link off deletes it', async () => {
 
 test('switching the gallery off saves at once', async () => {
   const { server } = await renderEventDetail();
-  await pressButton(/^Online gallery/);
+  await pressButton(/^Gallery and TV/);
 
   fireEvent(screen.getByLabelText('Online gallery'), 'valueChange', false);
   await flushPromises();
@@ -51,7 +51,7 @@ test('a regenerated link replaces the one on screen', async () => {
   server.setRoute(`POST /events/${event.id}/gallery-token`, () => ({
     data: server.saveRecord('event', { id: event.id, galleryToken: 'new-token' }),
   }));
-  await pressButton(/^Online gallery/);
+  await pressButton(/^Gallery and TV/);
 
   await pressButton(/^Make a new link/);
   await pressButton('Replace link');
@@ -62,7 +62,7 @@ test('a regenerated link replaces the one on screen', async () => {
 test('an event that has not synced has no link', async () => {
   await renderEventDetail({ eventFields: { galleryToken: undefined } });
 
-  await pressButton(/^Online gallery/);
+  await pressButton(/^Gallery and TV/);
 
   expect(screen.getByText('No link yet')).toBeVisible();
 });

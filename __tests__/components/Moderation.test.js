@@ -107,6 +107,6 @@ test('an operator has the station and the slideshow, but no owner tools', async 
 
   expect(screen.getAllByRole('button', { name: /^(Sharing station|Slideshow)/ })).toHaveLength(2);
   expect(
-    screen.queryByText(/^(Review all|Online gallery|Virtual booth|Client handover)$/),
+    screen.queryByText(/^(Review all|Gallery and TV|Virtual booth|Client handover)$/),
   ).toBeNull();
 });

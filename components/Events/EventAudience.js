@@ -26,8 +26,8 @@ const listScreenRows = (event) => [
   {
     screenName: 'Gallery',
     icon: 'images-outline',
-    title: 'Online gallery',
-    subtitle: event.galleryEnabled ? 'Links for guests and for any TV' : 'Off',
+    title: 'Gallery and TV',
+    subtitle: event.galleryEnabled ? 'Links for guests and for any TV' : 'The gallery is off',
   },
   {
     screenName: 'VirtualBooth',

@@ -18,6 +18,7 @@ export const ENTITY_DESCRIPTIONS = {
   proposal: { icon: 'document-text-outline', name: 'Proposal', group: 'Proposal changes' },
   recordedPayment: { icon: 'cash-outline', name: 'Payment', group: 'Payments' },
   share: { icon: 'mail-outline', name: 'Share', group: 'Emails, texts and shares' },
+  slideshowLink: { icon: 'tv-outline', name: 'TV link', group: 'Event changes' },
   soundtrack: { icon: 'musical-notes-outline', name: 'Soundtrack', group: 'Soundtracks' },
   survey: { icon: 'clipboard-outline', name: 'Survey', group: 'Survey changes' },
   surveyResponse: { icon: 'clipboard-outline', name: 'Survey answer', group: 'Survey answers' },

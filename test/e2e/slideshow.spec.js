@@ -137,7 +137,7 @@ test('a playing TV closes when the owner switches its link off', async ({
   openDevice,
 }) => {
   await account.createEvent();
-  await openEvent(device, account, 'Online gallery');
+  await openEvent(device, account, 'Gallery and TV');
   await device.openTab('For a TV');
   await device.pressButton('Turn on');
   const television = await openDevice();

@@ -58,7 +58,7 @@ test('the owner’s screens', async ({ account, device, openDevice, saveScreensh
   await device.pressButton('Back');
   await saveScreenshot('event-audience');
 
-  await device.pressButton(/^Online gallery/);
+  await device.pressButton(/^Gallery and TV/);
   await saveScreenshot('gallery-link');
   await device.openTab('For a TV');
   await saveScreenshot('tv-link-off');
