@@ -1,8 +1,8 @@
-import sumBy from 'lodash/sumBy';
+import { useState } from 'react';
 import { useAction, useFeedback } from '../tools/contexts/FeedbackContext';
 import { useLiveQuery } from '../tools/contexts/useLiveQuery';
 import { useWorkspace } from '../tools/contexts/WorkspaceContext';
-import { listRemovableFileIds, listStorageUsage } from '../tools/database/storageUsage';
+import { listRemovableFileIds, loadStorageUsage } from '../tools/database/storageUsage';
 import { formatByteSize } from '../tools/formatting';
 import Button from './Common/Button';
 import Columns from './Common/Columns';
@@ -13,13 +13,18 @@ import Screen from './Common/Screen';
 import EventUsageList from './Storage/EventUsageList';
 import UsageSummary from './Storage/UsageSummary';
 
+const PAGE_SIZE = 10;
+
 const Storage = ({ navigation }) => {
   const { database, files, sync } = useWorkspace();
   const { confirmAction, showToast } = useFeedback();
-  const usageQuery = useLiveQuery(['capture', 'asset', 'printJob'], null, listStorageUsage);
+  const [limit, setLimit] = useState(PAGE_SIZE);
+  const usageQuery = useLiveQuery(['capture', 'asset', 'printJob'], limit, () =>
+    loadStorageUsage(database, limit + 1),
+  );
 
-  const [freeSpace, isFreeing] = useAction(async (usages) => {
-    const sizeText = formatByteSize(sumBy(usages, 'removableBytes'));
+  const [freeSpace, isFreeing] = useAction(async ({ removableBytes }, eventIds) => {
+    const sizeText = formatByteSize(removableBytes);
     const isConfirmed = await confirmAction({
       title: `Free up ${sizeText}?`,
       message:
@@ -29,7 +34,6 @@ const Storage = ({ navigation }) => {
     if (isConfirmed) {
       // The server may have been restored from a backup that lacks some of the files.
       await sync.syncRecordsOrThrow();
-      const eventIds = usages.map(({ eventId }) => eventId);
       const byteCount = await files.removeUploadedFiles(
         await listRemovableFileIds(database, eventIds),
       );
@@ -48,22 +52,23 @@ const Storage = ({ navigation }) => {
       footer={
         <Button
           title="Free up space"
-          disabled={sumBy(usageQuery.data, 'removableBytes') === 0}
+          disabled={!usageQuery.data?.summary.removableBytes}
           isLoading={isFreeing}
-          onPress={() => freeSpace(usageQuery.data)}
+          onPress={() => freeSpace(usageQuery.data.summary)}
         />
       }
     >
       <LowSpaceBanner />
       <OfflineBanner message="Freeing up space needs a connection, to check that your photos are backed up." />
       <QueryResult query={usageQuery}>
-        {(usages) => (
+        {({ summary, usages }) => (
           <Columns
-            first={<UsageSummary usages={usages} />}
+            first={<UsageSummary {...summary} />}
             second={
               <EventUsageList
-                usages={usages.filter(({ captureCount }) => captureCount > 0)}
-                onFree={(usage) => freeSpace([usage])}
+                usages={usages.slice(0, limit)}
+                onShowMore={usages.length > limit && (() => setLimit(limit + PAGE_SIZE))}
+                onFree={(usage) => freeSpace(usage, [usage.eventId])}
               />
             }
           />

@@ -1,4 +1,5 @@
 import { screen } from '@testing-library/react-native';
+import range from 'lodash/range';
 import { renderArea } from '../../test/accountActions';
 import { buildEvent } from '../../test/factories';
 import { buildErrorReply } from '../../test/memorySyncServer';
@@ -32,6 +33,22 @@ test('each event shows the space that it uses', async () => {
   await renderStorage();
 
   expect(await screen.findByText('2 MB · 1 capture')).toBeVisible();
+});
+
+test('the eleventh largest event appears on request', async () => {
+  await renderArea('Storage', {
+    configure: async (app) => {
+      const workspace = await openStoredWorkspace(app);
+      for (const size of range(1, 12)) {
+        await createCapture(workspace, { content: 'x'.repeat(size * 1000) });
+      }
+    },
+  });
+  expect(screen.queryByText('1 KB · 1 capture')).toBeNull();
+
+  await pressButton('Show more');
+
+  expect(screen.getByText('1 KB · 1 capture')).toBeVisible();
 });
 
 test('Free up space removes the uploaded files of every event', async () => {

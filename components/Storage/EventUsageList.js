@@ -33,7 +33,7 @@ const EventUsageRow = ({ usage, onFree }) => {
   );
 };
 
-const EventUsageList = ({ usages, onFree }) =>
+const EventUsageList = ({ usages, onFree, onShowMore }) =>
   usages.length === 0 ? (
     <EmptyState
       icon="images-outline"
@@ -47,6 +47,7 @@ const EventUsageList = ({ usages, onFree }) =>
           <EventUsageRow key={usage.eventId} usage={usage} onFree={onFree} />
         ))}
       </ListCard>
+      {onShowMore && <Button variant="plain" title="Show more" onPress={onShowMore} />}
     </Section>
   );
 

@@ -1,4 +1,3 @@
-import sumBy from 'lodash/sumBy';
 import { StyleSheet, View } from 'react-native';
 import { colors, radii, spacing } from '../../constants/theme';
 import { useFreeSpace } from '../../tools/contexts/useFreeSpace';
@@ -7,11 +6,8 @@ import AppText from '../Common/AppText';
 import Card from '../Common/Card';
 import Section from '../Common/Section';
 
-const UsageSummary = ({ usages }) => {
+const UsageSummary = ({ totalBytes, removableBytes, unsentBytes }) => {
   const { freeBytes } = useFreeSpace();
-  const totalBytes = sumBy(usages, 'totalBytes');
-  const removableBytes = sumBy(usages, 'removableBytes');
-  const unsentBytes = sumBy(usages, 'unsentBytes');
   const segments = [
     { label: 'Backed up, safe to remove', color: colors.success, byteCount: removableBytes },
     { label: 'Only on this device', color: colors.warning, byteCount: unsentBytes },

@@ -10,6 +10,9 @@ const SEARCHED_FIELDS = [
   'clientEmail',
 ];
 
+// The record_counts table has a row for each combination of these.
+const COUNTED_FIELDS = ['eventId', 'status', 'approved'];
+
 const SELECT_RECORDS = `SELECT data, local_path, upload_state FROM records
   LEFT JOIN files ON files.id = records.id`;
 
@@ -75,10 +78,13 @@ export const listRecords = async (database, entity, query = {}) => {
 
 export const countRecords = async (database, entity, query = {}) => {
   const { sql, parameters } = buildFilter(entity, query);
-  const [{ count }] = await database.getAllAsync(
-    `SELECT count(*) AS count FROM records WHERE ${sql}`,
-    parameters,
-  );
+  const isPrecounted =
+    !query.search &&
+    Object.keys(query.where ?? {}).every((field) => COUNTED_FIELDS.includes(field));
+  const select = isPrecounted
+    ? 'SELECT ifnull(sum(count), 0) AS count FROM record_counts AS records'
+    : 'SELECT count(*) AS count FROM records';
+  const [{ count }] = await database.getAllAsync(`${select} WHERE ${sql}`, parameters);
   return count;
 };
 
