@@ -10,7 +10,7 @@ from http.client import HTTPConnection
 from itertools import repeat
 from pathlib import Path
 
-import httpx
+import httpx2
 import numpy as np
 import pytest
 from PIL import Image
@@ -44,7 +44,7 @@ def client(tmp_path_factory):
         # Other systems have no prlimit, so there the tests check only the messages.
         if sys.platform == "linux":
             cap_memory(deployment.processes["api"].pid)
-        with httpx.Client(base_url=deployment.get_url("api"), timeout=120) as http_client:
+        with httpx2.Client(base_url=deployment.get_url("api"), timeout=120) as http_client:
             yield http_client
     finally:
         deployment.close()
@@ -85,7 +85,7 @@ def announce_body(owner, path, byte_count):
     with closing(HTTPConnection(url.host, url.port, timeout=30)) as connection:
         connection.request("POST", path, headers=owner.headers | {"Content-Length": byte_count})
         response = connection.getresponse()
-        return httpx.Response(response.status, content=response.read())
+        return httpx2.Response(response.status, content=response.read())
 
 
 def upload_capture(owner, mode, content):

@@ -3,7 +3,7 @@
 from concurrent.futures import ThreadPoolExecutor
 from contextlib import closing, suppress
 
-import httpx
+import httpx2
 import pytest
 from websockets.sync.client import connect
 
@@ -28,7 +28,7 @@ def deployment(tmp_path_factory):
 
 @pytest.fixture
 def owner(deployment):
-    with httpx.Client(base_url=deployment.get_url("api"), timeout=60) as client:
+    with httpx2.Client(base_url=deployment.get_url("api"), timeout=60) as client:
         yield register_owner(client)
 
 
@@ -66,7 +66,7 @@ def test_shares_acknowledged_before_the_api_is_killed_are_sent(deployment, owner
     shares = []
 
     def share_until_disconnected():
-        with suppress(httpx.TransportError):
+        with suppress(httpx2.TransportError):
             for _ in range(1000):
                 shares.append(share_new_capture(owner))
 

@@ -4,7 +4,7 @@ import time
 from pathlib import Path
 from typing import Annotated, Literal
 
-import httpx
+import httpx2
 from fastapi import APIRouter, Form, Request
 from fastapi.responses import HTMLResponse, RedirectResponse
 from jinja2 import Template
@@ -21,8 +21,8 @@ router = APIRouter(prefix="/fake-gateway", include_in_schema=False)
 async def send_webhook(request: Request, fields: WebhookBody) -> None:
     body = fields.model_dump_json(by_alias=True).encode()
     headers = {SIGNATURE_HEADER: build_signature_header(WEBHOOK_SECRET, body, int(time.time()))}
-    transport = httpx.ASGITransport(request.app)
-    async with httpx.AsyncClient(transport=transport, base_url=str(request.base_url)) as client:
+    transport = httpx2.ASGITransport(request.app)
+    async with httpx2.AsyncClient(transport=transport, base_url=str(request.base_url)) as client:
         response = await client.post("/webhooks/payment", content=body, headers=headers)
     response.raise_for_status()
 
