@@ -32,8 +32,8 @@ const Storage = ({ navigation }) => {
       confirmLabel: 'Remove from this device',
     });
     if (isConfirmed) {
-      // The server may have been restored from a backup that lacks some of the files.
-      await sync.syncRecordsOrThrow();
+      // A restored server may lack some files. Offline, a full booth must still be able to go on.
+      await sync.syncRecords();
       const byteCount = await files.removeUploadedFiles(
         await listRemovableFileIds(database, eventIds),
       );
@@ -59,7 +59,7 @@ const Storage = ({ navigation }) => {
       }
     >
       <LowSpaceBanner />
-      <OfflineBanner message="Freeing up space needs a connection, to check that your photos are backed up." />
+      <OfflineBanner message="New photos stay on this device until they’re backed up." />
       <QueryResult query={usageQuery}>
         {({ summary, usages }) => (
           <Columns

@@ -136,17 +136,6 @@ export const createSyncEngine = ({ network, ...services }) => {
     syncRecords,
     syncNow,
 
-    /** Like `syncRecords`, but rejects unless the push and the pull completed. */
-    syncRecordsOrThrow: async () => {
-      await syncRecords();
-      if (!status.isOnline) {
-        throw new UnreachableError('The API did not answer.');
-      }
-      if (status.error) {
-        throw status.error;
-      }
-    },
-
     start: () => {
       socket = createChangeSocket({ api: services.api, network, onChange: syncNow });
       const cleanUps = [
