@@ -1,6 +1,6 @@
 import { randomUUID } from 'node:crypto';
 
-export const buildItem = (fields) => ({
+const buildItem = (fields) => ({
   kind: 'item',
   name: 'Open-air booth',
   qty: 2,

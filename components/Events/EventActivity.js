@@ -1,13 +1,12 @@
 import { useNavigation } from '@react-navigation/native';
-import { SENT_PRINT_STATUSES } from '../../constants/printing';
 import { spacing } from '../../constants/theme';
 import { useIsOwner } from '../../tools/contexts/AccountContext';
-import { useRecordCount, useRecords } from '../../tools/contexts/useLiveQuery';
+import { useRecords } from '../../tools/contexts/useLiveQuery';
 import CaptureThumbnail from '../Common/CaptureThumbnail';
 import Grid from '../Common/Grid';
 import Section from '../Common/Section';
-import StatTile from '../Common/StatTile';
 import CaptureTile from '../Moderation/CaptureTile';
+import EventTotals from './EventTotals';
 
 const RECENT_CAPTURE_COUNT = 6;
 
@@ -16,22 +15,11 @@ const EventActivity = ({ event }) => {
   const isOwner = useIsOwner();
   const Tile = isOwner ? CaptureTile : CaptureThumbnail;
   const where = { eventId: event.id };
-  const { data: captureCount = 0 } = useRecordCount('capture', { where });
-  const { data: printCount = 0 } = useRecordCount('printJob', {
-    where: { ...where, status: SENT_PRINT_STATUSES },
-  });
-  const { data: shareCount = 0 } = useRecordCount('share', {
-    where: { ...where, status: { not: 'failed' } },
-  });
   const { data: captures = [] } = useRecords('capture', { where, limit: RECENT_CAPTURE_COUNT });
 
   return (
     <>
-      <Grid columnCount={3} gap={spacing.sm}>
-        <StatTile label="Captures" value={captureCount} />
-        <StatTile label="Prints" value={printCount} tone="link" />
-        <StatTile label="Shares" value={shareCount} tone="success" />
-      </Grid>
+      <EventTotals event={event} />
       {captures.length > 0 && (
         <Section
           title="Latest captures"

@@ -23,6 +23,16 @@ import RenderStatus from '../Video/RenderStatus';
 import CaptureActions from './CaptureActions';
 import { describeVisibility } from './describeVisibility';
 
+const PENDING_STATE = {
+  icon: 'cloud-upload-outline',
+  title: 'Not ready yet',
+  message: 'It appears here once it has been uploaded and processed.',
+};
+const FAILED_STATE = {
+  icon: 'videocam-off-outline',
+  title: 'No video to show',
+  message: 'The recording is kept, so it can be rendered again.',
+};
 const MIN_MEDIA_HEIGHT_FRACTION = 0.45;
 
 const listOmittedActions = (capture, event) =>
@@ -76,9 +86,7 @@ const CaptureDetail = ({ navigation, route }) => {
                   )
                 ) : (
                   <EmptyState
-                    icon="cloud-upload-outline"
-                    title="Not ready yet"
-                    message="It appears here once it has been uploaded and processed."
+                    {...(capture.renderStatus === 'failed' ? FAILED_STATE : PENDING_STATE)}
                   />
                 )}
               </Card>

@@ -21,7 +21,7 @@ const KioskRecovery = ({ resetErrorBoundary }) => {
     <View style={styles.screen}>
       <ActivityIndicator size="large" color={colors.text} />
       <AppText variant="title">{translate('booth.oneMoment')}</AppText>
-      <LockButton onUnlock={exitBooth} onOpenChange={setIsUnlocking} />
+      <LockButton translate={translate} onUnlock={exitBooth} onOpenChange={setIsUnlocking} />
     </View>
   );
 };

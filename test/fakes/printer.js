@@ -1,7 +1,7 @@
 import { createIppPrinter, PRINTER_SERVICE } from '../../dev/fakes/ippPrinter';
 
 export const PRINTER_URL = 'ipp://127.0.0.1:631/ipp/print';
-export const PRINT_DURATION_MS = 2000;
+const PRINT_DURATION_MS = 2000;
 
 /** A test sets `condition` to one of PRINTER_CONDITIONS. `printedJobs` lists what came out. */
 export const createPrinter = () => {

@@ -7,6 +7,7 @@ import ListCard from '../../Common/ListCard';
 import OfflineBanner from '../../Common/OfflineBanner';
 import Screen from '../../Common/Screen';
 import SwitchRow from '../../Common/SwitchRow';
+import EventTotals from '../../Events/EventTotals';
 import { useGuest } from '../../Guest/GuestContext';
 import PrintQueueRow from '../../Printer/PrintQueueRow';
 import {
@@ -17,7 +18,6 @@ import {
   SyncRow,
 } from '../../ReadyCheck/DeviceRows';
 import { useExitBooth } from '../useExitBooth';
-import EventTotals from './EventTotals';
 import LatestCaptures from './LatestCaptures';
 
 const Overview = ({ navigation }) => {

@@ -1,8 +1,8 @@
-import { SENT_PRINT_STATUSES } from '../../../constants/printing';
-import { spacing } from '../../../constants/theme';
-import { useRecordCount } from '../../../tools/contexts/useLiveQuery';
-import Grid from '../../Common/Grid';
-import StatTile from '../../Common/StatTile';
+import { SENT_PRINT_STATUSES } from '../../constants/printing';
+import { spacing } from '../../constants/theme';
+import { useRecordCount } from '../../tools/contexts/useLiveQuery';
+import Grid from '../Common/Grid';
+import StatTile from '../Common/StatTile';
 
 const TOTALS = [
   { label: 'Captures', entity: 'capture' },
