@@ -1,4 +1,5 @@
 import { Modal } from 'react-native';
+import ToastOutlet from '../Common/ToastOutlet';
 import DesignBrowser from './DesignBrowser';
 
 const OWN_DESIGN_FILTERS = { collection: 'mine' };
@@ -25,6 +26,7 @@ const DesignPicker = ({ selectedDesign, onSelect, onClose, ...browserProps }) =>
         onBack={onClose}
         onSelect={selectDesign}
       />
+      <ToastOutlet />
     </Modal>
   );
 };
