@@ -23,27 +23,41 @@ import RenderStatus from '../Video/RenderStatus';
 import CaptureActions from './CaptureActions';
 import { describeVisibility } from './describeVisibility';
 
-const PENDING_STATE = {
-  icon: 'cloud-upload-outline',
-  title: 'Not ready yet',
-  message: 'It appears here once it has been uploaded and processed.',
-};
-const FAILED_STATE = {
-  icon: 'videocam-off-outline',
-  title: 'No video to show',
-  message: 'The recording is kept, so it can be rendered again.',
-};
 const MIN_MEDIA_HEIGHT_FRACTION = 0.45;
 
 const listOmittedActions = (capture, event) =>
   capture.isPrivate ? ['approve', 'hide'] : [isApproved(capture, event) ? 'approve' : 'hide'];
 
 /** Route params: `event` and `captureId`. */
+const MediaCard = ({ capture }) => {
+  const isFocused = useIsFocused();
+  const minHeight = useScreenSize().height * MIN_MEDIA_HEIGHT_FRACTION;
+  return (
+    <Card style={[styles.mediaCard, { minHeight }]}>
+      {hasMedia(capture) ? (
+        isFocused && (
+          <CaptureMedia
+            key={capture.renderedAt}
+            hasControls
+            capture={capture}
+            style={styles.media}
+          />
+        )
+      ) : (
+        <EmptyState
+          icon="cloud-upload-outline"
+          title="Not ready yet"
+          message="It appears here once it has been uploaded and processed."
+        />
+      )}
+    </Card>
+  );
+};
+
 const CaptureDetail = ({ navigation, route }) => {
   const { captureId } = route.params;
   const event = useRouteEvent();
   const { timeZone } = useAccount();
-  const { height } = useScreenSize();
   const isFocused = useIsFocused();
   const query = useRecord('capture', captureId);
   const capture = query.data;
@@ -74,22 +88,9 @@ const CaptureDetail = ({ navigation, route }) => {
         {() =>
           capture && (
             <>
-              <Card style={[styles.mediaCard, { minHeight: height * MIN_MEDIA_HEIGHT_FRACTION }]}>
-                {hasMedia(capture) ? (
-                  isFocused && (
-                    <CaptureMedia
-                      key={capture.renderedAt}
-                      hasControls
-                      capture={capture}
-                      style={styles.media}
-                    />
-                  )
-                ) : (
-                  <EmptyState
-                    {...(capture.renderStatus === 'failed' ? FAILED_STATE : PENDING_STATE)}
-                  />
-                )}
-              </Card>
+              {(hasMedia(capture) || capture.renderStatus !== 'failed') && (
+                <MediaCard capture={capture} />
+              )}
               <ListCard>
                 <ListRow {...describeVisibility(capture, event)} />
                 <ListRow

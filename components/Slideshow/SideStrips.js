@@ -4,6 +4,7 @@ import CaptureThumbnail from '../Common/CaptureThumbnail';
 import MeasuredView from '../Common/MeasuredView';
 
 const SIDE_SCALE = 0.78;
+const MIN_SIDE_SCALE = 0.45;
 const ROTATIONS = ['-4deg', '4deg'];
 
 /** A strip alone leaves most of a screen empty, so this draws `captures` on either side of it. */
@@ -12,6 +13,9 @@ const SideStrips = ({ captures, aspectRatio }) => (
     {(bounds) => {
       const centerWidth = fitSize(aspectRatio, bounds).width;
       const width = Math.min(centerWidth * SIDE_SCALE, (bounds.width - centerWidth) * 0.34);
+      if (width < centerWidth * MIN_SIDE_SCALE) {
+        return null;
+      }
       return (
         <View aria-hidden style={[styles.row, { gap: centerWidth + width * 0.44 }]}>
           {captures.map((capture, index) => (
